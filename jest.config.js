@@ -1,0 +1,30 @@
+// Expo's own fetch has no native module under Jest, and axios would get empty responses from it.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
+
+const ES_MODULE_PACKAGES = ["@shopify/flash-list", "uqr"];
+
+function createProject(platform) {
+  const { watchPlugins, passWithNoTests, maxWorkers, ...preset } = require(
+    `jest-expo/${platform}/jest-preset`,
+  );
+  const [allowlistPattern, ...otherPatterns] = preset.transformIgnorePatterns;
+  return {
+    ...preset,
+    displayName: platform,
+    roots: ["<rootDir>/src", "<rootDir>/dev", "<rootDir>/test"],
+    testMatch: ["**/*.test.ts?(x)"],
+    resolver: "react-native-reanimated/jest/resolver",
+    moduleFileExtensions: [...preset.moduleFileExtensions, "mjs"],
+    transform: { ...preset.transform, "\\.mjs$": preset.transform["\\.[jt]sx?$"] },
+    transformIgnorePatterns: [
+      allowlistPattern.replace("(?!(", `(?!(${ES_MODULE_PACKAGES.join("|")}|`),
+      ...otherPatterns,
+    ],
+    setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
+  };
+}
+
+module.exports = {
+  projects: [createProject("ios"), createProject("android")],
+  testTimeout: 120_000,
+};

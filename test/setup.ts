@@ -1,0 +1,6 @@
+import "react-native-gesture-handler/jestSetup";
+import "react-native-unistyles/mocks";
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
