@@ -16,9 +16,7 @@ export type PickedFile = {
 export type PhotoSource = "camera" | "library";
 
 export type PhotoPickResult =
-  | { status: "picked"; photos: PickedFile[] }
-  | { status: "cancelled" }
-  | { status: "denied" };
+  { status: "picked"; photos: PickedFile[] } | { status: "cancelled" } | { status: "denied" };
 
 /** Every photo that it returns is an upright JPEG without location metadata. */
 export type PhotoPicker = {
