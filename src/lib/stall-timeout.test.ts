@@ -1,0 +1,34 @@
+import { runWithStallTimeout, STALL_TIMEOUT_MS } from "./stall-timeout";
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+describe("runWithStallTimeout", () => {
+  it("aborts a transfer that makes no progress", async () => {
+    const isAborted = await runWithStallTimeout(async (signal) => {
+      jest.advanceTimersByTime(STALL_TIMEOUT_MS);
+      return signal.aborted;
+    });
+
+    expect(isAborted).toBe(true);
+  });
+
+  it("lets a slow transfer run while it progresses", async () => {
+    const isAborted = await runWithStallTimeout(async (signal, reportProgress) => {
+      for (let step = 0; step < 5; step += 1) {
+        jest.advanceTimersByTime(STALL_TIMEOUT_MS - 1);
+        reportProgress();
+      }
+      return signal.aborted;
+    });
+
+    expect(isAborted).toBe(false);
+  });
+
+  it("does not abort after the transfer has ended", async () => {
+    const signal = await runWithStallTimeout(async (transferSignal) => transferSignal);
+    jest.advanceTimersByTime(STALL_TIMEOUT_MS);
+
+    expect(signal.aborted).toBe(false);
+  });
+});

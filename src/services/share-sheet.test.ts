@@ -1,0 +1,44 @@
+import { shareAsync } from "expo-sharing";
+import { Share } from "react-native";
+
+import { shareSheet } from "./share-sheet";
+
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+
+const FILE = { uri: "file:///quote.pdf", fileName: "quote.pdf", mediaType: "application/pdf" };
+
+describe("shareText", () => {
+  it("puts the link in the message, which both platforms share", async () => {
+    const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
+
+    await shareSheet.shareText({ message: "https://consta.test/a/token", subject: "Loan" });
+
+    expect(share).toHaveBeenCalledWith(
+      { message: "https://consta.test/a/token", title: "Loan" },
+      { subject: "Loan" },
+    );
+  });
+
+  it("does not treat a dismissed sheet as a failure", async () => {
+    jest.spyOn(Share, "share").mockResolvedValue({ action: "dismissedAction" });
+
+    await expect(shareSheet.shareText({ message: "Hello" })).resolves.toBeUndefined();
+  });
+});
+
+describe("shareFile", () => {
+  it("names the media type, by which Android lists the apps", async () => {
+    await shareSheet.shareFile(FILE);
+
+    expect(shareAsync).toHaveBeenCalledWith(
+      FILE.uri,
+      expect.objectContaining({ mimeType: "application/pdf" }),
+    );
+  });
+
+  it("rejects when the file cannot be shared", async () => {
+    jest.mocked(shareAsync).mockRejectedValueOnce(new Error("Not allowed to read file"));
+
+    await expect(shareSheet.shareFile(FILE)).rejects.toThrow("Not allowed to read file");
+  });
+});
