@@ -9,7 +9,9 @@ const FILE = { uri: "file:///quote.pdf", fileName: "quote.pdf", mediaType: "appl
 
 describe("shareText", () => {
   it("puts the link in the message, which both platforms share", async () => {
-    const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
+    const share = jest
+      .spyOn(Share, "share")
+      .mockResolvedValue({ action: "sharedAction", activityType: undefined });
 
     await shareSheet.shareText({ message: "https://consta.test/a/token", subject: "Loan" });
 
@@ -20,7 +22,9 @@ describe("shareText", () => {
   });
 
   it("does not treat a dismissed sheet as a failure", async () => {
-    jest.spyOn(Share, "share").mockResolvedValue({ action: "dismissedAction" });
+    jest
+      .spyOn(Share, "share")
+      .mockResolvedValue({ action: "dismissedAction", activityType: undefined });
 
     await expect(shareSheet.shareText({ message: "Hello" })).resolves.toBeUndefined();
   });
