@@ -1,0 +1,3 @@
+format-timestamp = { $date } at { $time }
+format-am = AM
+format-pm = PM

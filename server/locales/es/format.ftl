@@ -1,0 +1,3 @@
+format-timestamp = { $date }, { $time }
+format-am = a.m.
+format-pm = p.m.
