@@ -4,6 +4,7 @@ pub mod attachments;
 pub mod clock;
 pub mod constants;
 pub mod database;
+pub mod drafting;
 pub mod error;
 pub mod i18n;
 pub mod language;

@@ -1,1 +1,3 @@
+mod drafting;
 
+pub use drafting::FakeDraftingService;
