@@ -1,6 +1,13 @@
 //! Product limits. Lengths count Unicode code points.
 
+use std::num::NonZeroU32;
+
 pub const MAX_REQUEST_BODY_BYTES: usize = 128 * 1024;
+
+pub const MAX_CODE_ATTEMPT_COUNT: i64 = 5;
+pub const MAX_CODE_REQUESTS_PER_ADDRESS: NonZeroU32 = NonZeroU32::new(60).unwrap();
+pub const MAX_UNUSED_CODES_PER_ADDRESS: usize = 10;
+pub const MAX_UNUSED_CODES_PER_EMAIL: usize = 30;
 
 pub const MAX_TITLE_LENGTH: usize = 120;
 pub const MAX_BODY_LENGTH: usize = 5_000;

@@ -1,1 +1,49 @@
-fn main() {}
+use std::net::TcpListener;
+use std::process::ExitCode;
+use std::sync::Arc;
+
+use anyhow::Context;
+use consta_server::clock::SystemClock;
+use consta_server::config::{Config, Environment};
+use consta_server::email::SmtpMailer;
+use consta_server::startup::build_application;
+use consta_server::state::Dependencies;
+use tracing_subscriber::EnvFilter;
+
+#[global_allocator]
+static ALLOCATOR: mimalloc::MiMalloc = mimalloc::MiMalloc;
+
+#[actix_web::main]
+async fn main() -> ExitCode {
+    match serve(&Environment::from_process()).await {
+        Ok(()) => ExitCode::SUCCESS,
+        Err(error) => {
+            eprintln!("consta-server: {error:#}");
+            ExitCode::FAILURE
+        }
+    }
+}
+
+async fn serve(environment: &Environment) -> anyhow::Result<()> {
+    let config = Config::from_environment(environment)?;
+    let dependencies = Dependencies {
+        mailer: Arc::new(SmtpMailer::from_environment(environment)?),
+        clock: Arc::new(SystemClock),
+    };
+    let log_filter = environment.get("RUST_LOG", |text| EnvFilter::try_new(text))?;
+    tracing_subscriber::fmt()
+        .json()
+        .flatten_event(true)
+        .with_span_list(false)
+        .with_env_filter(log_filter.unwrap_or_else(|| EnvFilter::new("warn,consta_server=info")))
+        .init();
+
+    let listener = TcpListener::bind(config.bind_address)
+        .with_context(|| format!("failed to listen on BIND_ADDRESS {}", config.bind_address))?;
+    let application = build_application(config, dependencies).await?;
+    application.handle_signals()?;
+    tracing::info!(address = %listener.local_addr()?, "listening");
+    application.serve(listener).await?;
+    tracing::info!("stopped");
+    Ok(())
+}

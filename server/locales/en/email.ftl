@@ -1,0 +1,10 @@
+email-code-sign-in-subject = { $code } is your Consta sign-in code
+email-code-sign-in-heading = Your sign-in code
+email-code-sign-in-introduction = Enter this code in the Consta app to sign in.
+email-code-agreement-subject = { $code } is your Consta code
+email-code-agreement-heading = Your code
+email-code-agreement-introduction = Enter this code where you opened the agreement, so we know it’s you.
+email-code-deletion-subject = { $code } is your code to delete your Consta account
+email-code-deletion-heading = Delete your account
+email-code-deletion-introduction = Enter this code to delete your Consta account. This can’t be undone.
+email-code-footer = The code works for { $minutes } minutes. Don’t share it with anyone. If you didn’t ask for it, you can ignore this email.

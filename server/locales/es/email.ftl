@@ -1,0 +1,10 @@
+email-code-sign-in-subject = { $code } es tu código para entrar a Consta
+email-code-sign-in-heading = Tu código para entrar
+email-code-sign-in-introduction = Escribe este código en la app de Consta para iniciar sesión.
+email-code-agreement-subject = { $code } es tu código de Consta
+email-code-agreement-heading = Tu código
+email-code-agreement-introduction = Escribe este código donde abriste el acuerdo, así sabemos que eres tú.
+email-code-deletion-subject = { $code } es tu código para eliminar tu cuenta de Consta
+email-code-deletion-heading = Eliminar tu cuenta
+email-code-deletion-introduction = Escribe este código para eliminar tu cuenta de Consta. Esto no se puede deshacer.
+email-code-footer = El código sirve por { $minutes } minutos. No lo compartas con nadie. Si no lo pediste, puedes ignorar este correo.

@@ -1,0 +1,72 @@
+//! Six-digit verification codes, which prove control of an email address.
+
+mod hasher;
+mod send;
+mod verify;
+
+use std::fmt;
+use std::sync::Arc;
+use std::time::Duration;
+
+use chrono::TimeDelta;
+use uuid::Uuid;
+
+use super::ClientAddress;
+use crate::clock::Clock;
+use crate::config::Config;
+use crate::database::WriteTransaction;
+use crate::error::Result;
+use crate::rate_limit::RateLimiter;
+use hasher::HashQueue;
+pub use send::send_code;
+pub use verify::{VerifiedCode, verify_code};
+
+pub const CODE_LIFETIME: TimeDelta = TimeDelta::minutes(10);
+const CODE_DIGIT_COUNT: usize = 6;
+const REQUEST_LIMIT_PERIOD: Duration = Duration::from_secs(10 * 60);
+const UNUSED_CODE_LIMIT_PERIOD: TimeDelta = TimeDelta::days(1);
+
+/// What a code is valid for. Each email has its own code and cooldown in each scope.
+#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+pub enum CodeScope {
+    SignIn,
+    Agreement(Uuid),
+    Deletion,
+}
+
+impl fmt::Display for CodeScope {
+    fn fmt(&self, formatter: &mut fmt::Formatter<'_>) -> fmt::Result {
+        match self {
+            Self::SignIn => formatter.write_str("sign_in"),
+            Self::Agreement(id) => write!(formatter, "agreement:{id}"),
+            Self::Deletion => formatter.write_str("deletion"),
+        }
+    }
+}
+
+/// Bounds the CPU time and memory that unauthenticated requests can take.
+pub struct CodeGuards {
+    pub(super) request_limiter: RateLimiter<ClientAddress>,
+    hash_queue: HashQueue,
+}
+
+impl CodeGuards {
+    pub fn new(config: &Config, clock: Arc<dyn Clock>) -> Self {
+        let request_count = config.max_code_requests_per_address;
+        Self {
+            request_limiter: RateLimiter::new(request_count, REQUEST_LIMIT_PERIOD, clock),
+            hash_queue: HashQueue::new(),
+        }
+    }
+}
+
+pub(super) async fn delete_expired_codes(transaction: &mut WriteTransaction) -> Result<()> {
+    let cutoff = transaction.now - UNUSED_CODE_LIMIT_PERIOD;
+    sqlx::query!(
+        "DELETE FROM verification_codes WHERE created_at <= ?",
+        cutoff
+    )
+    .execute(&mut transaction.connection)
+    .await?;
+    Ok(())
+}

@@ -1,0 +1,131 @@
+use sha2::{Digest, Sha256};
+
+use super::{CODE_DIGIT_COUNT, CODE_LIFETIME, CodeScope};
+use crate::accounts::EmailAddress;
+use crate::database::WriteTransaction;
+use crate::error::{ErrorCode, Result};
+use crate::language::Language;
+use crate::limits::MAX_CODE_ATTEMPT_COUNT;
+use crate::state::AppState;
+
+/// Proof that the request had the right code. The code stays unused until `consume` commits.
+#[derive(Debug, Clone)]
+pub struct VerifiedCode {
+    id: i64,
+    /// The language in which the code was requested.
+    pub language: Language,
+}
+
+impl VerifiedCode {
+    /// Uses the code for the request that `purpose` identifies.
+    ///
+    /// A used code is accepted again for the same `purpose`, so that the request can be retried.
+    pub async fn consume(&self, transaction: &mut WriteTransaction, purpose: &str) -> Result<()> {
+        let purpose_digest = hex::encode(Sha256::digest(purpose));
+        let result = sqlx::query!(
+            "UPDATE verification_codes SET purpose_digest = ?1
+             WHERE id = ?2 AND ifnull(purpose_digest, ?1) = ?1",
+            purpose_digest,
+            self.id,
+        )
+        .execute(&mut transaction.connection)
+        .await?;
+        if result.rows_affected() == 0 {
+            return Err(ErrorCode::CodeExpired.into());
+        }
+        Ok(())
+    }
+}
+
+struct Attempt {
+    code_id: i64,
+    code_hash: String,
+    attempt_count: i64,
+    language: Language,
+}
+
+/// Checks `typed_code` against the newest code of `email` and `scope`. Only a wrong code costs an attempt.
+pub async fn verify_code(
+    state: &AppState,
+    email: &EmailAddress,
+    scope: CodeScope,
+    typed_code: &str,
+) -> Result<VerifiedCode> {
+    let code = normalize_code(typed_code).ok_or(ErrorCode::CodeInvalid)?;
+    // Held until the refund, so that simultaneous retries of a right code do not add up to a lock.
+    let hasher = state.code_guards.hash_queue.acquire().await?;
+    let email = email.clone();
+    let Attempt {
+        code_id,
+        code_hash,
+        attempt_count,
+        language,
+    } = state
+        .database
+        .run_write_transaction(async move |transaction| {
+            count_attempt(transaction, &email, scope).await
+        })
+        .await?;
+
+    if !hasher.matches_hash(&state.keys, &code, code_hash).await? {
+        return Err(if attempt_count < MAX_CODE_ATTEMPT_COUNT {
+            ErrorCode::CodeInvalid.into()
+        } else {
+            ErrorCode::CodeLocked.into()
+        });
+    }
+    state
+        .database
+        .run_write_transaction(async move |transaction| refund_attempt(transaction, code_id).await)
+        .await?;
+    Ok(VerifiedCode {
+        id: code_id,
+        language,
+    })
+}
+
+fn normalize_code(typed_code: &str) -> Option<String> {
+    let code = typed_code.replace(
+        |character: char| character.is_whitespace() || character == '-',
+        "",
+    );
+    (code.len() == CODE_DIGIT_COUNT && code.bytes().all(|byte| byte.is_ascii_digit()))
+        .then_some(code)
+}
+
+async fn count_attempt(
+    transaction: &mut WriteTransaction,
+    email: &EmailAddress,
+    scope: CodeScope,
+) -> Result<Attempt> {
+    let email = email.as_str();
+    let scope = scope.to_string();
+    let cutoff = transaction.now - CODE_LIFETIME;
+    let attempt = sqlx::query_as!(
+        Attempt,
+        r#"UPDATE verification_codes SET attempt_count = attempt_count + 1
+           WHERE id = (SELECT max(id) FROM verification_codes WHERE email = ? AND scope = ?)
+               AND created_at > ?
+           RETURNING id AS "code_id!", code_hash, attempt_count, language AS "language: _""#,
+        email,
+        scope,
+        cutoff,
+    )
+    .fetch_optional(&mut transaction.connection)
+    .await?
+    .ok_or(ErrorCode::CodeExpired)?;
+    if attempt.attempt_count > MAX_CODE_ATTEMPT_COUNT {
+        return Err(ErrorCode::CodeLocked.into());
+    }
+    Ok(attempt)
+}
+
+async fn refund_attempt(transaction: &mut WriteTransaction, code_id: i64) -> Result<()> {
+    sqlx::query!(
+        "UPDATE verification_codes SET attempt_count = attempt_count - 1 WHERE id = ?",
+        code_id
+    )
+    .execute(&mut transaction.connection)
+    .await?;
+    Ok(())
+}

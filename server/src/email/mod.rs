@@ -1,0 +1,9 @@
+//! Rendering and delivery of email.
+
+mod code_email;
+mod mailer;
+mod smtp;
+
+pub use code_email::render_code_email;
+pub use mailer::{CODE_TIMEOUT, Email, MailError, Mailer, PdfAttachment, send_within};
+pub use smtp::SmtpMailer;

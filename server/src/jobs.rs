@@ -1,0 +1,42 @@
+//! Background jobs.
+
+use std::time::Duration;
+
+use actix_web::web;
+use tokio::task::JoinSet;
+
+use crate::auth;
+use crate::error::Result;
+use crate::state::AppState;
+
+const CLEANUP_INTERVAL: Duration = Duration::from_secs(10 * 60);
+
+/// Each job ends after its current step once `state.shutdown` is cancelled.
+pub fn spawn_jobs(state: &web::Data<AppState>) -> JoinSet<()> {
+    let mut jobs = JoinSet::new();
+    jobs.spawn(repeat_job(
+        state.clone(),
+        "delete_expired_credentials",
+        CLEANUP_INTERVAL,
+        |state| async move { auth::delete_expired_credentials(&state).await },
+    ));
+    jobs
+}
+
+/// Runs `job` at the start, and again `interval` after each run.
+async fn repeat_job<F: Future<Output = Result<()>>>(
+    state: web::Data<AppState>,
+    name: &'static str,
+    interval: Duration,
+    job: impl Fn(web::Data<AppState>) -> F,
+) {
+    while !state.shutdown.is_cancelled() {
+        if let Err(error) = job(state.clone()).await {
+            tracing::error!(job = name, error = format!("{error:#}"), "job failed");
+        }
+        state
+            .shutdown
+            .run_until_cancelled(tokio::time::sleep(interval))
+            .await;
+    }
+}

@@ -1,0 +1,88 @@
+//! The OpenAPI document, derived from the registered routes.
+
+use actix_web::App;
+use utoipa::OpenApi;
+use utoipa::openapi::security::{Http, HttpAuthScheme, SecurityScheme};
+use utoipa::openapi::{self, Content, InfoBuilder, Ref, RefOr, ResponseBuilder};
+use utoipa_actix_web::AppExt;
+
+use crate::error::Problem;
+use crate::live_updates::{ClientMessage, ServerMessage};
+use crate::routes;
+
+/// Schemas that no operation names as its request or response body.
+#[derive(OpenApi)]
+#[openapi(components(schemas(Problem, ClientMessage, ServerMessage)))]
+struct StandaloneSchemas;
+
+pub fn build_document() -> openapi::OpenApi {
+    let (_, mut document) = App::new()
+        .into_utoipa_app()
+        .openapi(StandaloneSchemas::openapi())
+        .configure(routes::configure)
+        .split_for_parts();
+    document.info = InfoBuilder::new()
+        .title("Consta API")
+        .version(env!("CARGO_PKG_VERSION"))
+        .build();
+    document
+        .components
+        .get_or_insert_default()
+        .add_security_scheme(
+            "session",
+            SecurityScheme::Http(Http::new(HttpAuthScheme::Bearer)),
+        );
+
+    for path in document.paths.paths.values_mut() {
+        let operations = [
+            &mut path.get,
+            &mut path.put,
+            &mut path.post,
+            &mut path.patch,
+            &mut path.delete,
+        ];
+        for operation in operations.into_iter().flatten() {
+            operation.responses.responses.extend([
+                (
+                    "4XX".to_owned(),
+                    describe_problem("The request was refused"),
+                ),
+                (
+                    "5XX".to_owned(),
+                    describe_problem("The server or a service that it needs failed"),
+                ),
+            ]);
+        }
+    }
+    document
+}
+
+fn describe_problem(description: &str) -> RefOr<openapi::Response> {
+    ResponseBuilder::new()
+        .description(description)
+        .content(
+            "application/problem+json",
+            Content::new(Some(Ref::from_schema_name("Problem"))),
+        )
+        .into()
+}
+
+#[cfg(test)]
+mod tests {
+    use std::{env, fs};
+
+    use super::*;
+
+    #[test]
+    fn openapi_file_is_current() {
+        let path = concat!(env!("CARGO_MANIFEST_DIR"), "/openapi.json");
+        let expected = build_document().to_pretty_json().unwrap() + "\n";
+        if env::var_os("UPDATE_GENERATED").is_some() {
+            fs::write(path, &expected).unwrap();
+        }
+        assert!(
+            fs::read_to_string(path).is_ok_and(|actual| actual == expected),
+            "openapi.json is stale: run `UPDATE_GENERATED=1 cargo test` in server/"
+        );
+    }
+}

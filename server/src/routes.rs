@@ -1,0 +1,9 @@
+use utoipa_actix_web::service_config::ServiceConfig;
+
+/// Registers every route. The router tries them in order, so the most requested come first.
+pub fn configure(config: &mut ServiceConfig) {
+    crate::accounts::configure(config);
+    crate::auth::configure(config);
+    crate::live_updates::configure(config);
+    crate::health::configure(config);
+}

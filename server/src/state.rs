@@ -1,0 +1,59 @@
+use std::sync::Arc;
+
+use anyhow::Context;
+use tokio::sync::Notify;
+use tokio_util::sync::CancellationToken;
+
+use crate::auth::codes::CodeGuards;
+use crate::clock::Clock;
+use crate::config::Config;
+use crate::database::Database;
+use crate::email::Mailer;
+use crate::keys::{Keys, create_private_directory};
+use crate::live_updates::LiveUpdates;
+
+pub const DATABASE_FILE_NAME: &str = "consta.db";
+
+/// The implementations that differ between production, development and tests.
+pub struct Dependencies {
+    pub mailer: Arc<dyn Mailer>,
+    pub clock: Arc<dyn Clock>,
+}
+
+/// What every request and background job shares. Handlers take it as `web::Data<AppState>`.
+pub struct AppState {
+    pub database: Database,
+    pub keys: Keys,
+    pub code_guards: CodeGuards,
+    pub live_updates: LiveUpdates,
+    /// Call `notify_one` after committing outbox rows, so that they are sent without delay.
+    pub outbox_signal: Notify,
+    /// Cancelled when the server starts to shut down.
+    pub shutdown: CancellationToken,
+    pub mailer: Arc<dyn Mailer>,
+    pub clock: Arc<dyn Clock>,
+    pub config: Config,
+}
+
+impl AppState {
+    /// Opens `config.data_directory`, and creates its contents on the first start.
+    pub async fn open(config: Config, dependencies: Dependencies) -> anyhow::Result<Self> {
+        let directory = &config.data_directory;
+        let clock = dependencies.clock;
+        create_private_directory(directory)
+            .with_context(|| format!("failed to create DATA_DIRECTORY {}", directory.display()))?;
+        Ok(Self {
+            database: Database::open(&directory.join(DATABASE_FILE_NAME), clock.clone())
+                .await
+                .context("failed to open the database in DATA_DIRECTORY")?,
+            keys: Keys::load(directory)?,
+            code_guards: CodeGuards::new(&config, clock.clone()),
+            live_updates: LiveUpdates::default(),
+            outbox_signal: Notify::new(),
+            shutdown: CancellationToken::new(),
+            mailer: dependencies.mailer,
+            clock,
+            config,
+        })
+    }
+}

@@ -1,0 +1,4 @@
+//! Tests of the server over HTTP. Each test has its own database and port.
+
+mod auth;
+mod harness;
