@@ -1,0 +1,3 @@
+import type { agreements as english } from "../en/agreements";
+
+export const agreements: typeof english = {};

@@ -1,0 +1,43 @@
+import type { common as english } from "../en/common";
+
+export const common: typeof english = {
+  appName: "Consta",
+  back: "Atrás",
+  cancel: "Cancelar",
+  close: "Cerrar",
+  continue: "Continuar",
+  copied: "Copiado",
+  delete: "Eliminar",
+  done: "Listo",
+  loading: "Cargando",
+  moreActions: "Más acciones",
+  openSettings: "Abrir Ajustes",
+  remove: "Quitar",
+  removeItem: "Quitar: %{name}",
+  retry: "Reintentar",
+  save: "Guardar",
+  you: "Tú",
+  legalFooter: "Un registro de lo acordado, no asesoría legal.",
+  offlineBanner: "Sin conexión. Ves lo guardado en este teléfono.",
+  verificationCode: "Código de 6 dígitos",
+  tabs: { agreements: "Acuerdos", activity: "Actividad", settings: "Ajustes" },
+  status: {
+    draft: "Borrador",
+    pending: "Pendiente",
+    confirmed: "Confirmado",
+    declined: "Rechazado",
+    cancelled: "Cancelado",
+  },
+  time: {
+    justNow: "Ahora",
+    minutesAgo: "hace %{count} min",
+    hoursAgo: "hace %{count} h",
+    today: "Hoy",
+    yesterday: "Ayer",
+  },
+  notFound: {
+    title: "Aquí no hay nada",
+    message: "Puede que el enlace esté incompleto o ya no sirva.",
+    action: "Ir al inicio",
+  },
+};
