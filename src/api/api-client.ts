@@ -1,0 +1,42 @@
+import { onlineManager } from "@tanstack/react-query";
+import axios, { isAxiosError, isCancel, type AxiosInstance } from "axios";
+
+import { ApiError, toApiError } from "./api-error";
+import { getApiUrl } from "./api-url";
+import type { SessionStore } from "./session-store";
+
+export const REQUEST_TIMEOUT_MS = 15_000;
+
+/** Every request rejects with an `ApiError`, except one that its caller cancelled. */
+export function createApiClient(sessionStore: SessionStore): AxiosInstance {
+  const client = axios.create({
+    baseURL: getApiUrl(),
+    timeout: REQUEST_TIMEOUT_MS,
+    transitional: { clarifyTimeoutError: true },
+  });
+
+  function getAuthorization(): string | undefined {
+    const { session } = sessionStore.getState();
+    return session ? `Bearer ${session.sessionToken}` : undefined;
+  }
+
+  client.interceptors.request.use((config) => {
+    if (!onlineManager.isOnline()) throw new ApiError({ code: "offline" });
+    config.headers.Authorization ??= getAuthorization();
+    return config;
+  });
+
+  client.interceptors.response.use(undefined, async (error: unknown) => {
+    if (isCancel(error)) throw error;
+    if (isAxiosError(error) && error.response?.status === 401) {
+      // A late answer to a previous session's request must not end the current session.
+      const authorization = getAuthorization();
+      if (authorization && error.config?.headers.Authorization === authorization) {
+        await sessionStore.getState().endSession("expired");
+      }
+    }
+    throw toApiError(error);
+  });
+
+  return client;
+}

@@ -1,0 +1,39 @@
+import { isAxiosError } from "axios";
+
+export type FieldError = { field: string; code: string };
+
+/** The members of an RFC 9457 problem that the app reads. */
+type Problem = { code: string; errors?: FieldError[]; retryAfterSeconds?: number };
+
+export class ApiError extends Error {
+  /** The server's problem code, or `offline`, `timeout` or `unknown`. */
+  readonly code: string;
+  /** Undefined when no response arrived, in which case a write may still have been applied. */
+  readonly status: number | undefined;
+  readonly fieldErrors: FieldError[];
+  readonly retryAfterSeconds: number | undefined;
+
+  constructor(problem: Problem, status?: number) {
+    super(`API request failed with code "${problem.code}" and status ${status ?? "none"}`);
+    this.name = "ApiError";
+    this.code = problem.code;
+    this.status = status;
+    this.fieldErrors = problem.errors ?? [];
+    this.retryAfterSeconds = problem.retryAfterSeconds ?? undefined;
+  }
+}
+
+export function hasErrorCode(error: unknown, ...codes: string[]): error is ApiError {
+  return error instanceof ApiError && codes.includes(error.code);
+}
+
+export function toApiError(error: unknown): ApiError {
+  if (error instanceof ApiError) return error;
+  if (!isAxiosError<Partial<Problem> | undefined>(error)) return new ApiError({ code: "unknown" });
+  if (error.response) {
+    // A proxy in front of the server answers with a body that is not a problem.
+    const { data, status } = error.response;
+    return new ApiError(data?.code ? { ...data, code: data.code } : { code: "unknown" }, status);
+  }
+  return new ApiError({ code: error.code === "ETIMEDOUT" ? "timeout" : "offline" });
+}

@@ -1,0 +1,6 @@
+/** Returns the server's address without a trailing slash. The value is inlined at build time. */
+export function getApiUrl(): string {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (!apiUrl) throw new Error("EXPO_PUBLIC_API_URL was not set when the app was built");
+  return apiUrl.replace(/\/+$/, "");
+}

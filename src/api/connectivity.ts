@@ -1,0 +1,27 @@
+import NetInfo from "@react-native-community/netinfo";
+import { focusManager, onlineManager } from "@tanstack/react-query";
+import { useSyncExternalStore } from "react";
+import { AppState } from "react-native";
+
+/** Ties TanStack Query's online and focus state to the device's. */
+export function watchConnectivity(): void {
+  // NetInfo's reachability probe calls a third party, and says nothing about our server.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  onlineManager.setEventListener((setOnline) =>
+    NetInfo.addEventListener((state) => setOnline(state.isConnected !== false)),
+  );
+  focusManager.setEventListener((setFocused) => {
+    const subscription = AppState.addEventListener("change", (state) =>
+      setFocused(state === "active"),
+    );
+    return () => subscription.remove();
+  });
+}
+
+export function useIsOnline(): boolean {
+  return useSyncExternalStore(subscribeToOnlineState, () => onlineManager.isOnline());
+}
+
+function subscribeToOnlineState(onChange: () => void): () => void {
+  return onlineManager.subscribe(onChange);
+}

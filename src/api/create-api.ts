@@ -1,0 +1,71 @@
+import { QueryClient } from "@tanstack/react-query";
+import type { AxiosInstance } from "axios";
+
+import type { SecureStorage } from "@/services";
+
+import { createApiClient } from "./api-client";
+import { persistQueries, type QueryPersistence } from "./query-persistence";
+import { createSessionStore, type SessionStore } from "./session-store";
+
+/** What a feature keeps on the device for the signed-in account. */
+export type AccountData = {
+  /** Sign-out asks first when the count is above zero. */
+  countUnsyncedDrafts?(): number | Promise<number>;
+  /** Runs on sign-out and account deletion. It does not run after a 401, so drafts stay. */
+  clear(): Promise<void>;
+};
+
+export type Api = {
+  client: AxiosInstance;
+  queryClient: QueryClient;
+  sessionStore: SessionStore;
+  accountData: Set<AccountData>;
+  /** Restores the session and its cached queries, and follows later account changes. */
+  start(): Promise<void>;
+  stop(): void;
+};
+
+export function createApi(secureStorage: SecureStorage): Api {
+  const sessionStore = createSessionStore(secureStorage);
+  const queryClient = createQueryClient();
+  let persistence: QueryPersistence | undefined;
+  let unsubscribe: (() => void) | undefined;
+
+  function switchAccount(accountId: string | undefined): void {
+    void persistence?.erase();
+    queryClient.clear();
+    persistence = accountId ? persistQueries(queryClient, accountId) : undefined;
+  }
+
+  return {
+    client: createApiClient(sessionStore),
+    queryClient,
+    sessionStore,
+    accountData: new Set(),
+
+    async start() {
+      unsubscribe = sessionStore.subscribe(({ session }, previous) => {
+        if (session?.user.id !== previous.session?.user.id) switchAccount(session?.user.id);
+      });
+      await sessionStore.getState().restoreSession();
+      await persistence?.restored;
+    },
+
+    stop() {
+      unsubscribe?.();
+      persistence?.stop();
+      queryClient.clear();
+    },
+  };
+}
+
+function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // With "always", a request made offline fails with the `offline` code instead of pausing,
+      // so that screens have a single failure path.
+      queries: { networkMode: "always", refetchOnReconnect: true, retry: false, gcTime: Infinity },
+      mutations: { networkMode: "always", gcTime: 0 },
+    },
+  });
+}

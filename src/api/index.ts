@@ -1,0 +1,18 @@
+export { REQUEST_TIMEOUT_MS } from "./api-client";
+export {
+  ApiProvider,
+  useAccountData,
+  useApi,
+  useApiClient,
+  useCurrentUser,
+  useOptionalUser,
+  useSession,
+} from "./api-context";
+export { ApiError, hasErrorCode, toApiError, type FieldError } from "./api-error";
+export { getApiUrl } from "./api-url";
+export { useIsOnline, watchConnectivity } from "./connectivity";
+export { createApi, type AccountData, type Api } from "./create-api";
+export { getErrorMessage, getFieldErrorMessage } from "./error-messages";
+export { invalidateAgreement, queryKeys } from "./query-keys";
+export type { Session } from "./session-store";
+export type * from "./types";

@@ -1,0 +1,5 @@
+export type User = {
+  id: string;
+  email: string;
+  displayName: string | null;
+};
