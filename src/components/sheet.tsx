@@ -1,0 +1,137 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from "@gorhom/bottom-sheet";
+import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from "react";
+import { BackHandler, Keyboard, Platform, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { StyleSheet, useUnistyles } from "react-native-unistyles";
+
+import { useTranslation } from "@/i18n";
+
+import { IconButton } from "./icon-button";
+import { Text } from "./text";
+
+const TALL_SNAP_POINTS = ["90%"];
+
+type SheetProps = {
+  isOpen: boolean;
+  onClose(): void;
+  title: string;
+  /**
+   * "content" fits the sheet to its children, pads them and scrolls them when needed.
+   * "list" is a tall sheet whose children bring their own `BottomSheetFlatList` and padding.
+   */
+  layout?: "content" | "list";
+  /** Rendered through a portal: contexts provided by the screen do not reach them. */
+  children: ReactNode;
+};
+
+export function Sheet({ isOpen, ...props }: SheetProps): ReactElement | null {
+  return isOpen ? <OpenSheet {...props} /> : null;
+}
+
+// Mounting presents the sheet, and the library animates it out on unmount.
+function OpenSheet({
+  onClose,
+  title,
+  layout = "content",
+  children,
+}: Omit<SheetProps, "isOpen">): ReactElement {
+  const { t } = useTranslation();
+  const { theme } = useUnistyles();
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+  useAndroidBack(onClose);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+  }, []);
+
+  const header = (
+    <View style={styles.header}>
+      <Text role="heading" variant="subheading" style={styles.title}>
+        {title}
+      </Text>
+      <IconButton icon="x" label={t("common.close")} onPress={() => onClose()} />
+    </View>
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      // After an unmount the owner may have opened another sheet, which `onClose` would close.
+      onDismiss={() => modalRef.current && onClose()}
+      stackBehavior="push"
+      enableDynamicSizing={layout === "content"}
+      snapPoints={layout === "list" ? TALL_SNAP_POINTS : undefined}
+      topInset={insets.top + theme.space.sm}
+      keyboardBehavior={layout === "list" ? "extend" : "interactive"}
+      keyboardBlurBehavior="restore"
+      backdropComponent={Backdrop}
+      backgroundStyle={{
+        backgroundColor: theme.colors.background,
+        borderRadius: theme.radius.sheet,
+        borderWidth: theme.isDark ? 1 : 0,
+        borderColor: theme.colors.border,
+      }}
+      handleIndicatorStyle={{ width: 36, backgroundColor: theme.colors.track }}
+      // The default merges the whole sheet into a single element for VoiceOver.
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={title}
+    >
+      {layout === "list" ? (
+        <View aria-modal role="dialog" aria-label={title} style={styles.list}>
+          {header}
+          {children}
+        </View>
+      ) : (
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View aria-modal role="dialog" aria-label={title}>
+            {header}
+            <View style={styles.content(insets.bottom)}>{children}</View>
+          </View>
+        </BottomSheetScrollView>
+      )}
+    </BottomSheetModal>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} />
+  );
+}
+
+function useAndroidBack(onBack: () => void): void {
+  const handleBack = useEffectEvent(onBack);
+  useEffect(() => {
+    if (Platform.OS !== "android") return;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      handleBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+}
+
+const styles = StyleSheet.create((theme) => ({
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: theme.space.md,
+    paddingHorizontal: theme.space.page,
+    paddingBottom: theme.space.md,
+  },
+  title: { flex: 1 },
+  list: { flex: 1 },
+  content: (bottomInset: number) => ({
+    gap: theme.space.lg,
+    paddingHorizontal: theme.space.page,
+    paddingBottom: bottomInset + theme.space.page,
+  }),
+}));
