@@ -1,6 +1,46 @@
 import "react-native-gesture-handler/jestSetup";
 import "react-native-unistyles/mocks";
+import "@/styles/unistyles";
 
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { configure } from "@testing-library/react-native";
+
+import { usePreferences } from "@/lib/preferences";
+
+import { resetNetwork } from "./network";
+
+jest.mock("@gorhom/bottom-sheet", () => jest.requireActual("@gorhom/bottom-sheet/mock"));
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
+jest.mock("@react-native-community/netinfo", () =>
+  jest.requireActual("@react-native-community/netinfo/jest/netinfo-mock"),
+);
+jest.mock("react-native-keyboard-controller", () =>
+  jest.requireActual("react-native-keyboard-controller/jest"),
+);
+// Expo Router's testing library swaps in Reanimated's mock, which lacks the CSS animation API.
+jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native-reanimated"));
+jest.mock("expo-crypto", () => {
+  const { createHash, randomUUID } = jest.requireActual("node:crypto");
+  return {
+    ...jest.requireActual("expo-crypto"),
+    randomUUID,
+    digestStringAsync: async (algorithm: string, data: string) =>
+      createHash(algorithm.replace("-", "")).update(data).digest("hex"),
+  };
+});
+
+configure({ asyncUtilTimeout: 30_000 });
+
+// A real server answers whenever it is ready, so state updates outside `act` are expected.
+const { error: logError } = console;
+console.error = (message, ...args) => {
+  if (!String(message).includes("not wrapped in act")) logError(message, ...args);
+};
+
+beforeEach(async () => {
+  resetNetwork();
+  usePreferences.setState(usePreferences.getInitialState());
+  await AsyncStorage.clear();
+});

@@ -1,5 +1,3 @@
-import { Slot } from "expo-router";
-
 import type { ExternalLinks, SecureStorage, Services } from "@/services";
 import { createDialogs } from "@/services/create-dialogs";
 import { pdfPicker } from "@/services/pdf-picker";
@@ -9,6 +7,7 @@ import { BrowserDatePicker } from "./browser-date-picker";
 import { browserFileStorage } from "./browser-file-storage";
 import { BrowserPdfView } from "./browser-pdf-view";
 import { browserShareSheet } from "./browser-share-sheet";
+import { BrowserTabNavigator } from "./browser-tab-navigator";
 import { browserTextRecognizer } from "./browser-text-recognizer";
 import { showOverlay } from "./overlay";
 
@@ -49,5 +48,5 @@ export const browserServices: Services = {
   dialogs,
   DatePicker: BrowserDatePicker,
   PdfView: BrowserPdfView,
-  TabNavigator: Slot,
+  TabNavigator: BrowserTabNavigator,
 };

@@ -1,5 +1,3 @@
-import { Slot } from "expo-router";
-
 import { DatePicker } from "./date-picker";
 import { dialogs } from "./dialogs";
 import { externalLinks } from "./external-links";
@@ -9,6 +7,7 @@ import { PdfView } from "./pdf-view";
 import { photoPicker } from "./photo-picker";
 import { secureStorage } from "./secure-storage";
 import { shareSheet } from "./share-sheet";
+import { NativeTabNavigator } from "./tab-navigator";
 import { textRecognizer } from "./text-recognizer";
 import type { Services } from "./types";
 
@@ -23,5 +22,5 @@ export const deviceServices: Services = {
   dialogs,
   DatePicker,
   PdfView,
-  TabNavigator: Slot,
+  TabNavigator: NativeTabNavigator,
 };

@@ -1,3 +1,4 @@
+import type Feather from "@expo/vector-icons/Feather";
 import type { ComponentType } from "react";
 
 /** Keychain-backed storage for the session token. */
@@ -130,6 +131,11 @@ export type PdfViewProps = {
   onError(): void;
 };
 
+export type TabNavigatorProps = {
+  /** `name` is the route's file name in the `(tabs)` group. */
+  tabs: { name: string; label: string; icon: keyof typeof Feather.glyphMap }[];
+};
+
 export type Services = {
   secureStorage: SecureStorage;
   photoPicker: PhotoPicker;
@@ -141,5 +147,5 @@ export type Services = {
   dialogs: Dialogs;
   DatePicker: ComponentType<DatePickerProps>;
   PdfView: ComponentType<PdfViewProps>;
-  TabNavigator: ComponentType;
+  TabNavigator: ComponentType<TabNavigatorProps>;
 };

@@ -1,6 +1,5 @@
-import { Slot } from "expo-router";
-
 import type { Services } from "@/services";
+import { NativeTabNavigator } from "@/services/tab-navigator";
 
 import { FakeDatePicker, FakePdfView } from "./fake-components";
 import { createFakeDialogs, type FakeDialogs } from "./fake-dialogs";
@@ -44,6 +43,6 @@ export function createFakeServices(): FakeServices {
     dialogs: createFakeDialogs(),
     DatePicker: FakeDatePicker,
     PdfView: FakePdfView,
-    TabNavigator: Slot,
+    TabNavigator: NativeTabNavigator,
   };
 }

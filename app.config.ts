@@ -1,0 +1,96 @@
+import type { ExpoConfig } from "expo/config";
+
+const APP_ID = "app.consta";
+
+const PERMISSION_TEXTS = {
+  en: {
+    NSCameraUsageDescription: "Consta uses the camera to add a photo to your agreement.",
+    NSPhotoLibraryUsageDescription: "Consta adds the photos you choose to your agreement.",
+  },
+  es: {
+    NSCameraUsageDescription: "Consta usa la cámara para agregar una foto a tu acuerdo.",
+    NSPhotoLibraryUsageDescription: "Consta agrega a tu acuerdo las fotos que elijas.",
+  },
+};
+
+/** Returns the host whose `/a/` links open the app. Only an https server can have app links. */
+function getAppLinkHost(): string | undefined {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (apiUrl?.startsWith("https://")) return new URL(apiUrl).hostname;
+  if (process.env.NODE_ENV === "production") {
+    throw new Error(`A release needs an https EXPO_PUBLIC_API_URL, but it is "${apiUrl ?? ""}"`);
+  }
+  return undefined;
+}
+
+const appLinkHost = getAppLinkHost();
+
+const config: ExpoConfig = {
+  name: "Consta",
+  slug: "consta",
+  scheme: "consta",
+  version: "1.0.0",
+  platforms: ["ios", "android"],
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
+  locales: { en: { ios: PERMISSION_TEXTS.en }, es: { ios: PERMISSION_TEXTS.es } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    associatedDomains: appLinkHost ? [`applinks:${appLinkHost}`] : [],
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APP_ID,
+    // A backup would restore cached records and drafts without the session that owns them.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: "./assets/android-icon-foreground.png",
+      monochromeImage: "./assets/android-icon-monochrome.png",
+      backgroundColor: "#1D3461",
+    },
+    blockedPermissions: [
+      "READ_EXTERNAL_STORAGE",
+      "READ_MEDIA_IMAGES",
+      "RECORD_AUDIO",
+      "SYSTEM_ALERT_WINDOW",
+      "WRITE_CONTACTS",
+      "WRITE_EXTERNAL_STORAGE",
+    ].map((permission) => `android.permission.${permission}`),
+    intentFilters: appLinkHost
+      ? [
+          {
+            action: "VIEW",
+            autoVerify: true,
+            category: ["BROWSABLE", "DEFAULT"],
+            data: [{ scheme: "https", host: appLinkHost, pathPrefix: "/a/" }],
+          },
+        ]
+      : [],
+  },
+  plugins: [
+    ["expo-router", { sitemap: false }],
+    ["expo-localization", { supportedLocales: ["en", "es"] }],
+    ["expo-secure-store", { faceIDPermission: false }],
+    [
+      "expo-image-picker",
+      {
+        cameraPermission: PERMISSION_TEXTS.en.NSCameraUsageDescription,
+        photosPermission: PERMISSION_TEXTS.en.NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
+      },
+    ],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash-icon.png",
+        imageWidth: 120,
+        backgroundColor: "#F7F5F0",
+        dark: { backgroundColor: "#0D0E11" },
+      },
+    ],
+    "./plugins/with-pdf-viewer",
+  ],
+};
+
+export default config;

@@ -1,0 +1,79 @@
+import path from "node:path";
+
+import { test as base } from "@playwright/test";
+
+import type { Session } from "@/api";
+import { createTranslation, type Translate } from "@/i18n/translation";
+import { startDevServer } from "@test/dev-server";
+import { createServerClient, type ServerClient } from "@test/server-client";
+
+import { startPreviewServer } from "./preview-server";
+
+export { expect } from "@playwright/test";
+
+export const SCREENSHOT_DIRECTORY = path.join(__dirname, "../../screenshots");
+
+type WorkerFixtures = {
+  /** A seeded dev server, shared by the worker's tests. */
+  server: ServerClient;
+  previewUrl: string;
+};
+
+type TestFixtures = {
+  /** Opens the browser preview at `route`, signed in when `session` is given. */
+  openApp(route?: string, session?: Session): Promise<void>;
+  /** Translates into the project's language, so that one spec serves both. */
+  t: Translate;
+  /** Saves `screenshots/<name>.<project>.png`. */
+  capture(name: string, options?: { fullPage?: boolean }): Promise<void>;
+};
+
+export const test = base.extend<TestFixtures, WorkerFixtures>({
+  server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
+    async ({}, provide) => {
+      const devServer = await startDevServer({ seed: true });
+      await provide(createServerClient(devServer.url));
+      await devServer.stop();
+    },
+    { scope: "worker" },
+  ],
+
+  previewUrl: [
+    async ({ server }, provide) => {
+      const previewServer = await startPreviewServer(server.url);
+      await provide(previewServer.url);
+      previewServer.stop();
+    },
+    { scope: "worker" },
+  ],
+
+  async openApp({ page, previewUrl }, provide) {
+    await provide(async (route = "/", session) => {
+      if (session) {
+        // Any file of the origin gives access to its storage without starting the app.
+        await page.goto(`${previewUrl}/metadata.json`);
+        await page.evaluate(({ sessionToken, user }) => {
+          localStorage.setItem("secure:session-token", sessionToken);
+          localStorage.setItem("session-user", JSON.stringify(user));
+        }, session);
+      }
+      await page.goto(previewUrl + route);
+    });
+  },
+
+  async t({ locale }, provide) {
+    await provide(createTranslation(locale?.startsWith("es") ? "es" : "en", []).t);
+  },
+
+  async capture({ page }, provide, testInfo) {
+    await provide(async (name, options) => {
+      const fileName = `${name}.${testInfo.project.name}.png`;
+      await page.screenshot({
+        ...options,
+        path: path.join(SCREENSHOT_DIRECTORY, fileName),
+        animations: "disabled",
+      });
+    });
+  },
+});

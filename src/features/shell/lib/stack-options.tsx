@@ -1,0 +1,28 @@
+import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
+import type { NativeStackNavigationOptions } from "expo-router";
+import type { ReactElement } from "react";
+
+import { typography } from "@/styles/typography";
+
+export const SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  title: "",
+  headerShadowVisible: false,
+  headerTitleAlign: "center",
+  headerTitleStyle: {
+    fontSize: typography.header.fontSize,
+    fontWeight: typography.header.fontWeight,
+  },
+  headerBackButtonDisplayMode: "minimal",
+};
+
+export const HEADERLESS_OPTIONS: NativeStackNavigationOptions = { headerShown: false };
+
+export const MODAL_OPTIONS: NativeStackNavigationOptions = { presentation: "modal" };
+
+type ScreenLayoutProps = { options: NativeStackNavigationOptions; children: ReactElement };
+
+/** An iOS modal covers the root sheet host, so each modal screen gets its own. */
+export function renderScreenLayout({ options, children }: ScreenLayoutProps): ReactElement {
+  const isModal = options.presentation !== undefined && options.presentation !== "card";
+  return isModal ? <BottomSheetModalProvider>{children}</BottomSheetModalProvider> : children;
+}

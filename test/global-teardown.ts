@@ -1,0 +1,3 @@
+export default async function tearDownDevServer(): Promise<void> {
+  await globalThis.devServer?.stop();
+}

@@ -1,0 +1,68 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { userEvent, waitFor } from "@testing-library/react-native";
+import { renderRouter } from "expo-router/testing-library";
+
+import { createApi, getApiUrl, type Api, type Session } from "@/api";
+import { SESSION_TOKEN_KEY, SESSION_USER_KEY } from "@/api/session-store";
+import { AppProviders } from "@/features/shell/components/app-providers";
+import { setPreferences, type LanguagePreference } from "@/lib/preferences";
+
+import { createFakeServices, type FakeServices } from "./fake-services";
+import { createServerClient } from "./server-client";
+
+export const server = createServerClient(getApiUrl());
+
+type RenderAppOptions = {
+  route?: string;
+  /** From `server.createSession()`. Without it the app starts as the stored state says. */
+  session?: Session;
+  language?: LanguagePreference;
+  services?: FakeServices;
+};
+
+export type RenderedApp = {
+  user: ReturnType<typeof userEvent.setup>;
+  services: FakeServices;
+  api: Api;
+  getPathname(): string;
+  /** Unmounts the app and starts it again with the same storage and services. */
+  restart(route?: string): Promise<RenderedApp>;
+};
+
+/** Renders the whole app against the dev server, and waits until its first screen is mounted. */
+export async function renderApp({
+  route = "/",
+  session,
+  language,
+  services = createFakeServices(),
+}: RenderAppOptions = {}): Promise<RenderedApp> {
+  if (language) setPreferences({ language });
+  if (session) {
+    await services.secureStorage.setItem(SESSION_TOKEN_KEY, session.sessionToken);
+    await AsyncStorage.setItem(SESSION_USER_KEY, JSON.stringify(session.user));
+  }
+
+  const api = createApi(services.secureStorage);
+  const view = await renderRouter("./src/app", {
+    initialUrl: route,
+    wrapper: ({ children }) => (
+      <AppProviders services={services} api={api}>
+        {children}
+      </AppProviders>
+    ),
+  });
+  // `renderRouter` installs fake timers, under which `findBy` gives up before the server answers.
+  jest.useRealTimers();
+  await waitFor(() => expect(view.toJSON()).not.toBeNull());
+
+  return {
+    user: userEvent.setup(),
+    services,
+    api,
+    getPathname: view.getPathname,
+    async restart(nextRoute) {
+      await view.unmount();
+      return renderApp({ route: nextRoute, services });
+    },
+  };
+}
