@@ -1,13 +1,14 @@
 import { isAxiosError } from "axios";
 
-export type FieldError = { field: string; code: string };
+import type { ErrorCode, Schemas } from "./types";
+
+export type FieldError = Schemas["FieldError"];
 
 /** The members of an RFC 9457 problem that the app reads. */
-type Problem = { code: string; errors?: FieldError[]; retryAfterSeconds?: number };
+type Problem = { code: ErrorCode; errors?: FieldError[]; retryAfterSeconds?: number | null };
 
 export class ApiError extends Error {
-  /** The server's problem code, or `offline`, `timeout` or `unknown`. */
-  readonly code: string;
+  readonly code: ErrorCode;
   /** Undefined when no response arrived, in which case a write may still have been applied. */
   readonly status: number | undefined;
   readonly fieldErrors: FieldError[];
@@ -23,7 +24,7 @@ export class ApiError extends Error {
   }
 }
 
-export function hasErrorCode(error: unknown, ...codes: string[]): error is ApiError {
+export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): boolean {
   return error instanceof ApiError && codes.includes(error.code);
 }
 
