@@ -109,7 +109,8 @@ CREATE TABLE listings (
     agreement_id     BLOB NOT NULL REFERENCES agreements (id) ON DELETE CASCADE,
     user_id          BLOB NOT NULL REFERENCES users (id),
     scope            TEXT NOT NULL CHECK (scope IN ('mine', 'shared')),
-    updated_at       TEXT NOT NULL,
+    -- Unix time in milliseconds.
+    updated_at       INTEGER NOT NULL,
     -- The range of versions that the party may read.
     first_version    INTEGER NOT NULL,
     last_version     INTEGER NOT NULL,

@@ -1,6 +1,8 @@
 //! The Consta server: the JSON API of the app, and the pages that participants open from a link.
 
 pub mod accounts;
+pub mod activity;
+pub mod agreements;
 pub mod attachments;
 pub mod auth;
 pub mod clock;
@@ -20,6 +22,8 @@ pub mod limits;
 pub mod live_updates;
 pub mod money;
 pub mod openapi;
+pub mod participants;
+pub mod payments;
 pub mod rate_limit;
 pub mod routes;
 pub mod startup;

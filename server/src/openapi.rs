@@ -2,10 +2,11 @@
 
 use actix_web::App;
 use utoipa::OpenApi;
-use utoipa::openapi::security::{Http, HttpAuthScheme, SecurityScheme};
+use utoipa::openapi::security::{ApiKey, ApiKeyValue, Http, HttpAuthScheme, SecurityScheme};
 use utoipa::openapi::{self, Content, InfoBuilder, Ref, RefOr, ResponseBuilder};
 use utoipa_actix_web::AppExt;
 
+use crate::agreements::RECEIPT_TOKEN_HEADER;
 use crate::error::Problem;
 use crate::live_updates::{ClientMessage, ServerMessage};
 use crate::routes;
@@ -25,13 +26,17 @@ pub fn build_document() -> openapi::OpenApi {
         .title("Consta API")
         .version(env!("CARGO_PKG_VERSION"))
         .build();
+    let receipt_header = ApiKey::Header(ApiKeyValue::new(RECEIPT_TOKEN_HEADER));
     document
         .components
         .get_or_insert_default()
-        .add_security_scheme(
-            "session",
-            SecurityScheme::Http(Http::new(HttpAuthScheme::Bearer)),
-        );
+        .add_security_schemes_from_iter([
+            (
+                "session",
+                SecurityScheme::Http(Http::new(HttpAuthScheme::Bearer)),
+            ),
+            ("receipt", SecurityScheme::ApiKey(receipt_header)),
+        ]);
 
     for path in document.paths.paths.values_mut() {
         let operations = [

@@ -1,5 +1,6 @@
 //! Users and their profiles.
 
+mod deletion;
 mod email_address;
 mod profile;
 mod routes;
@@ -10,6 +11,7 @@ use uuid::Uuid;
 use crate::database::WriteTransaction;
 use crate::error::Result;
 use crate::language::Language;
+pub use deletion::delete_account_with_code;
 pub use email_address::EmailAddress;
 pub use profile::{ProfileUpdate, User, load_user, update_user};
 pub use routes::configure;

@@ -1,13 +1,16 @@
-use actix_web::{get, patch, web};
+use actix_web::{HttpResponse, delete, get, patch, web};
 use utoipa_actix_web::service_config::ServiceConfig;
 
-use super::{ProfileUpdate, User, load_user, update_user};
+use super::{ProfileUpdate, User, deletion, load_user, update_user};
 use crate::auth::AuthenticatedUser;
 use crate::error::Result;
 use crate::state::AppState;
 
 pub fn configure(config: &mut ServiceConfig) {
-    config.service(get_profile).service(update_profile);
+    config
+        .service(delete_account)
+        .service(get_profile)
+        .service(update_profile);
 }
 
 #[utoipa::path(
@@ -43,4 +46,15 @@ async fn update_profile(
         })
         .await?;
     Ok(web::Json(user))
+}
+
+/// Deletes the account. Other parties keep the finalized agreements that they hold.
+#[utoipa::path(responses((status = NO_CONTENT)), security(("session" = [])))]
+#[delete("/me")]
+async fn delete_account(
+    state: web::Data<AppState>,
+    user: AuthenticatedUser,
+) -> Result<HttpResponse> {
+    deletion::delete_account(&state, user.id, user.email).await?;
+    Ok(HttpResponse::NoContent().finish())
 }

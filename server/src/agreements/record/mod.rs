@@ -1,0 +1,185 @@
+//! Everything stored about one agreement. It is private: `Access` decides what a viewer gets of it.
+
+mod load;
+mod status;
+
+use chrono::{DateTime, Utc};
+use serde::{Deserialize, Serialize};
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use super::content::AgreementContent;
+use super::snapshot::Snapshot;
+use crate::attachments::StoredAttachment;
+use crate::error::{Error, ErrorCode, FieldErrorCode, Result};
+use crate::payments::StoredPayment;
+pub use load::{RecordKey, load_record};
+pub use status::{AgreementStatus, ParticipantStatus};
+
+#[derive(Debug, Default, Deserialize)]
+pub struct Record {
+    pub id: Uuid,
+    pub author_id: Uuid,
+    /// `None` once the author has deleted their account.
+    pub author_email: Option<String>,
+    pub author_display_name: Option<String>,
+    /// `None` once the agreement is finalized, or the draft deleted.
+    pub draft: Option<AgreementContent>,
+    pub lock_version: i64,
+    pub save_mutation_id: Uuid,
+    pub ai_drafted: bool,
+    pub share_token: Option<String>,
+    pub share_token_version: i64,
+    pub cancelled_at: Option<DateTime<Utc>>,
+    pub updated_at: DateTime<Utc>,
+    /// Oldest first, like `responses` and `payments`.
+    pub versions: Vec<Version>,
+    pub slots: Vec<Slot>,
+    pub responses: Vec<Response>,
+    pub payments: Vec<StoredPayment>,
+    /// Every file uploaded to the agreement, whether or not a version names it.
+    pub uploads: Vec<StoredAttachment>,
+}
+
+#[derive(Debug, Deserialize)]
+#[serde(try_from = "load::VersionRow")]
+pub struct Version {
+    pub number: i64,
+    pub created_at: DateTime<Utc>,
+    pub content_hash: String,
+    /// The exact text that `content_hash` covers.
+    pub snapshot: String,
+    /// `snapshot`, parsed.
+    pub terms: Snapshot,
+    pub attachments: Vec<StoredAttachment>,
+}
+
+/// A participant's position in the agreement, across the versions that name them.
+#[derive(Debug, Deserialize)]
+pub struct Slot {
+    pub key: Uuid,
+    pub participant_id: Uuid,
+    pub contact: Option<String>,
+    /// Set once the slot is bound.
+    pub user_id: Option<Uuid>,
+    /// The bound user's email; `None` once that user has deleted their account.
+    pub verified_email: Option<String>,
+    pub binding_number: i64,
+    pub first_version: i64,
+    pub last_version: Option<i64>,
+}
+
+#[derive(Debug, Clone, Copy, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type)]
+#[serde(rename_all = "lowercase")]
+#[sqlx(rename_all = "lowercase")]
+pub enum Decision {
+    Confirm,
+    Decline,
+}
+
+#[derive(Debug, Deserialize)]
+pub struct Response {
+    pub id: i64,
+    pub participant_key: Uuid,
+    pub binding_number: i64,
+    pub content_hash: String,
+    pub decision: Decision,
+    pub typed_name: String,
+    pub decline_reason: Option<String>,
+    pub responded_at: DateTime<Utc>,
+}
+
+impl Slot {
+    pub fn is_in_version(&self, number: i64) -> bool {
+        self.first_version <= number && self.last_version.is_none_or(|last| number <= last)
+    }
+
+    pub fn is_removed(&self) -> bool {
+        self.last_version.is_some()
+    }
+
+    /// The bound user, unless they have deleted their account.
+    pub fn party_id(&self) -> Option<Uuid> {
+        self.user_id.filter(|_| self.verified_email.is_some())
+    }
+
+    /// The only email that may respond in this slot, if there is one.
+    pub fn reserved_email(&self) -> Option<&str> {
+        match self.user_id {
+            Some(_) => self.verified_email.as_deref(),
+            None => self
+                .contact
+                .as_deref()
+                .filter(|contact| contact.contains('@')),
+        }
+    }
+}
+
+impl Record {
+    pub fn is_deleted(&self) -> bool {
+        self.draft.is_none() && self.versions.is_empty()
+    }
+
+    pub fn get_current_version(&self) -> Result<&Version> {
+        Ok(self
+            .versions
+            .last()
+            .ok_or(ErrorCode::AgreementNotFinalized)?)
+    }
+
+    pub fn find_version(&self, number: i64) -> Option<&Version> {
+        self.versions
+            .iter()
+            .find(|version| version.number == number)
+    }
+
+    pub fn current_slots(&self) -> impl Iterator<Item = &Slot> {
+        self.slots.iter().filter(|slot| !slot.is_removed())
+    }
+
+    pub fn find_current_slot(&self, participant_id: Uuid) -> Option<&Slot> {
+        self.current_slots()
+            .find(|slot| slot.participant_id == participant_id)
+    }
+
+    pub fn find_slot_by_key(&self, key: Uuid) -> Option<&Slot> {
+        self.slots.iter().find(|slot| slot.key == key)
+    }
+
+    pub fn find_slot_in_version(&self, participant_id: Uuid, number: i64) -> Option<&Slot> {
+        self.slots
+            .iter()
+            .find(|slot| slot.participant_id == participant_id && slot.is_in_version(number))
+    }
+
+    /// Returns the user's current slot, or else the one that was removed last.
+    pub fn find_slot_of_user(&self, user_id: Uuid) -> Option<&Slot> {
+        self.slots
+            .iter()
+            .filter(|slot| slot.party_id() == Some(user_id))
+            .max_by_key(|slot| slot.last_version.unwrap_or(i64::MAX))
+    }
+
+    /// The author and every bound participant, removed ones included, who still have an account.
+    pub fn list_party_ids(&self) -> Vec<Uuid> {
+        let author_id = self.author_email.as_ref().map(|_| self.author_id);
+        let mut party_ids: Vec<Uuid> = self
+            .slots
+            .iter()
+            .filter_map(Slot::party_id)
+            .chain(author_id)
+            .collect();
+        party_ids.sort_unstable();
+        party_ids.dedup();
+        party_ids
+    }
+
+    /// Returns the uploads that `attachment_ids` names, in that order.
+    pub fn select_uploads(&self, attachment_ids: &[Uuid]) -> Result<Vec<StoredAttachment>> {
+        let find_upload = |id: &Uuid| self.uploads.iter().find(|upload| upload.id == *id).cloned();
+        let uploads: Option<Vec<_>> = attachment_ids.iter().map(find_upload).collect();
+        uploads.ok_or_else(|| {
+            Error::invalid_field("attachmentIds", FieldErrorCode::AttachmentNotUploaded)
+        })
+    }
+}

@@ -1,0 +1,296 @@
+//! Reporting, recording and reviewing payments.
+
+use std::sync::Arc;
+
+use serde::Deserialize;
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use super::balance::{Balance, ParticipantBalance};
+use super::payment::{PaymentRole, PaymentStatus, StoredPayment};
+use crate::activity::{EventType, NewEvent};
+use crate::agreements::{
+    Access, Action, Credential, Effects, Money, Notification, Viewer, change_agreement,
+    is_repeated_mutation,
+};
+use crate::database::WriteTransaction;
+use crate::error::{Error, ErrorCode, FieldErrorCode, Result};
+use crate::limits::MAX_PAYMENT_COUNT;
+use crate::money::{Currency, validate_amount};
+use crate::state::AppState;
+
+#[derive(Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct NewPayment {
+    /// The participant who pays or, where the author pays, is paid.
+    pub participant_id: Uuid,
+    pub amount_minor: i64,
+    pub currency: Currency,
+}
+
+/// Adds a claim when the payer calls it, and a received payment when the payee does.
+pub async fn add_payment(
+    state: &Arc<AppState>,
+    credential: Credential,
+    payment_id: Uuid,
+    payment: NewPayment,
+) -> Result<Access> {
+    validate_amount(payment.amount_minor, payment.currency)
+        .map_err(|code| Error::invalid_field("amountMinor", code))?;
+    change_agreement(state, credential, async move |transaction, access| {
+        let record = &access.record;
+        if !access
+            .viewer
+            .is_payment_party(record, payment.participant_id)
+        {
+            return Err(ErrorCode::Forbidden.into());
+        }
+        if let Some(stored) = record
+            .payments
+            .iter()
+            .find(|stored| stored.id == payment_id)
+        {
+            let is_retry = (stored.participant_id, stored.amount_minor, stored.currency)
+                == (
+                    payment.participant_id,
+                    payment.amount_minor,
+                    payment.currency,
+                );
+            return if is_retry {
+                Ok(None)
+            } else {
+                Err(ErrorCode::PaymentConflict.into())
+            };
+        }
+
+        let (action, status) = match access.viewer.find_payment_role(record) {
+            Some(PaymentRole::Payee) => (Action::RecordPayment, PaymentStatus::Received),
+            _ => (Action::ReportPayment, PaymentStatus::Claimed),
+        };
+        access.require_action(action)?;
+        let mut ledger = Ledger::open(transaction, access)?;
+        if ledger.balance.currency != payment.currency {
+            return Err(ErrorCode::PaymentConflict.into());
+        }
+        let participant = ledger.get_participant(payment.participant_id)?;
+        ledger
+            .insert(payment_id, &participant, payment.amount_minor, status)
+            .await?;
+        Ok(Some(ledger.effects))
+    })
+    .await
+}
+
+pub async fn review_payment(
+    state: &Arc<AppState>,
+    credential: Credential,
+    payment_id: Uuid,
+    status: PaymentStatus,
+) -> Result<Access> {
+    change_agreement(state, credential, async move |transaction, access| {
+        let payment = access
+            .record
+            .payments
+            .iter()
+            .find(|payment| payment.id == payment_id);
+        let payment = payment.ok_or(ErrorCode::NotFound)?;
+        if !access
+            .viewer
+            .is_payment_party(&access.record, payment.participant_id)
+        {
+            return Err(ErrorCode::Forbidden.into());
+        }
+        if payment.status == status {
+            return Ok(None);
+        }
+        let is_withdrawal = (payment.status, status)
+            == (PaymentStatus::Claimed, PaymentStatus::Voided)
+            && access.viewer.find_payment_role(&access.record) == Some(PaymentRole::Payer);
+        access.require_action(if is_withdrawal {
+            Action::ReportPayment
+        } else {
+            Action::RecordPayment
+        })?;
+        if !payment.list_next_statuses(access).contains(&status) {
+            return Err(ErrorCode::PaymentConflict.into());
+        }
+        let mut ledger = Ledger::open(transaction, access)?;
+        ledger.update(payment, status).await?;
+        Ok(Some(ledger.effects))
+    })
+    .await
+}
+
+/// Settles what is outstanding, for everyone or for `participant_id`. Open claims that fit are
+/// accepted first, so that no payment counts twice, and the rest is recorded as one payment each.
+pub async fn mark_paid(
+    state: &Arc<AppState>,
+    credential: Credential,
+    mutation_id: Uuid,
+    participant_id: Option<Uuid>,
+) -> Result<Access> {
+    change_agreement(state, credential, async move |transaction, access| {
+        if is_repeated_mutation(transaction, access.record.id, mutation_id).await? {
+            return Ok(None);
+        }
+        access.require_action(Action::RecordPayment)?;
+        let mut ledger = Ledger::open(transaction, access)?;
+        let participants = match participant_id {
+            Some(participant_id) => vec![ledger.get_participant(participant_id)?],
+            None => ledger.balance.participants.clone(),
+        };
+
+        for participant in &participants {
+            let mut outstanding_minor = participant.outstanding_minor;
+            for payment in &access.record.payments {
+                let is_open_claim = payment.participant_id == participant.participant_id
+                    && payment.status == PaymentStatus::Claimed;
+                if is_open_claim && payment.amount_minor <= outstanding_minor {
+                    ledger.update(payment, PaymentStatus::Received).await?;
+                    outstanding_minor -= payment.amount_minor;
+                }
+            }
+            if outstanding_minor > 0 {
+                ledger
+                    .insert(
+                        Uuid::new_v4(),
+                        participant,
+                        outstanding_minor,
+                        PaymentStatus::Received,
+                    )
+                    .await?;
+            }
+        }
+        Ok(Some(ledger.effects))
+    })
+    .await
+}
+
+/// Writes payments, and collects the event and email of each step.
+struct Ledger<'a> {
+    transaction: &'a mut WriteTransaction,
+    access: &'a Access,
+    balance: Balance,
+    payment_count: usize,
+    effects: Effects,
+}
+
+impl<'a> Ledger<'a> {
+    fn open(transaction: &'a mut WriteTransaction, access: &'a Access) -> Result<Self> {
+        let record = &access.record;
+        let balance = access
+            .viewer
+            .find_balance_version(record)
+            .and_then(|version| Balance::calculate(record, version));
+        Ok(Self {
+            transaction,
+            access,
+            balance: balance.ok_or(ErrorCode::PaymentUnavailable)?,
+            payment_count: record.payments.len(),
+            effects: Effects::default(),
+        })
+    }
+
+    fn get_participant(&self, participant_id: Uuid) -> Result<ParticipantBalance> {
+        let participant = self.balance.find_participant(participant_id).cloned();
+        participant.ok_or_else(|| Error::invalid_field("participantId", FieldErrorCode::Invalid))
+    }
+
+    async fn insert(
+        &mut self,
+        id: Uuid,
+        participant: &ParticipantBalance,
+        amount_minor: i64,
+        status: PaymentStatus,
+    ) -> Result<()> {
+        if self.payment_count >= MAX_PAYMENT_COUNT {
+            return Err(ErrorCode::PaymentLimitReached.into());
+        }
+        self.payment_count += 1;
+        let currency = self.balance.currency;
+        let currency_code = currency.code();
+        sqlx::query!(
+            "INSERT INTO payments (agreement_id, id, participant_id, participant_name, amount_minor,
+                                   currency, payer, status, created_at, updated_at)
+             VALUES (?1, ?2, ?3, ?4, ?5, ?6, ?7, ?8, ?9, ?9)",
+            self.access.record.id,
+            id,
+            participant.participant_id,
+            participant.name,
+            amount_minor,
+            currency_code,
+            self.balance.payer,
+            status,
+            self.transaction.now,
+        )
+        .execute(&mut self.transaction.connection)
+        .await?;
+        self.add_step(
+            id,
+            participant.participant_id,
+            &participant.name,
+            Money {
+                amount_minor,
+                currency,
+            },
+            status,
+        )
+    }
+
+    async fn update(&mut self, payment: &StoredPayment, status: PaymentStatus) -> Result<()> {
+        sqlx::query!(
+            "UPDATE payments SET status = ?, updated_at = ? WHERE agreement_id = ? AND id = ?",
+            status,
+            self.transaction.now,
+            self.access.record.id,
+            payment.id,
+        )
+        .execute(&mut self.transaction.connection)
+        .await?;
+        let amount = Money {
+            amount_minor: payment.amount_minor,
+            currency: payment.currency,
+        };
+        self.add_step(
+            payment.id,
+            payment.participant_id,
+            &payment.participant_name,
+            amount,
+            status,
+        )
+    }
+
+    fn add_step(
+        &mut self,
+        payment_id: Uuid,
+        participant_id: Uuid,
+        participant_name: &str,
+        amount: Money,
+        status: PaymentStatus,
+    ) -> Result<()> {
+        let event_type = match status {
+            PaymentStatus::Claimed => EventType::PaidClaim,
+            PaymentStatus::Received => EventType::Paid,
+            PaymentStatus::NotReceived => EventType::PaymentNotReceived,
+            PaymentStatus::Voided => EventType::PaymentVoided,
+        };
+        self.effects.events.push(NewEvent {
+            participant_name: Some(participant_name.to_owned()),
+            amount: Some(amount),
+            ..NewEvent::by_viewer(event_type, self.access)?
+        });
+
+        let record = &self.access.record;
+        let other_side_id = match self.access.viewer {
+            Viewer::Author => record
+                .find_slot_in_version(participant_id, self.balance.version)
+                .and_then(|slot| slot.party_id()),
+            _ => Some(record.author_id),
+        };
+        self.effects.notify(
+            other_side_id,
+            &Notification::PaymentUpdated { payment_id, status },
+        );
+        Ok(())
+    }
+}
