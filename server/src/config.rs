@@ -5,6 +5,7 @@ use std::net::{IpAddr, Ipv4Addr, SocketAddr};
 use std::num::NonZeroU32;
 use std::path::PathBuf;
 use std::str::FromStr;
+use std::time::Duration;
 
 use anyhow::{Context, anyhow, ensure};
 use url::{Host, Url};
@@ -12,6 +13,7 @@ use url::{Host, Url};
 use crate::limits::{MAX_CODE_REQUESTS_PER_ADDRESS, MAX_UNUSED_CODES_PER_ADDRESS};
 
 const DEFAULT_BIND_ADDRESS: SocketAddr = SocketAddr::new(IpAddr::V4(Ipv4Addr::LOCALHOST), 8080);
+const REQUEST_BODY_TIMEOUT: Duration = Duration::from_secs(30);
 
 #[derive(Debug, Clone)]
 pub struct Config {
@@ -27,6 +29,8 @@ pub struct Config {
     pub max_code_requests_per_address: NonZeroU32,
     /// Per email and day. No environment variable changes it.
     pub max_unused_codes_per_address: usize,
+    /// The longest pause within a request body. No environment variable changes it.
+    pub request_body_timeout: Duration,
 }
 
 impl Config {
@@ -41,6 +45,7 @@ impl Config {
             trusted_proxies: Vec::new(),
             max_code_requests_per_address: MAX_CODE_REQUESTS_PER_ADDRESS,
             max_unused_codes_per_address: MAX_UNUSED_CODES_PER_ADDRESS,
+            request_body_timeout: REQUEST_BODY_TIMEOUT,
         }
     }
 

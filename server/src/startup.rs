@@ -87,6 +87,7 @@ pub fn create_app(
         .into_utoipa_app()
         .configure(routes::configure)
         .into_app()
+        .wrap(from_fn(http::enforce_body_timeout))
         .wrap(from_fn(http::add_security_headers))
         .wrap(from_fn(http::log_request))
 }

@@ -1,6 +1,7 @@
 //! The server with stand-ins for mail and drafting, a mailbox page and test logins.
 
 mod mailbox;
+mod seed;
 mod sessions;
 
 use std::net::{IpAddr, TcpListener};
@@ -40,6 +41,9 @@ struct Arguments {
     /// The base of links. The default is the listening address.
     #[arg(long)]
     public_url: Option<Url>,
+    /// Adds maya@example.com and her sample data, unless she exists.
+    #[arg(long)]
+    seed: bool,
 }
 
 #[actix_web::main]
@@ -65,6 +69,9 @@ async fn main() -> anyhow::Result<()> {
         clock: Arc::new(SystemClock),
     };
     let application = build_application(config, dependencies).await?;
+    if arguments.seed {
+        seed::seed_database(&application.state).await?;
+    }
     application.handle_signals()?;
 
     let state = application.state.clone();

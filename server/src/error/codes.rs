@@ -12,6 +12,7 @@ pub enum ErrorCode {
     LinkNotFound,
     ValidationFailed,
     BodyTooLarge,
+    RequestTimeout,
     RateLimited,
     Internal,
 
@@ -85,6 +86,7 @@ impl ErrorCode {
             | PaymentTermsLocked
             | AttachmentConflict => StatusCode::CONFLICT,
             BodyTooLarge | FileTooLarge => StatusCode::PAYLOAD_TOO_LARGE,
+            RequestTimeout => StatusCode::REQUEST_TIMEOUT,
             FileTypeUnsupported => StatusCode::UNSUPPORTED_MEDIA_TYPE,
             ValidationFailed | CodeInvalid | CodeExpired | DisplayNameRequired
             | RevisionUnchanged | DraftLimitReached | VersionLimitReached | PaymentLimitReached

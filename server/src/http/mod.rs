@@ -1,9 +1,11 @@
 //! Behavior that every route shares.
 
+mod body_timeout;
 mod extractors;
 mod request_log;
 mod security_headers;
 
+pub use body_timeout::enforce_body_timeout;
 pub use extractors::{configure_extractors, refuse_unknown_route};
 pub use request_log::log_request;
 pub use security_headers::add_security_headers;

@@ -2,3 +2,6 @@
 
 mod auth;
 mod harness;
+mod http;
+mod live_socket;
+mod profile;

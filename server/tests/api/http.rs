@@ -1,0 +1,115 @@
+use std::time::Duration;
+
+use reqwest::Method;
+use serde_json::json;
+use tokio::io::{AsyncReadExt, AsyncWriteExt};
+use tokio::net::TcpStream;
+
+use crate::harness::{TIMEOUT, TestApp, TestResponse, send_request};
+
+async fn post_raw_json(app: &TestApp, body: String) -> TestResponse {
+    let request = app.anonymous.build_request(Method::POST, "/auth/code");
+    send_request(
+        request
+            .header("content-type", "application/json")
+            .body(body),
+    )
+    .await
+}
+
+#[actix_web::test]
+async fn health_answers_when_the_database_does() {
+    let app = TestApp::start().await;
+    app.anonymous.get("/health").await.expect_status(200);
+
+    app.state.database.readers.close().await;
+
+    app.anonymous
+        .get("/health")
+        .await
+        .expect_problem(500, "internal");
+}
+
+#[actix_web::test]
+async fn unknown_route_is_a_problem() {
+    let app = TestApp::start().await;
+
+    app.anonymous
+        .post("/unknown", json!({}))
+        .await
+        .expect_problem(404, "not_found");
+}
+
+#[actix_web::test]
+async fn malformed_json_is_a_validation_problem() {
+    let app = TestApp::start().await;
+
+    for body in ["", "{", "[]", r#"{"email":1}"#] {
+        post_raw_json(&app, body.to_owned())
+            .await
+            .expect_problem(422, "validation_failed");
+    }
+}
+
+#[actix_web::test]
+async fn json_body_holds_at_most_128_kib() {
+    let app = TestApp::start().await;
+    let body = r#"{"email":"ana@example.com"}"#;
+    let pad_body = |size: usize| body.to_owned() + &" ".repeat(size - body.len());
+
+    post_raw_json(&app, pad_body(128 * 1024))
+        .await
+        .expect_status(204);
+    post_raw_json(&app, pad_body(128 * 1024 + 1))
+        .await
+        .expect_problem(413, "body_too_large");
+}
+
+#[actix_web::test]
+async fn successes_and_refusals_carry_the_security_headers_and_a_request_id() {
+    let app = TestApp::start().await;
+
+    for path in ["/health", "/me"] {
+        let response = app.anonymous.get(path).await;
+
+        assert_eq!(response.get_header("cache-control"), "no-store");
+        assert_eq!(response.get_header("x-content-type-options"), "nosniff");
+        assert_eq!(response.get_header("referrer-policy"), "same-origin");
+        assert_eq!(response.get_header("x-robots-tag"), "noindex");
+        assert!(
+            response
+                .get_header("content-security-policy")
+                .contains("frame-ancestors 'none'")
+        );
+        assert!(
+            response
+                .get_header("strict-transport-security")
+                .starts_with("max-age=")
+        );
+        assert_eq!(response.get_header("x-request-id").len(), 16);
+    }
+}
+
+#[actix_web::test]
+async fn stalled_body_gets_a_timeout_and_its_connection_is_closed() {
+    let app = TestApp::start_with_config(|config| {
+        config.request_body_timeout = Duration::from_millis(50)
+    })
+    .await;
+    let mut stream = TcpStream::connect(app.base_url.trim_start_matches("http://"))
+        .await
+        .unwrap();
+    let partial_request = "POST /auth/code HTTP/1.1\r\nHost: localhost\r\n\
+                           Content-Type: application/json\r\nContent-Length: 100\r\n\r\n{";
+
+    stream.write_all(partial_request.as_bytes()).await.unwrap();
+
+    let mut response = String::new();
+    tokio::time::timeout(TIMEOUT, stream.read_to_string(&mut response))
+        .await
+        .unwrap()
+        .unwrap();
+    assert!(response.starts_with("HTTP/1.1 408"), "{response}");
+    assert!(response.contains("request_timeout"), "{response}");
+    app.anonymous.get("/health").await.expect_status(200);
+}
