@@ -2,8 +2,6 @@ import { Directory, File, Paths } from "expo-file-system";
 
 import { fileStorage } from "./file-storage";
 
-jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
-
 // The library's classes run for real, over the in-memory native module that it ships for Jest.
 const DOWNLOAD_REQUEST = { url: "https://consta.test/file", fileName: "quote.pdf" };
 
