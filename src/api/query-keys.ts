@@ -17,6 +17,9 @@ export const queryKeys = {
 
   links: ["link"],
   link: (shareToken: string) => ["link", shareToken],
+
+  deviceCopy: (localName: string | undefined) => ["device-copy", localName],
+  attachmentFile: (attachmentId: string) => ["attachment-file", attachmentId],
 } as const;
 
 /** Refetches whatever shows the agreement. Links are keyed by share token, so all are included. */

@@ -29,6 +29,8 @@ export default function RootLayout(): ReactElement {
         >
           <Stack.Screen name="display-name" options={stack.HEADERLESS_OPTIONS} />
         </Stack.Protected>
+
+        <Stack.Screen name="attachment" options={stack.VIEWER_OPTIONS} />
       </Stack>
     </NavigationFrame>
   );

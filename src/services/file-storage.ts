@@ -1,5 +1,6 @@
 import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths } from "expo-file-system";
+import { Image } from "expo-image";
 
 import { runWithStallTimeout } from "@/lib/stall-timeout";
 
@@ -51,6 +52,7 @@ export const fileStorage: FileStorage = {
   async clearDownloads() {
     const directory = getDownloadsDirectory();
     if (directory.exists) directory.delete();
+    await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
   },
 };
 

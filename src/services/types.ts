@@ -57,6 +57,7 @@ export type FileStorage = {
   appendToForm(form: FormData, fieldName: string, part: UploadPart): Promise<void>;
   /** Resolves to a URI in the cache. Rejects on a non-2xx status or a stalled transfer. */
   downloadFile(request: DownloadRequest): Promise<string>;
+  /** Also empties the image cache, so that nothing of an account outlives its sign-out. */
   clearDownloads(): Promise<void>;
 };
 

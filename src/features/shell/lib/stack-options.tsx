@@ -19,6 +19,11 @@ export const HEADERLESS_OPTIONS: NativeStackNavigationOptions = { headerShown: f
 
 export const MODAL_OPTIONS: NativeStackNavigationOptions = { presentation: "modal" };
 
+export const VIEWER_OPTIONS: NativeStackNavigationOptions = {
+  presentation: "fullScreenModal",
+  headerShown: false,
+};
+
 type ScreenLayoutProps = { options: NativeStackNavigationOptions; children: ReactElement };
 
 /** An iOS modal covers the root sheet host, so each modal screen gets its own. */

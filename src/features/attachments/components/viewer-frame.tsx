@@ -1,0 +1,83 @@
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { StyleSheet } from "react-native-unistyles";
+
+import { Button, IconButton, Text } from "@/components";
+import { useTranslation } from "@/i18n";
+import { goBack } from "@/lib/navigation";
+
+import { useShareAttachment } from "../hooks/use-share-attachment";
+import type { DraftAttachment } from "../lib/draft-attachment";
+
+type ViewerFrameProps = {
+  attachment: DraftAttachment;
+  /** The attachment's local file, once the viewer has it. */
+  fileUri?: string;
+  /** Shown between the content and the main action. */
+  controls?: ReactNode;
+  children: ReactNode;
+};
+
+/** It draws its own header, because a long file name must shrink beside the close button. */
+export function ViewerFrame({
+  attachment,
+  fileUri,
+  controls,
+  children,
+}: ViewerFrameProps): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { shareAttachment, isSharing } = useShareAttachment(attachment, fileUri);
+
+  return (
+    <View style={styles.frame(insets.top, insets.bottom)}>
+      <View style={styles.header}>
+        <IconButton icon="x" label={t("common.close")} onPress={goBack} />
+        <Text
+          role="heading"
+          variant="header"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          style={styles.title}
+        >
+          {attachment.fileName}
+        </Text>
+      </View>
+      <View style={styles.content}>{children}</View>
+      <View style={styles.footer}>
+        {controls}
+        <Button
+          variant="secondary"
+          icon="share"
+          label={t("attachments.viewer.openElsewhere")}
+          isLoading={isSharing}
+          onPress={shareAttachment}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  frame: (topInset: number, bottomInset: number) => ({
+    flex: 1,
+    paddingTop: topInset,
+    paddingBottom: bottomInset,
+    backgroundColor: theme.colors.background,
+  }),
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: theme.space.md,
+    paddingVertical: theme.space.md,
+    paddingHorizontal: theme.space.page,
+  },
+  title: { flex: 1 },
+  content: { flex: 1, justifyContent: "center", overflow: "hidden" },
+  footer: {
+    gap: theme.space.md,
+    paddingVertical: theme.space.md,
+    paddingHorizontal: theme.space.page,
+  },
+}));
