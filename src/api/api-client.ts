@@ -3,12 +3,16 @@ import axios, { isAxiosError, isCancel, type AxiosInstance } from "axios";
 
 import { ApiError, toApiError } from "./api-error";
 import { getApiUrl } from "./api-url";
+import type { ReceiptTokens } from "./receipt-tokens";
 import type { SessionStore } from "./session-store";
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
 /** Every request rejects with an `ApiError`, except one that its caller cancelled. */
-export function createApiClient(sessionStore: SessionStore): AxiosInstance {
+export function createApiClient(
+  sessionStore: SessionStore,
+  receiptTokens: ReceiptTokens,
+): AxiosInstance {
   const client = axios.create({
     baseURL: getApiUrl(),
     timeout: REQUEST_TIMEOUT_MS,
@@ -23,6 +27,7 @@ export function createApiClient(sessionStore: SessionStore): AxiosInstance {
   client.interceptors.request.use((config) => {
     if (!onlineManager.isOnline()) throw new ApiError({ code: "offline" });
     config.headers.Authorization ??= getAuthorization();
+    config.headers.set(receiptTokens.getHeaders(config.url ?? ""));
     return config;
   });
 

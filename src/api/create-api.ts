@@ -5,6 +5,7 @@ import type { SecureStorage } from "@/services";
 
 import { createApiClient } from "./api-client";
 import { persistQueries, type QueryPersistence } from "./query-persistence";
+import { createReceiptTokens, type ReceiptTokens } from "./receipt-tokens";
 import { createSessionStore, type SessionStore } from "./session-store";
 
 /** What a feature keeps on the device for the signed-in account. */
@@ -19,6 +20,7 @@ export type Api = {
   client: AxiosInstance;
   queryClient: QueryClient;
   sessionStore: SessionStore;
+  receiptTokens: ReceiptTokens;
   accountData: Set<AccountData>;
   /** Restores the session and its cached queries, and follows later account changes. */
   start(): Promise<void>;
@@ -27,6 +29,7 @@ export type Api = {
 
 export function createApi(secureStorage: SecureStorage): Api {
   const sessionStore = createSessionStore(secureStorage);
+  const receiptTokens = createReceiptTokens(secureStorage, sessionStore);
   const queryClient = createQueryClient();
   let persistence: QueryPersistence | undefined;
   let unsubscribe: (() => void) | undefined;
@@ -38,9 +41,10 @@ export function createApi(secureStorage: SecureStorage): Api {
   }
 
   return {
-    client: createApiClient(sessionStore),
+    client: createApiClient(sessionStore, receiptTokens),
     queryClient,
     sessionStore,
+    receiptTokens,
     accountData: new Set(),
 
     async start() {

@@ -1,0 +1,55 @@
+import type { SecureStorage } from "@/services";
+
+import type { SessionStore } from "./session-store";
+
+/**
+ * The credentials of participants who responded with an emailed code instead of a session.
+ * Each is visible only to the account, or the signed-out state, in which it was saved.
+ */
+export type ReceiptTokens = {
+  save(agreementId: string, receiptToken: string): Promise<void>;
+  /** Reads the stored token into memory. Resolves to false when there is none. */
+  restore(agreementId: string): Promise<boolean>;
+  remove(agreementId: string): Promise<void>;
+  /** Returns the header for a request to `path`, if it names an agreement with a token in memory. */
+  getHeaders(path: string): Record<string, string>;
+};
+
+export function createReceiptTokens(
+  secureStorage: SecureStorage,
+  sessionStore: SessionStore,
+): ReceiptTokens {
+  const tokensByKey = new Map<string, string>();
+
+  function buildKey(agreementId: string): string {
+    const accountId = sessionStore.getState().session?.user.id ?? "signed-out";
+    return `receipt-token.${accountId}.${agreementId}`;
+  }
+
+  return {
+    async save(agreementId, receiptToken) {
+      const key = buildKey(agreementId);
+      tokensByKey.set(key, receiptToken);
+      await secureStorage.setItem(key, receiptToken);
+    },
+
+    async restore(agreementId) {
+      const key = buildKey(agreementId);
+      const receiptToken = tokensByKey.get(key) ?? (await secureStorage.getItem(key));
+      if (receiptToken) tokensByKey.set(key, receiptToken);
+      return Boolean(receiptToken);
+    },
+
+    async remove(agreementId) {
+      const key = buildKey(agreementId);
+      tokensByKey.delete(key);
+      await secureStorage.removeItem(key);
+    },
+
+    getHeaders(path): Record<string, string> {
+      const agreementId = /^\/agreements\/([^/?]+)/.exec(path)?.[1];
+      const receiptToken = agreementId && tokensByKey.get(buildKey(agreementId));
+      return receiptToken ? { "X-Receipt-Token": receiptToken } : {};
+    },
+  };
+}
