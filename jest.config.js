@@ -26,5 +26,7 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject("ios"), createProject("android")],
+  globalSetup: "<rootDir>/test/global-setup.ts",
+  globalTeardown: "<rootDir>/test/global-teardown.ts",
   testTimeout: 120_000,
 };
