@@ -2,6 +2,8 @@ import type { QueryClient } from "@tanstack/react-query";
 
 /** Every key is built here, so that `invalidateAgreement` knows what an agreement appears in. */
 export const queryKeys = {
+  profile: ["profile"],
+
   /** The prefix of everything that spans agreements. */
   collections: ["collections"],
   list: (scope: string) => ["collections", "list", scope],

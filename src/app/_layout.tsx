@@ -1,7 +1,8 @@
 import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 
-import { useOptionalUser } from "@/api";
+import { useEntryRoute } from "@/features/auth/hooks/use-entry-route";
+import { useProfileSync } from "@/features/auth/hooks/use-profile-sync";
 import { NavigationFrame } from "@/features/shell/components/navigation-frame";
 import * as stack from "@/features/shell/lib/stack-options";
 
@@ -9,24 +10,25 @@ export { CrashScreen as ErrorBoundary } from "@/features/shell/screens/crash-scr
 
 // A route that is missing from this list is reachable without signing in.
 export default function RootLayout(): ReactElement {
-  const user = useOptionalUser();
-  const hasProfile = Boolean(user?.displayName);
+  const entryRoute = useEntryRoute();
+  useProfileSync();
 
   return (
     <NavigationFrame>
       <Stack screenOptions={stack.SCREEN_OPTIONS} screenLayout={stack.renderScreenLayout}>
-        <Stack.Protected guard={hasProfile} redirectTo={user ? "display-name" : "welcome"}>
+        <Stack.Protected guard={entryRoute === "(tabs)"} redirectTo={entryRoute}>
           <Stack.Screen name="(tabs)" options={stack.HEADERLESS_OPTIONS} />
+          <Stack.Screen name="settings/about" />
+          <Stack.Screen name="settings/name" />
         </Stack.Protected>
 
-        <Stack.Protected guard={!user} redirectTo={hasProfile ? "(tabs)" : "display-name"}>
+        <Stack.Protected guard={entryRoute === "welcome"} redirectTo={entryRoute}>
           <Stack.Screen name="welcome" options={stack.HEADERLESS_OPTIONS} />
         </Stack.Protected>
-
-        <Stack.Protected
-          guard={Boolean(user) && !hasProfile}
-          redirectTo={user ? "(tabs)" : "welcome"}
-        >
+        <Stack.Protected guard={entryRoute === "sign-in-code"} redirectTo={entryRoute}>
+          <Stack.Screen name="sign-in-code" />
+        </Stack.Protected>
+        <Stack.Protected guard={entryRoute === "display-name"} redirectTo={entryRoute}>
           <Stack.Screen name="display-name" options={stack.HEADERLESS_OPTIONS} />
         </Stack.Protected>
 

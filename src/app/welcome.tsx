@@ -1,11 +1,1 @@
-import type { ReactElement } from "react";
-
-import { BrandMark, Screen } from "@/components";
-
-export default function Route(): ReactElement {
-  return (
-    <Screen hasHeader={false}>
-      <BrandMark />
-    </Screen>
-  );
-}
+export { WelcomeScreen as default } from "@/features/auth/screens/welcome-screen";

@@ -4,12 +4,13 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from "@gorhom/bottom-sheet";
-import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from "react";
-import { BackHandler, Keyboard, Platform, View } from "react-native";
+import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
+import { Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 
 import { useTranslation } from "@/i18n";
+import { useAndroidBack } from "@/lib/use-android-back";
 
 import { IconButton } from "./icon-button";
 import { Text } from "./text";
@@ -105,18 +106,6 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   return (
     <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} />
   );
-}
-
-function useAndroidBack(onBack: () => void): void {
-  const handleBack = useEffectEvent(onBack);
-  useEffect(() => {
-    if (Platform.OS !== "android") return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      handleBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
 }
 
 const styles = StyleSheet.create((theme) => ({

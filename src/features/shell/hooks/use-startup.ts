@@ -3,6 +3,7 @@ import { useEffect, useState } from "react";
 
 import type { Api } from "@/api";
 import { loadIconFont } from "@/components";
+import { useSignInStore } from "@/features/auth/lib/sign-in-store";
 import { usePreferences } from "@/lib/preferences";
 import { applyAppearance } from "@/styles/appearance";
 
@@ -13,9 +14,12 @@ export function useStartup(api: Api): boolean {
 
   useEffect(() => {
     // Unreadable storage leaves the defaults and the sign-in screen, not an endless splash.
-    void Promise.allSettled([api.start(), usePreferences.persist.rehydrate(), loadIconFont()]).then(
-      () => setIsReady(true),
-    );
+    void Promise.allSettled([
+      api.start(),
+      usePreferences.persist.rehydrate(),
+      useSignInStore.persist.rehydrate(),
+      loadIconFont(),
+    ]).then(() => setIsReady(true));
     return api.stop;
   }, [api]);
 

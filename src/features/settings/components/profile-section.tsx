@@ -1,0 +1,27 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+
+import { useCurrentUser } from "@/api";
+import { Avatar, IconTile, ListRow, RowGroup } from "@/components";
+import { useTranslation } from "@/i18n";
+
+export function ProfileSection(): ReactElement {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const displayName = user.displayName ?? "";
+
+  return (
+    <RowGroup>
+      <ListRow
+        leading={<Avatar name={displayName} />}
+        label={displayName}
+        description={user.email}
+      />
+      <ListRow
+        leading={<IconTile icon="user" />}
+        label={t("settings.name.label")}
+        onPress={() => router.push("/settings/name")}
+      />
+    </RowGroup>
+  );
+}
