@@ -5,9 +5,9 @@ use std::time::Duration;
 use actix_web::web;
 use tokio::task::JoinSet;
 
-use crate::auth;
 use crate::error::Result;
 use crate::state::AppState;
+use crate::{attachments, auth};
 
 const CLEANUP_INTERVAL: Duration = Duration::from_secs(10 * 60);
 
@@ -19,6 +19,12 @@ pub fn spawn_jobs(state: &web::Data<AppState>) -> JoinSet<()> {
         "delete_expired_credentials",
         CLEANUP_INTERVAL,
         |state| async move { auth::delete_expired_credentials(&state).await },
+    ));
+    jobs.spawn(repeat_job(
+        state.clone(),
+        "delete_unreferenced_files",
+        attachments::CLEANUP_INTERVAL,
+        |state| async move { attachments::delete_unreferenced_files(&state).await },
     ));
     jobs
 }

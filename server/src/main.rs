@@ -5,6 +5,7 @@ use std::sync::Arc;
 use anyhow::Context;
 use consta_server::clock::SystemClock;
 use consta_server::config::{Config, Environment};
+use consta_server::drafting::{DraftingSettings, OpenAiDraftingService};
 use consta_server::email::SmtpMailer;
 use consta_server::startup::build_application;
 use consta_server::state::Dependencies;
@@ -29,6 +30,10 @@ async fn serve(environment: &Environment) -> anyhow::Result<()> {
     let dependencies = Dependencies {
         mailer: Arc::new(SmtpMailer::from_environment(environment)?),
         clock: Arc::new(SystemClock),
+        drafting_service: match DraftingSettings::from_environment(environment)? {
+            Some(settings) => Some(Arc::new(OpenAiDraftingService::new(settings)?)),
+            None => None,
+        },
     };
     let log_filter = environment.get("RUST_LOG", |text| EnvFilter::try_new(text))?;
     tracing_subscriber::fmt()

@@ -9,5 +9,6 @@ pub fn configure(config: &mut ServiceConfig) {
     crate::accounts::configure(config);
     crate::auth::configure(config);
     crate::live_updates::configure(config);
+    crate::drafting::configure(config);
     crate::health::configure(config);
 }

@@ -3,14 +3,20 @@ use std::sync::Arc;
 use anyhow::Context;
 use tokio::sync::Notify;
 use tokio_util::sync::CancellationToken;
+use uuid::Uuid;
 
+use crate::attachments::AttachmentStore;
 use crate::auth::codes::CodeGuards;
+use crate::blocking::BlockingQueue;
 use crate::clock::Clock;
 use crate::config::Config;
 use crate::database::Database;
+use crate::drafting::{self, DraftingService};
 use crate::email::Mailer;
+use crate::exports::RecordSigner;
 use crate::keys::{Keys, create_private_directory};
 use crate::live_updates::LiveUpdates;
+use crate::rate_limit::RateLimiter;
 
 pub const DATABASE_FILE_NAME: &str = "consta.db";
 
@@ -18,12 +24,19 @@ pub const DATABASE_FILE_NAME: &str = "consta.db";
 pub struct Dependencies {
     pub mailer: Arc<dyn Mailer>,
     pub clock: Arc<dyn Clock>,
+    /// `None` when the operator has set no drafting endpoint.
+    pub drafting_service: Option<Arc<dyn DraftingService>>,
 }
 
 /// What every request and background job shares. Handlers take it as `web::Data<AppState>`.
 pub struct AppState {
     pub database: Database,
     pub keys: Keys,
+    pub record_signer: Arc<RecordSigner>,
+    pub pdf_queue: BlockingQueue,
+    pub attachment_store: AttachmentStore,
+    pub drafting_service: Option<Arc<dyn DraftingService>>,
+    pub drafting_limiter: RateLimiter<Uuid>,
     pub code_guards: CodeGuards,
     pub live_updates: LiveUpdates,
     /// Call `notify_one` after committing outbox rows, so that they are sent without delay.
@@ -47,6 +60,12 @@ impl AppState {
                 .await
                 .context("failed to open the database in DATA_DIRECTORY")?,
             keys: Keys::load(directory)?,
+            record_signer: Arc::new(RecordSigner::load(directory)?),
+            pdf_queue: BlockingQueue::default(),
+            attachment_store: AttachmentStore::open(directory)
+                .context("failed to create the attachment directories in DATA_DIRECTORY")?,
+            drafting_service: dependencies.drafting_service,
+            drafting_limiter: drafting::create_rate_limiter(clock.clone()),
             code_guards: CodeGuards::new(&config, clock.clone()),
             live_updates: LiveUpdates::default(),
             outbox_signal: Notify::new(),

@@ -21,6 +21,7 @@ use consta_server::startup::{
     KEEP_ALIVE_TIMEOUT, REQUEST_HEAD_TIMEOUT, build_application, create_app,
 };
 use consta_server::state::Dependencies;
+use consta_test_support::FakeDraftingService;
 use url::Url;
 
 use mailbox::Mailbox;
@@ -67,6 +68,7 @@ async fn main() -> anyhow::Result<()> {
     let dependencies = Dependencies {
         mailer: mailbox.clone(),
         clock: Arc::new(SystemClock),
+        drafting_service: Some(Arc::new(FakeDraftingService)),
     };
     let application = build_application(config, dependencies).await?;
     if arguments.seed {

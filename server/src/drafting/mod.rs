@@ -1,9 +1,11 @@
 //! Turns the text of a conversation into a draft, through the operator's language model.
 
 mod openai;
+mod routes;
 mod service;
 mod suggestion;
 
 pub use openai::{DraftingSettings, OpenAiDraftingService};
+pub use routes::{configure, create_rate_limiter};
 pub use service::{DraftingAnswer, DraftingRequest, DraftingService};
 pub use suggestion::DraftSuggestion;

@@ -1,5 +1,6 @@
 //! The client of an OpenAI-compatible chat completions endpoint.
 
+use std::str::FromStr;
 use std::time::Duration;
 
 use anyhow::{Context, anyhow, ensure};
@@ -13,6 +14,7 @@ use serde_json::{Value, json};
 use url::Url;
 
 use super::{DraftingAnswer, DraftingRequest, DraftingService};
+use crate::config::{Environment, has_loopback_host};
 use crate::language::Language;
 use crate::money::Currency;
 
@@ -27,6 +29,31 @@ pub struct DraftingSettings {
     pub url: Url,
     pub model: String,
     pub api_key: Option<SecretString>,
+}
+
+impl DraftingSettings {
+    /// Returns `None` while `DRAFTING_URL` is unset.
+    pub fn from_environment(environment: &Environment) -> anyhow::Result<Option<Self>> {
+        let Some(url) = environment.get("DRAFTING_URL", parse_http_url)? else {
+            return Ok(None);
+        };
+        Ok(Some(Self {
+            url,
+            model: environment.require("DRAFTING_MODEL", String::from_str)?,
+            api_key: environment
+                .get("DRAFTING_API_KEY", String::from_str)?
+                .map(SecretString::from),
+        }))
+    }
+}
+
+fn parse_http_url(text: &str) -> anyhow::Result<Url> {
+    let url = Url::parse(text)?;
+    ensure!(
+        matches!(url.scheme(), "http" | "https"),
+        "expected an http or https URL"
+    );
+    Ok(url)
 }
 
 pub struct OpenAiDraftingService {
@@ -62,10 +89,11 @@ impl OpenAiDraftingService {
             .url
             .set_path(&format!("{base_path}/chat/completions"));
         // A redirect would send the conversation to a host that the operator did not name.
-        let client = Client::builder()
-            .timeout(timeout)
-            .redirect(Policy::none())
-            .build()?;
+        let mut builder = Client::builder().timeout(timeout).redirect(Policy::none());
+        if has_loopback_host(&settings.url) {
+            builder = builder.no_proxy();
+        }
+        let client = builder.build()?;
         Ok(Self { client, settings })
     }
 

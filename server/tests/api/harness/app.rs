@@ -3,9 +3,10 @@ use std::sync::Arc;
 
 use actix_web::web;
 use consta_server::config::Config;
+use consta_server::drafting::DraftingService;
 use consta_server::startup::build_application;
 use consta_server::state::{AppState, Dependencies};
-use consta_test_support::{FakeClock, FakeMailer, create_session};
+use consta_test_support::{FakeClock, FakeDraftingService, FakeMailer, create_session};
 use tempfile::TempDir;
 
 use super::Client;
@@ -29,6 +30,13 @@ impl TestApp {
     }
 
     pub async fn start_with_config(edit_config: impl FnOnce(&mut Config)) -> Self {
+        Self::start_with(edit_config, Some(Arc::new(FakeDraftingService))).await
+    }
+
+    pub async fn start_with(
+        edit_config: impl FnOnce(&mut Config),
+        drafting_service: Option<Arc<dyn DraftingService>>,
+    ) -> Self {
         let listener = TcpListener::bind("127.0.0.1:0").unwrap();
         let base_url = format!("http://{}", listener.local_addr().unwrap());
         let data_directory = TempDir::new().unwrap();
@@ -40,6 +48,7 @@ impl TestApp {
         let dependencies = Dependencies {
             mailer: mailer.clone(),
             clock: clock.clone(),
+            drafting_service,
         };
         let application = build_application(config, dependencies).await.unwrap();
         let state = application.state.clone();
