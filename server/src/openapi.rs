@@ -16,6 +16,11 @@ use crate::routes;
 #[openapi(components(schemas(Problem, ClientMessage, ServerMessage)))]
 struct StandaloneSchemas;
 
+/// The bytes of a file.
+#[derive(utoipa::ToSchema)]
+#[schema(value_type = String, format = Binary)]
+pub struct Binary(pub Vec<u8>);
+
 pub fn build_document() -> openapi::OpenApi {
     let (_, mut document) = App::new()
         .into_utoipa_app()

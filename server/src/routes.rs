@@ -9,6 +9,8 @@ pub fn configure(config: &mut ServiceConfig) {
     crate::accounts::configure(config);
     crate::auth::configure(config);
     crate::live_updates::configure(config);
+    crate::attachments::configure(config);
+    crate::exports::configure(config);
     crate::drafting::configure(config);
     crate::health::configure(config);
 }

@@ -1,15 +1,17 @@
 //! Photos and PDFs of an agreement: upload, storage, download and cleanup.
 
 mod cleanup;
-pub mod download;
+mod download;
 mod file_type;
 mod model;
-pub mod receive;
-pub mod repository;
+mod receive;
+mod repository;
+mod routes;
 mod store;
 mod thumbnail;
 
 pub use cleanup::{CLEANUP_INTERVAL, delete_agreement_files, delete_unreferenced_files};
 pub use file_type::ensure_extension;
 pub use model::{Attachment, AttachmentKind, StoredAttachment};
+pub use routes::configure;
 pub use store::{ATTACHMENT_DIRECTORY_NAME, AttachmentStore};

@@ -25,7 +25,7 @@ pub async fn load_attachments(
     .await?)
 }
 
-pub async fn find_attachment(
+async fn find_attachment(
     executor: impl SqliteExecutor<'_>,
     agreement_id: Uuid,
     attachment_id: Uuid,

@@ -59,13 +59,14 @@
     block(width: 100%, spacing: 0.75em, if line.text == "" { v(0.2em) } else { wrap(line.text) })
   }
   if section.facts.len() > 0 {
-    block(breakable: false, above: 13pt, width: 100%, stroke: (top: hairline), inset: (top: 12pt), grid(
-      columns: (1fr, 1fr, 1fr), gutter: 12pt,
-      ..section.facts.map(fact => {
+    block(breakable: false, above: 13pt, width: 100%, stroke: (top: hairline), inset: (top: 12pt), {
+      grid(columns: (1fr, 1fr), gutter: 12pt, ..section.facts.map(fact => {
         caption(wrap(fact.label))
-        text(size: 12.5pt, weight: 700, wrap(fact.value))
-      }),
-    ))
+        text(size: 15pt, weight: 700, wrap(fact.value))
+      }))
+      if section.notes.len() > 0 { v(5pt) }
+      for note in section.notes { text(size: 9pt, fill: muted, wrap(note)) }
+    })
   }
 })
 
@@ -103,6 +104,7 @@
 
 #set document(title: data.title, author: "Consta")
 #set text(font: text-fonts, size: 10pt, fill: ink, lang: data.language, hyphenate: false, overhang: false)
+#set block(spacing: 6pt)
 #set par(leading: 0.55em, spacing: 6pt)
 #set page(
   paper: "us-letter", margin: (x: 56pt, top: 48pt, bottom: 64pt),

@@ -18,7 +18,7 @@ impl From<&ParticipantContent> for Participant {
 }
 
 impl Access {
-    pub(super) fn build_participants(&self, version: &Version) -> Vec<Participant> {
+    pub(crate) fn build_participants(&self, version: &Version) -> Vec<Participant> {
         let build_participant = |terms: &SnapshotParticipant| {
             let slot = self.record.find_slot_in_version(terms.id, version.number)?;
             Some(self.build_participant(version, terms, slot))

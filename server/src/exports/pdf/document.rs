@@ -45,6 +45,7 @@ pub enum SectionContent {
         title: Option<String>,
         lines: Vec<Line>,
         facts: Vec<Fact>,
+        notes: Vec<String>,
     },
     List {
         rows: Vec<Row>,
