@@ -9,3 +9,7 @@ export function getInitials(name: string): string {
   const initials = letters.length > 1 ? [letters[0], letters.at(-1)] : letters;
   return initials.join("").toUpperCase();
 }
+
+export function truncateCodePoints(text: string, maxLength: number): string {
+  return text.length <= maxLength ? text : Array.from(text).slice(0, maxLength).join("");
+}
