@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 
 import { useEntryRoute } from "@/features/auth/hooks/use-entry-route";
 import { useProfileSync } from "@/features/auth/hooks/use-profile-sync";
+import { DraftsProvider } from "@/features/drafts";
 import { NavigationFrame } from "@/features/shell/components/navigation-frame";
 import * as stack from "@/features/shell/lib/stack-options";
 
@@ -14,26 +15,28 @@ export default function RootLayout(): ReactElement {
   useProfileSync();
 
   return (
-    <NavigationFrame>
-      <Stack screenOptions={stack.SCREEN_OPTIONS} screenLayout={stack.renderScreenLayout}>
-        <Stack.Protected guard={entryRoute === "(tabs)"} redirectTo={entryRoute}>
-          <Stack.Screen name="(tabs)" options={stack.HEADERLESS_OPTIONS} />
-          <Stack.Screen name="settings/about" />
-          <Stack.Screen name="settings/name" />
-        </Stack.Protected>
+    <DraftsProvider>
+      <NavigationFrame>
+        <Stack screenOptions={stack.SCREEN_OPTIONS} screenLayout={stack.renderScreenLayout}>
+          <Stack.Protected guard={entryRoute === "(tabs)"} redirectTo={entryRoute}>
+            <Stack.Screen name="(tabs)" options={stack.HEADERLESS_OPTIONS} />
+            <Stack.Screen name="settings/about" />
+            <Stack.Screen name="settings/name" />
+          </Stack.Protected>
 
-        <Stack.Protected guard={entryRoute === "welcome"} redirectTo={entryRoute}>
-          <Stack.Screen name="welcome" options={stack.HEADERLESS_OPTIONS} />
-        </Stack.Protected>
-        <Stack.Protected guard={entryRoute === "sign-in-code"} redirectTo={entryRoute}>
-          <Stack.Screen name="sign-in-code" />
-        </Stack.Protected>
-        <Stack.Protected guard={entryRoute === "display-name"} redirectTo={entryRoute}>
-          <Stack.Screen name="display-name" options={stack.HEADERLESS_OPTIONS} />
-        </Stack.Protected>
+          <Stack.Protected guard={entryRoute === "welcome"} redirectTo={entryRoute}>
+            <Stack.Screen name="welcome" options={stack.HEADERLESS_OPTIONS} />
+          </Stack.Protected>
+          <Stack.Protected guard={entryRoute === "sign-in-code"} redirectTo={entryRoute}>
+            <Stack.Screen name="sign-in-code" />
+          </Stack.Protected>
+          <Stack.Protected guard={entryRoute === "display-name"} redirectTo={entryRoute}>
+            <Stack.Screen name="display-name" options={stack.HEADERLESS_OPTIONS} />
+          </Stack.Protected>
 
-        <Stack.Screen name="attachment" options={stack.VIEWER_OPTIONS} />
-      </Stack>
-    </NavigationFrame>
+          <Stack.Screen name="attachment" options={stack.VIEWER_OPTIONS} />
+        </Stack>
+      </NavigationFrame>
+    </DraftsProvider>
   );
 }

@@ -1,9 +1,6 @@
 import type { Schemas, User } from "@/api";
 import constants from "@/api/constants.json";
-import {
-  isUploadPending,
-  type DraftAttachment,
-} from "@/features/attachments/lib/draft-attachment";
+import { isUploadPending, type DraftAttachment } from "@/features/attachments/lib/draft-attachment";
 import { toHandles, toHandleTexts } from "@/features/payment-methods";
 import { formatAmount } from "@/lib/money";
 import { countCodePoints, truncateCodePoints } from "@/lib/text";

@@ -2,10 +2,7 @@ import { randomUUID } from "expo-crypto";
 
 import { hasErrorCode } from "@/api";
 import { copyAttachment } from "@/features/attachments/lib/attachment-file";
-import {
-  isUploadPending,
-  type DraftAttachment,
-} from "@/features/attachments/lib/draft-attachment";
+import { isUploadPending, type DraftAttachment } from "@/features/attachments/lib/draft-attachment";
 import { uploadAttachment } from "@/features/attachments/lib/upload-attachment";
 
 import { requireDraft, runAsAccount, type DraftContext } from "./draft-context";
