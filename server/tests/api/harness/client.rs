@@ -11,6 +11,7 @@ pub struct Client {
     http: reqwest::Client,
     pub base_url: String,
     pub session_token: Option<String>,
+    receipt_token: Option<String>,
 }
 
 impl Client {
@@ -29,6 +30,15 @@ impl Client {
             http,
             base_url: base_url.to_owned(),
             session_token,
+            receipt_token: None,
+        }
+    }
+
+    /// A client that presents the token of `receipt`, the answer to a response.
+    pub fn from_receipt(base_url: &str, receipt: &Value) -> Self {
+        Self {
+            receipt_token: receipt["receiptToken"].as_str().map(str::to_owned),
+            ..Self::new(base_url, None)
         }
     }
 
@@ -43,9 +53,10 @@ impl Client {
         let request = self
             .http
             .request(method, format!("{}{path}", self.base_url));
-        match &self.session_token {
-            Some(token) => request.bearer_auth(token),
-            None => request,
+        match (&self.session_token, &self.receipt_token) {
+            (Some(token), _) => request.bearer_auth(token),
+            (None, Some(token)) => request.header("X-Receipt-Token", token),
+            (None, None) => request,
         }
     }
 

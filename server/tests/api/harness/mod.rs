@@ -1,8 +1,10 @@
+mod agreements;
 mod app;
 mod client;
 
 use std::time::{Duration, Instant};
 
+pub use agreements::*;
 pub use app::{START_TIME, TestApp};
 pub use client::{Client, TestResponse, send_request};
 

@@ -1,0 +1,4 @@
+mod receipts;
+mod responses;
+mod slots;
+mod visibility;

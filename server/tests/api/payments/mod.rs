@@ -1,0 +1,4 @@
+mod balance;
+mod options;
+mod overview;
+mod review;
