@@ -52,7 +52,7 @@ pub async fn get_overview(
         SELECT json_object(
             'waitingOnOthersCount', count(*) FILTER (WHERE is_awaiting AND scope = 'mine'),
             'awaitingResponseCount', count(*) FILTER (WHERE is_awaiting AND scope = 'shared'),
-            'totals', (
+            'totals', json((
                 SELECT json_group_array(json_object(
                     'currency', currency, 'receivableMinor', receivable_minor, 'payableMinor', payable_minor
                 ))
@@ -61,7 +61,7 @@ pub async fn get_overview(
                     FROM listings WHERE user_id = ?1 AND receivable_minor + payable_minor > 0
                     GROUP BY currency ORDER BY count(*) DESC, currency
                 )
-            ),
+            )),
             'nextDue', json((
                 SELECT json_object('id', hex(agreement_id), 'title', summary ->> 'title', 'dueDate', due_date)
                 FROM listings WHERE user_id = ?1 AND due_date IS NOT NULL ORDER BY due_date LIMIT 1

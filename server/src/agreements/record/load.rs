@@ -7,9 +7,11 @@ use sqlx::SqliteExecutor;
 use sqlx::types::Json;
 use uuid::Uuid;
 
-use super::{Record, Version};
+use super::{Record, Response, Slot, Version};
+use crate::agreements::{AgreementContent, Snapshot};
 use crate::attachments::StoredAttachment;
 use crate::error::Result;
+use crate::payments::StoredPayment;
 
 #[derive(Clone, Copy)]
 pub enum RecordKey<'a> {
@@ -30,7 +32,7 @@ impl TryFrom<VersionRow> for Version {
     type Error = serde_json::Error;
 
     fn try_from(row: VersionRow) -> serde_json::Result<Self> {
-        let terms: super::Snapshot = serde_json::from_str(&row.snapshot)?;
+        let terms: Snapshot = serde_json::from_str(&row.snapshot)?;
         Ok(Self {
             number: terms.version,
             created_at: row.created_at,
@@ -51,32 +53,26 @@ pub async fn load_record(
         RecordKey::ShareToken(share_token) => (None, Some(share_token), None),
         RecordKey::ParticipantKey(participant_key) => (None, None, Some(participant_key)),
     };
-    let record = sqlx::query_scalar!(
+    let row = sqlx::query!(
         r#"
-        SELECT json_object(
-            'id', hex(a.id),
-            'author_id', hex(a.author_id),
-            'author_email', author.email,
-            'author_display_name', author.display_name,
-            'draft', json(a.draft_content),
-            'lock_version', a.lock_version,
-            'save_mutation_id', hex(a.save_mutation_id),
-            'ai_drafted', json(iif(a.ai_drafted, 'true', 'false')),
-            'share_token', a.share_token,
-            'share_token_version', a.share_token_version,
-            'cancelled_at', a.cancelled_at,
-            'updated_at', coalesce(
+        SELECT a.id AS "id!: Uuid", a.author_id AS "author_id!: Uuid",
+            author.email AS "author_email?", author.display_name AS "author_display_name?",
+            a.draft_content AS "draft?: Json<AgreementContent>", a.lock_version AS "lock_version!",
+            a.save_mutation_id AS "save_mutation_id!: Uuid", a.ai_drafted AS "ai_drafted!: bool",
+            a.share_token AS "share_token?", a.share_token_version AS "share_token_version!",
+            a.cancelled_at AS "cancelled_at?: DateTime<Utc>",
+            coalesce(
                 (SELECT at FROM events WHERE agreement_id = a.id AND type != 'viewed' ORDER BY id DESC LIMIT 1),
                 a.saved_at
-            ),
-            'versions', (
+            ) AS "updated_at!: DateTime<Utc>",
+            (
                 SELECT json_group_array(json_object(
                     'created_at', created_at, 'content_hash', content_hash,
                     'snapshot', snapshot, 'attachments', json(attachments)
                 ))
                 FROM versions WHERE agreement_id = a.id
-            ),
-            'slots', (
+            ) AS "versions!: Json<Vec<Version>>",
+            (
                 SELECT json_group_array(json_object(
                     'key', hex(p.key), 'participant_id', hex(p.id), 'contact', p.contact,
                     'user_id', nullif(hex(p.user_id), ''), 'verified_email', u.email,
@@ -84,31 +80,30 @@ pub async fn load_record(
                     'first_version', p.first_version, 'last_version', p.last_version
                 ))
                 FROM participants p LEFT JOIN users u ON u.id = p.user_id WHERE p.agreement_id = a.id
-            ),
-            'responses', (
+            ) AS "slots!: Json<Vec<Slot>>",
+            (
                 SELECT json_group_array(json_object(
                     'id', id, 'participant_key', hex(participant_key), 'binding_number', binding_number,
                     'content_hash', content_hash, 'decision', decision, 'typed_name', typed_name,
                     'decline_reason', decline_reason, 'responded_at', responded_at
                 ))
                 FROM responses WHERE agreement_id = a.id
-            ),
-            'payments', (
+            ) AS "responses!: Json<Vec<Response>>",
+            (
                 SELECT json_group_array(json_object(
                     'sequence_number', rowid, 'id', hex(id), 'participant_id', hex(participant_id),
                     'participant_name', participant_name, 'amount_minor', amount_minor, 'currency', currency,
                     'payer', payer, 'status', status, 'created_at', created_at, 'updated_at', updated_at
                 ))
                 FROM payments WHERE agreement_id = a.id
-            ),
-            'uploads', (
+            ) AS "payments!: Json<Vec<StoredPayment>>",
+            (
                 SELECT json_group_array(json_object(
                     'id', hex(id), 'fileName', file_name, 'contentType', content_type,
                     'sizeBytes', size_bytes, 'sha256', sha256
                 ))
                 FROM attachments WHERE agreement_id = a.id
-            )
-        ) AS "record!: Json<Record>"
+            ) AS "uploads!: Json<Vec<StoredAttachment>>"
         FROM agreements a JOIN users author ON author.id = a.author_id
         WHERE a.id = coalesce(
             ?,
@@ -123,13 +118,33 @@ pub async fn load_record(
     .fetch_optional(executor)
     .await?;
 
-    Ok(record.map(|Json(mut record)| {
-        // Sorting here is cheaper than an ORDER BY in each aggregate, which opens a temporary table.
-        record.versions.sort_by_key(|version| version.number);
-        record.responses.sort_by_key(|response| response.id);
-        record
-            .payments
-            .sort_by_key(|payment| payment.sequence_number);
-        record
-    }))
+    let Some(row) = row else {
+        return Ok(None);
+    };
+    let mut record = Record {
+        id: row.id,
+        author_id: row.author_id,
+        author_email: row.author_email,
+        author_display_name: row.author_display_name,
+        draft: row.draft.map(|Json(content)| content),
+        lock_version: row.lock_version,
+        save_mutation_id: row.save_mutation_id,
+        ai_drafted: row.ai_drafted,
+        share_token: row.share_token,
+        share_token_version: row.share_token_version,
+        cancelled_at: row.cancelled_at,
+        updated_at: row.updated_at,
+        versions: row.versions.0,
+        slots: row.slots.0,
+        responses: row.responses.0,
+        payments: row.payments.0,
+        uploads: row.uploads.0,
+    };
+    // Sorting here is cheaper than an ORDER BY in each aggregate, which opens a temporary table.
+    record.versions.sort_by_key(|version| version.number);
+    record.responses.sort_by_key(|response| response.id);
+    record
+        .payments
+        .sort_by_key(|payment| payment.sequence_number);
+    Ok(Some(record))
 }

@@ -16,7 +16,7 @@ use crate::payments::StoredPayment;
 pub use load::{RecordKey, load_record};
 pub use status::{AgreementStatus, ParticipantStatus};
 
-#[derive(Debug, Default, Deserialize)]
+#[derive(Debug, Default)]
 pub struct Record {
     pub id: Uuid,
     pub author_id: Uuid,
