@@ -9,6 +9,10 @@ import { usePreferences } from "@/lib/preferences";
 
 import { resetNetwork } from "./network";
 
+// Screen readers skip an icon's glyph, but Testing Library would count it in a control's name.
+jest.mock("@expo/vector-icons/Feather", () =>
+  Object.assign(() => null, { loadFont: async () => undefined, getImageSource: async () => null }),
+);
 jest.mock("@gorhom/bottom-sheet", () => jest.requireActual("@gorhom/bottom-sheet/mock"));
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
