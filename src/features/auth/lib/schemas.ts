@@ -10,21 +10,25 @@ export type NameValues = { displayName: string };
 // Looser than the server's check, which decides, so that no deliverable address is refused here.
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
 
+export function createEmailField(t: Translate): z.ZodString {
+  return z.string().trim().toLowerCase().regex(EMAIL_PATTERN, t("errors.fields.email_invalid"));
+}
+
+export function createNameField(t: Translate): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .min(1, t("auth.name.required"))
+    .refine(
+      (name) => countCodePoints(name) <= limits.maxNameLength,
+      t("auth.name.tooLong", { limit: limits.maxNameLength }),
+    );
+}
+
 export function createEmailSchema(t: Translate): z.ZodType<EmailValues, EmailValues> {
-  return z.object({
-    email: z.string().trim().toLowerCase().regex(EMAIL_PATTERN, t("errors.fields.email_invalid")),
-  });
+  return z.object({ email: createEmailField(t) });
 }
 
 export function createNameSchema(t: Translate): z.ZodType<NameValues, NameValues> {
-  return z.object({
-    displayName: z
-      .string()
-      .trim()
-      .min(1, t("auth.name.required"))
-      .refine(
-        (name) => countCodePoints(name) <= limits.maxNameLength,
-        t("auth.name.tooLong", { limit: limits.maxNameLength }),
-      ),
-  });
+  return z.object({ displayName: createNameField(t) });
 }

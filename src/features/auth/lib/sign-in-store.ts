@@ -2,13 +2,12 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 
-export const RESEND_COOLDOWN_SECONDS = 60;
-const CODE_LIFETIME_MS = 10 * 60_000;
+import type { CodeRequest } from "./code-request";
 
 type SignInState = {
   email: string;
   /** Null until a code was sent to `email`. */
-  codeRequest: { resendAtMs: number; expiresAtMs: number } | null;
+  codeRequest: CodeRequest | null;
 };
 
 const INITIAL_STATE: SignInState = { email: "", codeRequest: null };
@@ -28,12 +27,8 @@ export const useSignInStore = create<SignInState>()(
   }),
 );
 
-export function recordCodeRequest(email: string, cooldownSeconds: number): void {
-  const now = Date.now();
-  useSignInStore.setState({
-    email,
-    codeRequest: { resendAtMs: now + cooldownSeconds * 1000, expiresAtMs: now + CODE_LIFETIME_MS },
-  });
+export function recordCodeRequest(email: string, codeRequest: CodeRequest): void {
+  useSignInStore.setState({ email, codeRequest });
 }
 
 /** Returns to the email step, with the email still filled in. */

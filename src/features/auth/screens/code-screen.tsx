@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 
-import { getErrorMessage, hasErrorCode } from "@/api";
+import { getErrorMessage } from "@/api";
 import {
   Button,
   CODE_LENGTH,
@@ -17,11 +17,8 @@ import { ResendButton } from "../components/resend-button";
 import { StepIntro } from "../components/step-intro";
 import { useRequestCode } from "../hooks/use-request-code";
 import { useSignIn } from "../hooks/use-sign-in";
+import { isCodeRefused } from "../lib/code-request";
 import { cancelCodeRequest, useSignInStore } from "../lib/sign-in-store";
-
-function isCodeRefused(error: unknown): boolean {
-  return hasErrorCode(error, "code_invalid", "code_expired", "code_locked");
-}
 
 export function CodeScreen(): ReactElement {
   const { t } = useTranslation();
