@@ -8,8 +8,10 @@ use tokio::task::JoinSet;
 use crate::error::Result;
 use crate::state::AppState;
 use crate::{attachments, auth};
+use crate::{email, reminders};
 
 const CLEANUP_INTERVAL: Duration = Duration::from_secs(10 * 60);
+const REMINDER_INTERVAL: Duration = Duration::from_secs(5 * 60);
 
 /// Each job ends after its current step once `state.shutdown` is cancelled.
 pub fn spawn_jobs(state: &web::Data<AppState>) -> JoinSet<()> {
@@ -26,6 +28,13 @@ pub fn spawn_jobs(state: &web::Data<AppState>) -> JoinSet<()> {
         attachments::CLEANUP_INTERVAL,
         |state| async move { attachments::delete_unreferenced_files(&state).await },
     ));
+    jobs.spawn(repeat_job(
+        state.clone(),
+        "queue_due_reminders",
+        REMINDER_INTERVAL,
+        |state| async move { reminders::queue_due_reminders(&state).await },
+    ));
+    jobs.spawn(email::run_outbox_worker(state.clone().into_inner()));
     jobs
 }
 

@@ -1,8 +1,11 @@
 use std::net::TcpListener;
+use std::path::{Path, PathBuf};
 use std::process::ExitCode;
 use std::sync::Arc;
 
 use anyhow::Context;
+use clap::{Parser, Subcommand};
+use consta_server::backup::create_backup;
 use consta_server::clock::SystemClock;
 use consta_server::config::{Config, Environment};
 use consta_server::drafting::{DraftingSettings, OpenAiDraftingService};
@@ -14,15 +17,42 @@ use tracing_subscriber::EnvFilter;
 #[global_allocator]
 static ALLOCATOR: mimalloc::MiMalloc = mimalloc::MiMalloc;
 
+/// Serves the Consta API and pages. Settings are environment variables.
+#[derive(Parser)]
+#[command(version)]
+struct Arguments {
+    #[command(subcommand)]
+    command: Option<Command>,
+}
+
+#[derive(Subcommand)]
+enum Command {
+    /// Copies the database, attachments and keys of DATA_DIRECTORY, even while a server uses them.
+    Backup {
+        /// A missing or empty directory.
+        directory: PathBuf,
+    },
+}
+
 #[actix_web::main]
 async fn main() -> ExitCode {
-    match serve(&Environment::from_process()).await {
+    let environment = Environment::from_process();
+    let result = match Arguments::parse().command {
+        None => serve(&environment).await,
+        Some(Command::Backup { directory }) => back_up(&environment, &directory).await,
+    };
+    match result {
         Ok(()) => ExitCode::SUCCESS,
         Err(error) => {
             eprintln!("consta-server: {error:#}");
             ExitCode::FAILURE
         }
     }
+}
+
+async fn back_up(environment: &Environment, output_directory: &Path) -> anyhow::Result<()> {
+    let data_directory = environment.require("DATA_DIRECTORY", str::parse::<PathBuf>)?;
+    create_backup(&data_directory, output_directory).await
 }
 
 async fn serve(environment: &Environment) -> anyhow::Result<()> {

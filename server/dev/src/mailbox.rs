@@ -51,7 +51,7 @@ async fn list_emails(
             .list_emails_to(&recipient.trim().replace(' ', "+")),
         None => mailbox.0.list_emails(),
     };
-    let describe_email = |email: &Email| json!({ "to": email.to.as_str(), "subject": email.subject, "text": email.text, "html": email.html });
+    let describe_email = |email: &Email| json!({ "to": email.to.as_str(), "subject": email.subject, "text": email.text, "html": email.html, "code": find_code(email) });
     web::Json(emails.iter().rev().map(describe_email).collect())
 }
 

@@ -42,7 +42,7 @@ struct Arguments {
     /// The base of links. The default is the listening address.
     #[arg(long)]
     public_url: Option<Url>,
-    /// Adds maya@example.com and her sample data, unless she exists.
+    /// Adds maya@example.com and her sample data, unless she has agreements.
     #[arg(long)]
     seed: bool,
 }
@@ -52,6 +52,7 @@ async fn main() -> anyhow::Result<()> {
     let arguments = Arguments::parse();
     tracing_subscriber::fmt()
         .with_env_filter("warn")
+        .with_ansi(false)
         .with_writer(std::io::stderr)
         .init();
 
@@ -64,6 +65,9 @@ async fn main() -> anyhow::Result<()> {
         max_unused_codes_per_address: MAX_UNUSED_CODES_PER_EMAIL,
         ..Config::new(public_url, arguments.data_directory)
     };
+    if arguments.seed {
+        seed::seed_database(config.clone()).await?;
+    }
     let mailbox = Arc::new(Mailbox::default());
     let dependencies = Dependencies {
         mailer: mailbox.clone(),
@@ -71,9 +75,6 @@ async fn main() -> anyhow::Result<()> {
         drafting_service: Some(Arc::new(FakeDraftingService)),
     };
     let application = build_application(config, dependencies).await?;
-    if arguments.seed {
-        seed::seed_database(&application.state).await?;
-    }
     application.handle_signals()?;
 
     let state = application.state.clone();

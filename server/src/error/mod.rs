@@ -93,6 +93,10 @@ impl From<ErrorCode> for Error {
 
 impl From<sqlx::Error> for Error {
     fn from(error: sqlx::Error) -> Self {
+        if let sqlx::Error::ColumnDecode { index, .. } = &error {
+            // The source quotes the stored value, which must not reach the log.
+            return Self::Internal(anyhow::anyhow!("failed to decode column {index}"));
+        }
         match error.as_database_error().and_then(|cause| cause.code()) {
             Some(code) if code == SQLITE_FULL => ErrorCode::DiskFull.into(),
             _ => Self::Internal(error.into()),

@@ -1,15 +1,18 @@
+use std::io;
 use std::net::TcpListener;
 use std::sync::Arc;
 
 use actix_web::web;
 use consta_server::config::Config;
+use consta_server::database::WriteTransaction;
 use consta_server::drafting::DraftingService;
 use consta_server::startup::build_application;
 use consta_server::state::{AppState, Dependencies};
 use consta_test_support::{FakeClock, FakeDraftingService, FakeMailer, create_session};
 use tempfile::TempDir;
+use tokio::task::JoinHandle;
 
-use super::Client;
+use super::{Client, wait_until};
 
 /// What the fake clock reads when a test starts.
 pub const START_TIME: &str = "2027-01-10T12:00:00Z";
@@ -21,7 +24,8 @@ pub struct TestApp {
     pub clock: Arc<FakeClock>,
     /// A client with no session.
     pub anonymous: Client,
-    _data_directory: TempDir,
+    server: JoinHandle<io::Result<()>>,
+    data_directory: TempDir,
 }
 
 impl TestApp {
@@ -37,30 +41,86 @@ impl TestApp {
         edit_config: impl FnOnce(&mut Config),
         drafting_service: Option<Arc<dyn DraftingService>>,
     ) -> Self {
-        let listener = TcpListener::bind("127.0.0.1:0").unwrap();
-        let base_url = format!("http://{}", listener.local_addr().unwrap());
-        let data_directory = TempDir::new().unwrap();
-        let mut config = Config::new(base_url.parse().unwrap(), data_directory.path().into());
-        edit_config(&mut config);
-
         let mailer = Arc::new(FakeMailer::default());
         let clock = Arc::new(FakeClock::new(START_TIME.parse().unwrap()));
+        Self::serve(
+            TempDir::new().unwrap(),
+            mailer,
+            clock,
+            edit_config,
+            drafting_service,
+        )
+        .await
+    }
+
+    /// Stops the server, and starts another on a new port with the same data, mailer and clock.
+    pub async fn restart(self) -> Self {
+        self.state.shutdown.cancel();
+        self.server.await.unwrap().unwrap();
+        let drafting_service = self.state.drafting_service.clone();
+        Self::serve(
+            self.data_directory,
+            self.mailer,
+            self.clock,
+            |_| {},
+            drafting_service,
+        )
+        .await
+    }
+
+    async fn serve(
+        data_directory: TempDir,
+        mailer: Arc<FakeMailer>,
+        clock: Arc<FakeClock>,
+        edit_config: impl FnOnce(&mut Config),
+        drafting_service: Option<Arc<dyn DraftingService>>,
+    ) -> Self {
+        let listener = TcpListener::bind("127.0.0.1:0").unwrap();
+        let base_url = format!("http://{}", listener.local_addr().unwrap());
+        let mut config = Config::new(base_url.parse().unwrap(), data_directory.path().into());
+        edit_config(&mut config);
         let dependencies = Dependencies {
             mailer: mailer.clone(),
             clock: clock.clone(),
             drafting_service,
         };
         let application = build_application(config, dependencies).await.unwrap();
-        let state = application.state.clone();
-        actix_web::rt::spawn(application.serve(listener));
         Self {
             anonymous: Client::new(&base_url, None),
             base_url,
-            state,
+            state: application.state.clone(),
             mailer,
             clock,
-            _data_directory: data_directory,
+            server: actix_web::rt::spawn(application.serve(listener)),
+            data_directory,
         }
+    }
+
+    /// Waits until every email that is due has been sent, dropped or deferred.
+    pub async fn flush_outbox(&self) {
+        self.state.outbox_signal.notify_one();
+        wait_until("no outbox row is due", async || {
+            let query =
+                sqlx::query_scalar("SELECT count(*) FROM outbox WHERE next_attempt_at <= ?");
+            let query = query.bind(self.state.clock.now());
+            let due_count: i64 = query.fetch_one(&self.state.database.readers).await.unwrap();
+            (due_count == 0).then_some(())
+        })
+        .await;
+    }
+
+    /// Runs `sql` on the writer's connection, to inject a fault.
+    pub async fn execute_sql(&self, sql: &'static str) {
+        let operation = async move |transaction: &mut WriteTransaction| {
+            Ok(sqlx::query(sql)
+                .execute(&mut transaction.connection)
+                .await?)
+        };
+        self.state
+            .database
+            .run_write_transaction(operation)
+            .await
+            .unwrap();
     }
 
     /// Returns a client with a new session. It sends no code and starts no cooldown.
