@@ -25,3 +25,11 @@ export function useIsOnline(): boolean {
 function subscribeToOnlineState(onChange: () => void): () => void {
   return onlineManager.subscribe(onChange);
 }
+
+export function useIsForeground(): boolean {
+  return useSyncExternalStore(subscribeToFocusState, () => focusManager.isFocused());
+}
+
+function subscribeToFocusState(onChange: () => void): () => void {
+  return focusManager.subscribe(onChange);
+}

@@ -13,6 +13,8 @@ export { getApiUrl } from "./api-url";
 export { useIsOnline, watchConnectivity } from "./connectivity";
 export { createApi, type AccountData, type Api } from "./create-api";
 export { getErrorMessage, getFieldErrorMessage } from "./error-messages";
+export { useLiveUpdates } from "./live-updates/use-live-updates";
 export { invalidateAgreement, queryKeys } from "./query-keys";
 export type { Session } from "./session-store";
 export type * from "./types";
+export { usePagedQuery, type PagedQuery } from "./use-paged-query";

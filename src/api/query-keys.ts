@@ -7,11 +7,12 @@ export const queryKeys = {
   /** The prefix of everything that spans agreements. */
   collections: ["collections"],
   list: (scope: string) => ["collections", "list", scope],
-  search: (query: string) => ["collections", "search", query],
+  search: (scope: string, query: string) => ["collections", "search", scope, query],
   summary: ["collections", "summary"],
   activity: ["collections", "activity"],
   people: ["collections", "people"],
 
+  agreements: ["agreement"],
   /** Also the prefix of the agreement's other keys. */
   agreement: (agreementId: string) => ["agreement", agreementId],
   events: (agreementId: string) => ["agreement", agreementId, "events"],
@@ -30,5 +31,11 @@ export async function invalidateAgreement(
   agreementId: string,
 ): Promise<void> {
   const prefixes = [queryKeys.agreement(agreementId), queryKeys.collections, queryKeys.links];
+  await Promise.all(prefixes.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+}
+
+/** For when it is not known which agreements changed. */
+export async function invalidateAllAgreements(queryClient: QueryClient): Promise<void> {
+  const prefixes = [queryKeys.agreements, queryKeys.collections, queryKeys.links];
   await Promise.all(prefixes.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
 }

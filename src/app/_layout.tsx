@@ -1,6 +1,7 @@
 import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 
+import { useLiveUpdates } from "@/api";
 import { useEntryRoute } from "@/features/auth/hooks/use-entry-route";
 import { useProfileSync } from "@/features/auth/hooks/use-profile-sync";
 import { DraftsProvider } from "@/features/drafts";
@@ -13,6 +14,7 @@ export { CrashScreen as ErrorBoundary } from "@/features/shell/screens/crash-scr
 export default function RootLayout(): ReactElement {
   const entryRoute = useEntryRoute();
   useProfileSync();
+  useLiveUpdates();
 
   return (
     <DraftsProvider>
@@ -20,6 +22,7 @@ export default function RootLayout(): ReactElement {
         <Stack screenOptions={stack.SCREEN_OPTIONS} screenLayout={stack.renderScreenLayout}>
           <Stack.Protected guard={entryRoute === "(tabs)"} redirectTo={entryRoute}>
             <Stack.Screen name="(tabs)" options={stack.HEADERLESS_OPTIONS} />
+            <Stack.Screen name="search" />
             <Stack.Screen name="settings/about" />
             <Stack.Screen name="settings/name" />
           </Stack.Protected>

@@ -17,6 +17,7 @@ export { IconButton } from "./icon-button";
 export { IconTile } from "./icon-tile";
 export { LegalFooter } from "./legal-footer";
 export { ListRow, RowGroup } from "./list-row";
+export { NextPageButton, PagedList } from "./paged-list";
 export { PressableScale } from "./pressable-scale";
 export { ProgressBar } from "./progress-bar";
 export { Screen, type ScreenScrollView } from "./screen";

@@ -22,9 +22,9 @@ export type DateFormat = {
   /** "Jan 9, 6:12 PM" */
   formatDateTime(timestamp: string, options?: DateOptions): string;
   /** "Today", "Yesterday", "Jan 7" */
-  formatRelativeDay(timestamp: string): string;
+  formatRelativeDay(timestamp: string, now?: Date): string;
   /** "Just now", "2 min ago", "3 h ago", "Yesterday", "Jan 7" */
-  formatRelativeTime(timestamp: string): string;
+  formatRelativeTime(timestamp: string, now?: Date): string;
   /** "Feb 1" or "Mon, Feb 1" for a `YYYY-MM-DD` date, the same in every time zone. */
   formatCalendarDate(calendarDate: string, options?: DateOptions): string;
 };
@@ -41,19 +41,18 @@ export function createDateFormat({ t, language }: Translation): DateFormat {
     return format(timestamp, "p", { locale });
   }
 
-  function formatRelativeDay(timestamp: string): string {
-    const dayCount = differenceInCalendarDays(new Date(), timestamp);
+  function formatRelativeDay(timestamp: string, now = new Date()): string {
+    const dayCount = differenceInCalendarDays(now, timestamp);
     if (dayCount === 0) return t("common.time.today");
     return dayCount === 1 ? t("common.time.yesterday") : formatDate(timestamp);
   }
 
-  function formatRelativeTime(timestamp: string): string {
-    const now = new Date();
+  function formatRelativeTime(timestamp: string, now = new Date()): string {
     // The count is negative when the device clock is behind the server's.
     const minuteCount = differenceInMinutes(now, timestamp);
     if (minuteCount < 1) return t("common.time.justNow");
     if (minuteCount < 60) return t("common.time.minutesAgo", { count: minuteCount });
-    if (differenceInCalendarDays(now, timestamp) > 0) return formatRelativeDay(timestamp);
+    if (differenceInCalendarDays(now, timestamp) > 0) return formatRelativeDay(timestamp, now);
     return t("common.time.hoursAgo", { count: Math.floor(minuteCount / 60) });
   }
 

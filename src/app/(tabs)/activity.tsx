@@ -1,9 +1,1 @@
-import type { ReactElement } from "react";
-
-import { TabScreen } from "@/components";
-import { useTranslation } from "@/i18n";
-
-export default function ActivityRoute(): ReactElement {
-  const { t } = useTranslation();
-  return <TabScreen title={t("common.tabs.activity")}>{null}</TabScreen>;
-}
+export { ActivityScreen as default } from "@/features/activity/screens/activity-screen";

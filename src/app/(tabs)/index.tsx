@@ -1,9 +1,1 @@
-import type { ReactElement } from "react";
-
-import { TabScreen } from "@/components";
-import { useTranslation } from "@/i18n";
-
-export default function AgreementsRoute(): ReactElement {
-  const { t } = useTranslation();
-  return <TabScreen title={t("common.tabs.agreements")}>{null}</TabScreen>;
-}
+export { AgreementsScreen as default } from "@/features/agreements/screens/agreements-screen";

@@ -14,6 +14,7 @@ export const common = {
   removeItem: "Remove %{name}",
   retry: "Try again",
   save: "Save",
+  showMore: "Show more",
   you: "You",
   legalFooter: "A record of agreement, not legal advice.",
   offlineBanner: "You're offline. Showing what's saved on this phone.",

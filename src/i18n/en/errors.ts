@@ -14,6 +14,7 @@ export const errors = {
     link_not_found: "This link no longer works. Ask the person who sent it for a new one.",
     validation_failed: "Some details need a fix. Check them and try again.",
     body_too_large: "That's too much text. Shorten it and try again.",
+    request_timeout: "The connection stalled while sending. Try again.",
     rate_limited: "Too many tries for now. Wait a while and try again.",
     internal: "Something went wrong on our side. Try again.",
 

@@ -1,3 +1,41 @@
 import type { activity as english } from "../en/activity";
 
-export const activity: typeof english = {};
+export const activity: typeof english = {
+  timeline: "Historial",
+  someone: "Alguien",
+  version: "Versión %{version}",
+  empty: {
+    title: "Aún no hay actividad",
+    message: "Aquí verás las confirmaciones, los cambios y los pagos de tus acuerdos.",
+    action: "Nuevo acuerdo",
+  },
+  byViewer: {
+    finalized: "Finalizaste el acuerdo",
+    viewed: "Abriste el acuerdo",
+    confirmed: "Confirmaste",
+    declined: "Rechazaste",
+    revised: "Modificaste el acuerdo",
+    cancelled: "Cancelaste el acuerdo",
+    paid_claim: "Dijiste que pagaste %{payment}",
+    paid: "Marcaste como recibido un pago de %{payment}",
+    payment_not_received: "Marcaste como no recibido un pago de %{payment}",
+    payment_voided: "Anulaste un pago de %{payment}",
+    slot_reset: "Quitaste la respuesta dada a nombre de %{participant}",
+    link_replaced: "Reemplazaste el enlace",
+  },
+  byOther: {
+    finalized: "%{actor} finalizó el acuerdo",
+    viewed: "%{actor} abrió el acuerdo",
+    confirmed: "%{actor} confirmó",
+    declined: "%{actor} rechazó",
+    revised: "%{actor} modificó el acuerdo",
+    cancelled: "%{actor} canceló el acuerdo",
+    paid_claim: "%{actor} dice que pagó %{payment}",
+    paid: "%{actor} marcó como recibido un pago de %{payment}",
+    payment_not_received: "%{actor} marcó como no recibido un pago de %{payment}",
+    payment_voided: "%{actor} anuló un pago de %{payment}",
+    slot_reset: "%{actor} quitó la respuesta dada a nombre de %{participant}",
+    link_replaced: "%{actor} reemplazó el enlace",
+  },
+  paymentFrom: "%{amount} de %{participant}",
+};

@@ -16,6 +16,7 @@ export const common: typeof english = {
   removeItem: "Quitar: %{name}",
   retry: "Reintentar",
   save: "Guardar",
+  showMore: "Ver más",
   you: "Tú",
   legalFooter: "Un registro de lo acordado, no asesoría legal.",
   offlineBanner: "Sin conexión. Ves lo guardado en este teléfono.",

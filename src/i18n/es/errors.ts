@@ -14,6 +14,7 @@ export const errors: typeof english = {
     link_not_found: "Este enlace ya no funciona. Pide uno nuevo a quien te lo envió.",
     validation_failed: "Hay datos por corregir. Revísalos e inténtalo de nuevo.",
     body_too_large: "Es demasiado texto. Acórtalo e inténtalo de nuevo.",
+    request_timeout: "La conexión se detuvo durante el envío. Inténtalo de nuevo.",
     rate_limited: "Demasiados intentos por ahora. Espera un rato e inténtalo de nuevo.",
     internal: "Algo falló de nuestro lado. Inténtalo de nuevo.",
 

@@ -1,0 +1,12 @@
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+
+import { queryKeys, useApiClient, type Schemas } from "@/api";
+
+export function useOverview(): UseQueryResult<Schemas["Overview"]> {
+  const client = useApiClient();
+  return useQuery({
+    queryKey: queryKeys.summary,
+    queryFn: async ({ signal }) =>
+      (await client.get<Schemas["Overview"]>("/overview", { signal })).data,
+  });
+}

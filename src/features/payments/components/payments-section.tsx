@@ -1,0 +1,31 @@
+import type { ReactElement } from "react";
+
+import type { Schemas } from "@/api";
+import { Section } from "@/components";
+import { useTranslation } from "@/i18n";
+
+import { ParticipantBalances } from "./participant-balances";
+import { PayButtons } from "./pay-buttons";
+import { PayeeActions } from "./payee-actions";
+import { PaymentHistory } from "./payment-history";
+
+/** A party's payment sections, as siblings that take the gap of the screen around them. */
+export function PaymentsSection({ agreement }: { agreement: Schemas["Agreement"] }): ReactElement {
+  const { t } = useTranslation();
+  const { balance, actions, paid } = agreement;
+  const isGroup = (balance?.participants.length ?? 0) > 1;
+  const canRecord = actions.includes("record_payment") && !paid;
+
+  return (
+    <>
+      <PayButtons agreement={agreement} />
+      {balance && (isGroup || canRecord) && (
+        <Section label={t("payments.title")}>
+          {isGroup && <ParticipantBalances agreement={agreement} balance={balance} />}
+          {canRecord && <PayeeActions agreement={agreement} balance={balance} />}
+        </Section>
+      )}
+      <PaymentHistory agreement={agreement} />
+    </>
+  );
+}
