@@ -153,6 +153,16 @@ export function cancelAgreement(
   return server.request("POST", `/agreements/${id}/cancel`, { session });
 }
 
+/** Frees the first participant's slot. */
+export function resetSlot(
+  server: ServerClient,
+  session: Session,
+  { id, participants }: Agreement,
+): Promise<Agreement> {
+  const path = `/agreements/${id}/participants/${participants[0]?.id}/reset`;
+  return server.request("POST", path, { session, body: { mutationId: randomUUID() } });
+}
+
 /** Adds a claim when `session` is the payer's, and a received payment when it is the payee's. */
 export function addPayment(
   server: ServerClient,

@@ -8,6 +8,8 @@ type Outcome =
   | "lose-response"
   /** The request stays pending until it is aborted or the interception is removed. */
   | "hang"
+  /** The app receives this response, and the server receives nothing. */
+  | Response
   /** The app receives this problem, and the server receives nothing. */
   | { status: number; code: string; [member: string]: unknown };
 
@@ -60,6 +62,7 @@ async function fetchWithInterceptions(...args: Parameters<typeof fetch>): Promis
   if (!interception) return realFetch(request);
 
   const { outcome, removed } = interception;
+  if (outcome instanceof Response) return outcome.clone();
   if (typeof outcome === "object") {
     return new Response(JSON.stringify(outcome), { status: outcome.status });
   }

@@ -22,6 +22,7 @@ export default function RootLayout(): ReactElement {
         <Stack screenOptions={stack.SCREEN_OPTIONS} screenLayout={stack.renderScreenLayout}>
           <Stack.Protected guard={entryRoute === "(tabs)"} redirectTo={entryRoute}>
             <Stack.Screen name="(tabs)" options={stack.HEADERLESS_OPTIONS} />
+            <Stack.Screen name="agreements/[id]/index" />
             <Stack.Screen name="search" />
             <Stack.Screen name="settings/about" />
             <Stack.Screen name="settings/name" />
@@ -37,6 +38,8 @@ export default function RootLayout(): ReactElement {
             <Stack.Screen name="display-name" options={stack.HEADERLESS_OPTIONS} />
           </Stack.Protected>
 
+          <Stack.Screen name="a/[shareToken]" />
+          <Stack.Screen name="agreements/[id]/versions/[version]" />
           <Stack.Screen name="attachment" options={stack.VIEWER_OPTIONS} />
         </Stack>
       </NavigationFrame>

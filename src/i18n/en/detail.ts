@@ -3,12 +3,9 @@ export const detail = {
   finalized: "Finalized %{time}",
   statusWithCount: "%{status} · %{confirmedCount}/%{participantCount}",
   terms: "What was agreed",
-  attachments: "Photos and PDFs",
-  paymentMethods: "Payment methods",
-  payer: { participants: "To be paid to %{name}", author: "%{name} pays" },
+  paymentTerms: { title: "Payment details", allocation: "%{payer} pays %{payee}" },
   shareAgain: "Share link again",
   respond: "Review and answer",
-  timeline: "Timeline",
   share: {
     invitation: "I wrote down what we agreed: “%{title}”. Can you read it and confirm?",
     revision: "I updated “%{title}”. Can you check what changed and confirm?",
@@ -18,6 +15,7 @@ export const detail = {
   notFound: {
     title: "We can't find this agreement",
     message: "It may have been deleted, or it belongs to another account.",
+    action: "Go back",
     versionTitle: "We can't find this version",
     versionMessage: "You can open only the versions that you took part in.",
   },
@@ -25,8 +23,9 @@ export const detail = {
     cancelled: "Cancelled by %{name} on %{cancelledOn}.",
     confirmedThenCancelled:
       "Confirmed by everyone on %{confirmedOn}; cancelled by %{name} on %{cancelledOn}.",
-    confirmedVersionTitle: "Version %{version} is the last one everyone confirmed",
-    confirmedVersionMessage: "It stands until everyone confirms version %{version}.",
+    confirmedVersion: "Version %{version} is the last one everyone confirmed.",
+    standingVersion:
+      "Version %{version} is the last one everyone confirmed. It stands until everyone confirms version %{newVersion}.",
     openVersion: "Open version %{version}",
     removed: "A later version doesn't include you. This is the last one you took part in.",
     authorDeleted: "%{name} deleted their account. The record stays, but it can't change.",
@@ -37,12 +36,10 @@ export const detail = {
   people: {
     title: "People",
     invited: "Invited",
-    noAnswer: "No answer",
     confirmed: "Confirmed %{time}",
     declined: "Declined %{time}",
     paid: "Paid",
     typedName: "Answered as %{name}",
-    allocation: "Share: %{amount}",
     deleted: "Account deleted",
     remind: "Remind",
     remindPerson: "Remind %{name}",
@@ -66,7 +63,6 @@ export const detail = {
   record: {
     title: "Record",
     versionFingerprint: "Version %{version} · Fingerprint",
-    fingerprint: "Fingerprint",
     copyHint: "Copies the whole fingerprint",
     copied: "Fingerprint copied",
     sharePdf: "Share the record (PDF)",
@@ -76,12 +72,12 @@ export const detail = {
   versions: {
     title: "Versions",
     name: "Version %{version}",
-    superseded: "Replaced",
     confirmed: "Confirmed by everyone on %{time}.",
-    unconfirmed: "Not everyone has confirmed this version.",
+    unconfirmed: "Not confirmed",
   },
   changes: {
     title: "What changed since version %{version}",
+    none: "The terms are the same again.",
     agreementTitle: "Title",
     amount: "Amount",
     dueDate: "Due date",

@@ -5,12 +5,9 @@ export const detail: typeof english = {
   finalized: "Finalizado el %{time}",
   statusWithCount: "%{status} · %{confirmedCount}/%{participantCount}",
   terms: "Lo acordado",
-  attachments: "Fotos y PDF",
-  paymentMethods: "Formas de pago",
-  payer: { participants: "Se le paga a %{name}", author: "Paga %{name}" },
+  paymentTerms: { title: "Datos del pago", allocation: "%{payer} le paga a %{payee}" },
   shareAgain: "Volver a compartir",
   respond: "Revisar y responder",
-  timeline: "Historial",
   share: {
     invitation: "Anoté lo que acordamos: “%{title}”. ¿Puedes leerlo y confirmarlo?",
     revision: "Actualicé “%{title}”. ¿Puedes revisar los cambios y confirmarlo?",
@@ -20,6 +17,7 @@ export const detail: typeof english = {
   notFound: {
     title: "No encontramos este acuerdo",
     message: "Puede que se haya eliminado o que sea de otra cuenta.",
+    action: "Volver",
     versionTitle: "No encontramos esta versión",
     versionMessage: "Solo puedes abrir las versiones en las que participaste.",
   },
@@ -27,8 +25,9 @@ export const detail: typeof english = {
     cancelled: "Cancelado por %{name} el %{cancelledOn}.",
     confirmedThenCancelled:
       "Confirmado por todos el %{confirmedOn}; cancelado por %{name} el %{cancelledOn}.",
-    confirmedVersionTitle: "La versión %{version} es la última que todos confirmaron",
-    confirmedVersionMessage: "Sigue en pie hasta que todos confirmen la versión %{version}.",
+    confirmedVersion: "La versión %{version} es la última que todos confirmaron.",
+    standingVersion:
+      "La versión %{version} es la última que todos confirmaron. Sigue en pie hasta que todos confirmen la versión %{newVersion}.",
     openVersion: "Abrir la versión %{version}",
     removed: "Una versión posterior ya no te incluye. Esta es la última en la que participaste.",
     authorDeleted: "%{name} eliminó su cuenta. El registro se conserva, pero ya no puede cambiar.",
@@ -39,12 +38,10 @@ export const detail: typeof english = {
   people: {
     title: "Personas",
     invited: "Falta su respuesta",
-    noAnswer: "Sin respuesta",
     confirmed: "Confirmó el %{time}",
     declined: "Rechazó el %{time}",
     paid: "Pagado",
     typedName: "Respondió como %{name}",
-    allocation: "Su parte: %{amount}",
     deleted: "Cuenta eliminada",
     remind: "Recordar",
     remindPerson: "Recordar a %{name}",
@@ -68,7 +65,6 @@ export const detail: typeof english = {
   record: {
     title: "Registro",
     versionFingerprint: "Versión %{version} · Huella",
-    fingerprint: "Huella",
     copyHint: "Copia la huella completa",
     copied: "Huella copiada",
     sharePdf: "Compartir el registro (PDF)",
@@ -78,12 +74,12 @@ export const detail: typeof english = {
   versions: {
     title: "Versiones",
     name: "Versión %{version}",
-    superseded: "Reemplazada",
     confirmed: "Confirmada por todos el %{time}.",
-    unconfirmed: "No todos han confirmado esta versión.",
+    unconfirmed: "Sin confirmar",
   },
   changes: {
     title: "Cambios desde la versión %{version}",
+    none: "Las condiciones vuelven a ser las mismas.",
     agreementTitle: "Título",
     amount: "Monto",
     dueDate: "Fecha límite",

@@ -1,0 +1,1 @@
+export { ParticipantScreen as default } from "@/features/participant/screens/participant-screen";
