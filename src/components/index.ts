@@ -29,6 +29,7 @@ export { Skeleton, SkeletonBlock, SkeletonRows } from "./skeleton";
 export { Spinner } from "./spinner";
 export { STATUS_TONES, StatusChip } from "./status-chip";
 export { SuccessCheck } from "./success-check";
+export { SwitchRow } from "./switch-row";
 export { TabScreen, useTabBarInset } from "./tab-screen";
 export { Text, type TextProps } from "./text";
 export { TextField, type TextFieldProps, type TextInputHandle } from "./text-field";

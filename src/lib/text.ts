@@ -13,3 +13,8 @@ export function getInitials(name: string): string {
 export function truncateCodePoints(text: string, maxLength: number): string {
   return text.length <= maxLength ? text : Array.from(text).slice(0, maxLength).join("");
 }
+
+/** Removes accents and letter case, for matching a search query. */
+export function foldText(text: string): string {
+  return text.normalize("NFKD").replace(/\p{M}/gu, "").toLowerCase();
+}

@@ -1,0 +1,33 @@
+import type { ReactElement, ReactNode } from "react";
+import { Switch } from "react-native";
+import { useUnistyles } from "react-native-unistyles";
+
+import { ListRow } from "./list-row";
+
+type SwitchRowProps = {
+  label: string;
+  description?: string;
+  leading?: ReactNode;
+  value: boolean;
+  onChange(value: boolean): void;
+  disabled?: boolean;
+};
+
+export function SwitchRow({ value, onChange, disabled, ...row }: SwitchRowProps): ReactElement {
+  const { colors } = useUnistyles().theme;
+
+  return (
+    <ListRow
+      {...row}
+      trailing={
+        <Switch
+          aria-label={row.label}
+          value={value}
+          disabled={disabled}
+          onValueChange={onChange}
+          trackColor={{ true: colors.success, false: colors.track }}
+        />
+      }
+    />
+  );
+}
