@@ -24,6 +24,7 @@ export default function RootLayout(): ReactElement {
             <Stack.Screen name="(tabs)" options={stack.HEADERLESS_OPTIONS} />
             <Stack.Screen name="agreements/[id]/index" />
             <Stack.Screen name="search" />
+            <Stack.Screen name="editor" options={stack.MODAL_OPTIONS} />
             <Stack.Screen name="settings/about" />
             <Stack.Screen name="settings/name" />
           </Stack.Protected>

@@ -8,16 +8,21 @@ export const editor = {
   savedOffline: "Saved on this phone. It will sync when you're back online.",
   nothingToSave: "There's nothing to save yet.",
   saveFailed: "This draft couldn't be saved. Free up space or get online, then try again.",
-  storageFailed: "This phone couldn't store your latest changes. Free up some space before you close the app.",
+  storageFailed:
+    "This phone couldn't store your latest changes. Free up some space before you close the app.",
   shareFailed: "Your agreement is ready. Tap “Share link again” to send it.",
-  conflictStoppedFinalize: "This draft changed somewhere else, so nothing was shared. Your edits are now a separate draft: check it and try again.",
+  conflictStoppedFinalize:
+    "This draft changed somewhere else, so nothing was shared. Your edits are now a separate draft: check it and try again.",
   notFound: {
     title: "This draft is gone",
     message: "It may have been deleted on another device.",
     action: "Back to agreements",
   },
   errors: {
-    tooLong: { one: "This is 1 character too long.", other: "This is %{count} characters too long." },
+    tooLong: {
+      one: "This is 1 character too long.",
+      other: "This is %{count} characters too long.",
+    },
   },
   title: { label: "Title", placeholder: "What's it about?", required: "Add a title." },
   body: {
@@ -43,7 +48,8 @@ export const editor = {
     namePlaceholder: "Their name",
     nameRequired: "Add their name.",
     contact: "Email or phone (optional)",
-    contactHint: "With an email, only that address can confirm as this person. We don't message them: you send the link.",
+    contactHint:
+      "With an email, only that address can confirm as this person. We don't message them: you send the link.",
     bound: "This person already answered, so their email stays the same.",
     recent: "Recent",
     limit: "An agreement can have up to %{count} people.",
@@ -115,14 +121,17 @@ export const editor = {
     },
   },
   revision: {
-    intro: "Only you see these changes until you share them. Then everyone is asked to confirm again.",
+    intro:
+      "Only you see these changes until you share them. Then everyone is asked to confirm again.",
     submit: "Share new version",
     confirmTitle: "Share version %{version}?",
     confirm: "Share",
     keepEditing: "Keep editing",
     resetsConfirmations: "Everyone will need to confirm again. Earlier versions stay on record.",
-    replacesLink: "Removing %{names} replaces the link, so you'll need to send the new one to everyone else.",
-    replacesNewer: "Version %{version} was shared after you started. Your text takes its place, without its changes.",
+    replacesLink:
+      "Removing %{names} replaces the link, so you'll need to send the new one to everyone else.",
+    replacesNewer:
+      "Version %{version} was shared after you started. Your text takes its place, without its changes.",
     outdated: "Version %{version} was shared after you started. Your edits are still here.",
     seeVersion: "See version %{version}",
     unavailable: "This agreement can't be revised anymore. You can keep this text for a new one.",

@@ -10,9 +10,11 @@ export const editor: typeof english = {
   savedOffline: "Se guardó en este teléfono. Se sincronizará cuando tengas conexión.",
   nothingToSave: "Todavía no hay nada que guardar.",
   saveFailed: "No se pudo guardar el borrador. Libera espacio o conéctate e inténtalo de nuevo.",
-  storageFailed: "Este teléfono no pudo guardar tus últimos cambios. Libera espacio antes de cerrar la app.",
+  storageFailed:
+    "Este teléfono no pudo guardar tus últimos cambios. Libera espacio antes de cerrar la app.",
   shareFailed: "Tu acuerdo está listo. Vuelve a compartir el enlace para enviarlo.",
-  conflictStoppedFinalize: "Este borrador cambió en otro lugar, así que no se compartió nada. Tus cambios quedaron en un borrador aparte: revísalo e inténtalo de nuevo.",
+  conflictStoppedFinalize:
+    "Este borrador cambió en otro lugar, así que no se compartió nada. Tus cambios quedaron en un borrador aparte: revísalo e inténtalo de nuevo.",
   notFound: {
     title: "Este borrador ya no existe",
     message: "Puede que se haya eliminado en otro dispositivo.",
@@ -45,7 +47,8 @@ export const editor: typeof english = {
     namePlaceholder: "Su nombre",
     nameRequired: "Escribe su nombre.",
     contact: "Correo o teléfono (opcional)",
-    contactHint: "Si pones un correo, solo esa dirección podrá confirmar como esta persona. No le escribimos: tú envías el enlace.",
+    contactHint:
+      "Si pones un correo, solo esa dirección podrá confirmar como esta persona. No le escribimos: tú envías el enlace.",
     bound: "Esta persona ya respondió, así que su correo no cambia.",
     recent: "Recientes",
     limit: "Un acuerdo puede tener hasta %{count} personas.",
@@ -117,15 +120,20 @@ export const editor: typeof english = {
     },
   },
   revision: {
-    intro: "Solo tú ves estos cambios hasta que los compartas. Después, todos tendrán que confirmar de nuevo.",
+    intro:
+      "Solo tú ves estos cambios hasta que los compartas. Después, todos tendrán que confirmar de nuevo.",
     submit: "Compartir nueva versión",
     confirmTitle: "¿Compartir la versión %{version}?",
     confirm: "Compartir",
     keepEditing: "Seguir editando",
-    resetsConfirmations: "Todos tendrán que confirmar de nuevo. Las versiones anteriores quedan en el registro.",
-    replacesLink: "Al quitar a %{names} se reemplaza el enlace, así que tendrás que enviar el nuevo a los demás.",
-    replacesNewer: "La versión %{version} se compartió después de que empezaste. Tu texto la reemplaza, sin sus cambios.",
-    outdated: "La versión %{version} se compartió después de que empezaste. Tus cambios siguen aquí.",
+    resetsConfirmations:
+      "Todos tendrán que confirmar de nuevo. Las versiones anteriores quedan en el registro.",
+    replacesLink:
+      "Al quitar a %{names} se reemplaza el enlace, así que tendrás que enviar el nuevo a los demás.",
+    replacesNewer:
+      "La versión %{version} se compartió después de que empezaste. Tu texto la reemplaza, sin sus cambios.",
+    outdated:
+      "La versión %{version} se compartió después de que empezaste. Tus cambios siguen aquí.",
     seeVersion: "Ver la versión %{version}",
     unavailable: "Este acuerdo ya no se puede modificar. Puedes guardar este texto para uno nuevo.",
     keepAsDraft: "Guardar como borrador nuevo",

@@ -20,7 +20,8 @@ export const templates: typeof english = {
     subjectExample: "Logo para la panadería",
     subjectRequired: "Escribe cuál es el trabajo.",
     anySubject: "el que acordamos",
-    participants: "Haré este trabajo para %{names}: %{subject}. A cambio, recibiré %{amount}%{due}.",
+    participants:
+      "Haré este trabajo para %{names}: %{subject}. A cambio, recibiré %{amount}%{due}.",
     author: "Contrato a %{names} para este trabajo: %{subject}. A cambio, pagaré %{amount}%{due}.",
   },
   sharedBill: {
@@ -29,8 +30,10 @@ export const templates: typeof english = {
     subjectExample: "Fin de semana en la cabaña",
     subjectRequired: "Escribe cuál es el gasto.",
     anySubject: "el que acordamos",
-    participants: "Pagué %{amount} por este gasto compartido: %{subject}. Lo divido con %{names}, y cada quien me pagará su parte%{due}.",
-    author: "Comparto este gasto con %{names}, que ya lo pagó: %{subject}. Le pagaré %{amount} por mi parte%{due}.",
+    participants:
+      "Pagué %{amount} por este gasto compartido: %{subject}. Lo divido con %{names}, y cada quien me pagará su parte%{due}.",
+    author:
+      "Comparto este gasto con %{names}, que ya lo pagó: %{subject}. Le pagaré %{amount} por mi parte%{due}.",
   },
   borrowedItem: {
     name: "Objeto prestado",
@@ -39,7 +42,8 @@ export const templates: typeof english = {
     subjectRequired: "Escribe cuál es el objeto.",
     anySubject: "el objeto del que hablamos",
     participants: "Presto esto a %{names}: %{subject}. Se me devolverá%{due} en el mismo estado.",
-    author: "Recibo esto en préstamo de %{names}: %{subject}. Lo devolveré%{due} en el mismo estado.",
+    author:
+      "Recibo esto en préstamo de %{names}: %{subject}. Lo devolveré%{due} en el mismo estado.",
     charge: "El costo por usarlo es de %{amount}.",
   },
   sale: {
@@ -48,7 +52,8 @@ export const templates: typeof english = {
     subjectExample: "Bicicleta de montaña azul",
     subjectRequired: "Escribe qué se vende.",
     anySubject: "el objeto del que hablamos",
-    participants: "Vendo esto a %{names}, tal como está: %{subject}. A cambio, recibiré %{amount}%{due}.",
+    participants:
+      "Vendo esto a %{names}, tal como está: %{subject}. A cambio, recibiré %{amount}%{due}.",
     author: "Compro esto a %{names}, tal como está: %{subject}. A cambio, pagaré %{amount}%{due}.",
   },
 };

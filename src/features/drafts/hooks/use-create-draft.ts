@@ -3,9 +3,9 @@ import constants from "@/api/constants.json";
 import { useTranslation } from "@/i18n";
 import { formatAmount } from "@/lib/money";
 
+import { useDraftManager } from "./use-draft-manager";
 import { createEmptyValues, createParticipant } from "../lib/draft-values";
 import { createLocalDraft } from "../lib/local-draft";
-import { useDraftManager } from "./use-draft-manager";
 
 export type DraftPrefill = {
   title?: string;

@@ -3,9 +3,9 @@ import { useShallow } from "zustand/react/shallow";
 
 import type { Schemas } from "@/api";
 
+import { useDraftState } from "./use-draft-manager";
 import { toContent } from "../lib/draft-content";
 import { isRevision, isSynced, type LocalDraft } from "../lib/local-draft";
-import { useDraftState } from "./use-draft-manager";
 
 export type LocalDraftSummary = Schemas["AgreementSummary"] & {
   isSynced: boolean;

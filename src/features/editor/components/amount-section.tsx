@@ -17,10 +17,10 @@ import { readAmountMinor } from "@/features/drafts/lib/split";
 import { useTranslation } from "@/i18n";
 import { formatAmount, formatMoneyWithCode, getCurrency } from "@/lib/money";
 
+import { CurrencyList } from "./currency-list";
 import type { EditorFieldProps } from "../lib/editor-form";
 import { isAmountShown } from "../lib/field-visibility";
 import { needsAmount } from "../lib/templates";
-import { CurrencyList } from "./currency-list";
 
 export function AmountSection({ form }: EditorFieldProps): ReactElement {
   const { t } = useTranslation();

@@ -39,7 +39,10 @@ export function CurrencyList({ selectedCode, onSelect }: CurrencyListProps): Rea
         keyExtractor={({ code }) => code}
         keyboardShouldPersistTaps="handled"
         initialNumToRender={14}
-        contentContainerStyle={{ paddingHorizontal: space.page, paddingBottom: bottom + space.page }}
+        contentContainerStyle={{
+          paddingHorizontal: space.page,
+          paddingBottom: bottom + space.page,
+        }}
         ItemSeparatorComponent={Separator}
         renderItem={({ item: { code, names } }) => (
           <ListRow

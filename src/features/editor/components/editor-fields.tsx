@@ -4,13 +4,13 @@ import { View } from "react-native";
 import type { Schemas } from "@/api";
 import type { TextInputHandle } from "@/components";
 
-import type { DraftSession } from "../hooks/use-draft-session";
-import type { ErrorScroll } from "../hooks/use-error-scroll";
-import type { EditorFieldProps } from "../lib/editor-form";
 import { AmountSection } from "./amount-section";
 import { OptionRows } from "./option-rows";
 import { PeopleField } from "./people-field";
 import { BodyField, SubjectField, TitleField } from "./text-fields";
+import type { DraftSession } from "../hooks/use-draft-session";
+import type { ErrorScroll } from "../hooks/use-error-scroll";
+import type { EditorFieldProps } from "../lib/editor-form";
 
 type EditorFieldsProps = EditorFieldProps & {
   session: DraftSession;

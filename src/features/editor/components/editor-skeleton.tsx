@@ -12,7 +12,7 @@ export function EditorSkeleton(): ReactElement {
       {FIELD_HEIGHTS.map((height) => (
         <View key={height} style={styles.field}>
           <SkeletonBlock width="30%" height={12} />
-          <SkeletonBlock width="100%" height={height} />
+          <SkeletonBlock height={height} radius={14} />
         </View>
       ))}
     </Skeleton>
@@ -20,5 +20,5 @@ export function EditorSkeleton(): ReactElement {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  field: { gap: theme.space.sm, marginBottom: theme.space.section },
+  field: { gap: theme.space.sm },
 }));

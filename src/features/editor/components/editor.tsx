@@ -6,10 +6,6 @@ import { Screen, ScreenHeader } from "@/components";
 import type { Agreement } from "@/features/drafts/lib/draft-context";
 import { isRevision, type LocalDraft } from "@/features/drafts/lib/local-draft";
 
-import { useDraftSession } from "../hooks/use-draft-session";
-import { useEditorForm } from "../hooks/use-editor-form";
-import { useErrorScroll } from "../hooks/use-error-scroll";
-import { useSubmission } from "../hooks/use-submission";
 import { DiscardButton } from "./discard-button";
 import { EditorFields } from "./editor-fields";
 import { EditorFooter } from "./editor-footer";
@@ -17,6 +13,10 @@ import { EditorNotices } from "./editor-notices";
 import { RevisionNotice } from "./revision-notice";
 import { SaveDraftButton } from "./save-draft-button";
 import { TemplateChips } from "./template-chips";
+import { useDraftSession } from "../hooks/use-draft-session";
+import { useEditorForm } from "../hooks/use-editor-form";
+import { useErrorScroll } from "../hooks/use-error-scroll";
+import { useSubmission } from "../hooks/use-submission";
 
 type EditorProps = {
   title: string;

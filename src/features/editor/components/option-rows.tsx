@@ -6,13 +6,13 @@ import { StyleSheet } from "react-native-unistyles";
 import { FieldMessage, RowGroup } from "@/components";
 import { PAYMENT_PROVIDERS } from "@/features/payment-methods";
 
-import type { DraftSession } from "../hooks/use-draft-session";
-import type { EditorFieldProps } from "../lib/editor-form";
-import { isAmountShown, isSplitShown } from "../lib/field-visibility";
 import { AttachmentsRow } from "./attachments-row";
 import { DueDateRow } from "./due-date-row";
 import { PaymentMethodsRow } from "./payment-methods-row";
 import { SplitRow } from "./split-row";
+import type { DraftSession } from "../hooks/use-draft-session";
+import type { EditorFieldProps } from "../lib/editor-form";
+import { isAmountShown, isSplitShown } from "../lib/field-visibility";
 
 type OptionRowsProps = EditorFieldProps & { session: DraftSession };
 

@@ -13,10 +13,10 @@ import {
 } from "@/features/drafts/lib/draft-values";
 import { useTranslation } from "@/i18n";
 
-import { usePeople } from "../hooks/use-people";
-import type { EditorFieldProps } from "../lib/editor-form";
 import { PersonChip } from "./person-chip";
 import { PersonForm } from "./person-form";
+import { usePeople } from "../hooks/use-people";
+import type { EditorFieldProps } from "../lib/editor-form";
 
 const { maxParticipantCount } = constants.limits;
 
@@ -55,7 +55,8 @@ export function PeopleField({ form, boundParticipants }: PeopleFieldProps): Reac
     .filter((bound) => !participants.some(({ id }) => id === bound.id))
     .map(({ name }) => name);
   const removalHint =
-    removedNames.length > 0 && t("editor.revision.replacesLink", { names: removedNames.join(", ") });
+    removedNames.length > 0 &&
+    t("editor.revision.replacesLink", { names: removedNames.join(", ") });
   const limitHint = isFull && t("editor.people.limit", { count: maxParticipantCount });
   const [participantError] = participants.flatMap((participant, index) =>
     getError(index) ? `${getLabel(participant)}: ${getError(index)}` : [],
@@ -72,7 +73,9 @@ export function PeopleField({ form, boundParticipants }: PeopleFieldProps): Reac
                 name={getLabel(participant)}
                 hasError={getError(index) !== undefined}
                 onEdit={() => setEditing({ id: participant.id, isNew: false })}
-                onRemove={() => field.onChange(participants.filter((other) => other !== participant))}
+                onRemove={() =>
+                  field.onChange(participants.filter((other) => other !== participant))
+                }
               />
             ),
         )}

@@ -8,8 +8,8 @@ import { Banner, Button, TextField, type TextInputHandle } from "@/components";
 import { isBlankParticipant, type ParticipantValues } from "@/features/drafts/lib/draft-values";
 import { useTranslation } from "@/i18n";
 
-import type { EditorFieldProps } from "../lib/editor-form";
 import { PersonSuggestions } from "./person-suggestions";
+import type { EditorFieldProps } from "../lib/editor-form";
 
 type PersonFormProps = EditorFieldProps & {
   participantId: string;

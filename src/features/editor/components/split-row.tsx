@@ -6,9 +6,9 @@ import { calculateSplit } from "@/features/drafts/lib/split";
 import { useTranslation } from "@/i18n";
 import { formatMoney } from "@/lib/money";
 
+import { SplitForm } from "./split-form";
 import { useSplitValues } from "../hooks/use-split-values";
 import type { EditorFieldProps } from "../lib/editor-form";
-import { SplitForm } from "./split-form";
 
 export function SplitRow({ form }: EditorFieldProps): ReactElement {
   const { t, locale } = useTranslation();

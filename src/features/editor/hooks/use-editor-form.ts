@@ -6,9 +6,9 @@ import { useCurrentUser } from "@/api";
 import { isBlankParticipant, type DraftValues } from "@/features/drafts/lib/draft-values";
 import { useTranslation } from "@/i18n";
 
+import type { DraftSession } from "./use-draft-session";
 import { updateTemplateText, type EditorFieldName, type EditorForm } from "../lib/editor-form";
 import { createEditorSchema } from "../lib/validation";
-import type { DraftSession } from "./use-draft-session";
 
 /** Reacts to edits through a subscription, so that the calling component does not render. */
 export function useEditorForm(session: DraftSession, boundParticipantIds: string[]): EditorForm {
@@ -21,7 +21,9 @@ export function useEditorForm(session: DraftSession, boundParticipantIds: string
       ...values,
       participants: values.participants.filter((person) => !isBlankParticipant(person)),
     },
-    resolver: zodResolver(createEditorSchema({ t: translation.t, authorEmail, boundParticipantIds })),
+    resolver: zodResolver(
+      createEditorSchema({ t: translation.t, authorEmail, boundParticipantIds }),
+    ),
     reValidateMode: "onSubmit",
     shouldFocusError: false,
   });

@@ -18,10 +18,10 @@ import { useTranslation } from "@/i18n";
 import { playHaptic } from "@/lib/haptics";
 import { useServices } from "@/services";
 
+import type { DraftSession } from "./use-draft-session";
 import { showServerErrors, type EditorForm } from "../lib/editor-form";
 import { fetchAgreement } from "../lib/load-draft";
 import { describeRevisionEffects } from "../lib/revision-warning";
-import type { DraftSession } from "./use-draft-session";
 
 export type Submission = {
   submit(): Promise<void>;

@@ -86,7 +86,9 @@ function describeSplit(values: DraftValues, { t, locale }: Translation): string 
   }
   if (parts.length === 1) return "";
   return parts
-    .map((part) => `${part.name}: ${formatMoneyWithCode(part.amountMinor, values.currency, locale)}`)
+    .map(
+      (part) => `${part.name}: ${formatMoneyWithCode(part.amountMinor, values.currency, locale)}`,
+    )
     .join("\n");
 }
 

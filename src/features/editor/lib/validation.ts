@@ -89,7 +89,10 @@ function checkTexts(values: DraftValues, t: Translate): FieldCheck[] {
   ];
 }
 
-function checkParticipants({ participants }: DraftValues, context: ValidationContext): FieldCheck[] {
+function checkParticipants(
+  { participants }: DraftValues,
+  context: ValidationContext,
+): FieldCheck[] {
   const { t } = context;
   if (participants.every(isBlankParticipant)) {
     return [{ path: ["participants"], message: t("errors.fields.participants_required") }];

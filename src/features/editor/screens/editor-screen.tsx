@@ -40,7 +40,12 @@ function EditorLoader(target: DraftTarget): ReactElement {
   const author = useCurrentUser();
   const { store } = useDraftManager();
   // The draft is read once per opening: from then on the form holds the newer text.
-  const { data: draft, error, refetch, isFetching } = useQuery({
+  const {
+    data: draft,
+    error,
+    refetch,
+    isFetching,
+  } = useQuery({
     queryKey: ["editor", useId()],
     queryFn: () => loadDraft({ api, store, author, locale }, target),
     staleTime: "static",
