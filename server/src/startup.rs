@@ -89,5 +89,6 @@ pub fn create_app(
         .into_app()
         .wrap(from_fn(http::enforce_body_timeout))
         .wrap(from_fn(http::add_security_headers))
+        .wrap(from_fn(http::compress_text))
         .wrap(from_fn(http::log_request))
 }

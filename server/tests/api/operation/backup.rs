@@ -6,7 +6,7 @@ use serde_json::json;
 use sha2::{Digest, Sha256};
 
 use super::crash::build_upload;
-use super::server_process::Installation;
+use super::installation::Installation;
 use crate::harness::{AUTHOR_EMAIL, Client, TestAgreement, build_content, send_request};
 
 const FILE_CONTENT: &[u8] = b"%PDF-1.7 garage quote";

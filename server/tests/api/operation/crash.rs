@@ -13,7 +13,7 @@ use serde_json::{Value, json};
 use sha2::{Digest, Sha256};
 use uuid::Uuid;
 
-use super::server_process::Installation;
+use super::installation::Installation;
 use crate::harness::{
     AUTHOR_EMAIL, Client, build_loan_content, build_save_request, collect_field, merge_json,
     wait_until,

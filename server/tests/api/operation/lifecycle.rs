@@ -1,9 +1,10 @@
 use std::time::Duration;
 
+use consta_test_support::PUBLIC_URL;
 use reqwest::Method;
 use serde_json::json;
 
-use super::server_process::{Installation, PUBLIC_URL, ServerProcess};
+use super::installation::{Installation, RunningServer};
 use crate::harness::{AUTHOR_EMAIL, TestAgreement, build_content, send_request, wait_until};
 
 const PARTICIPANT_EMAIL: &str = "ana@example.com";
@@ -19,7 +20,7 @@ async fn wait_for_message(installation: &Installation, recipient: &str, index: u
     .await
 }
 
-async fn wait_until_not_listening(server: &ServerProcess) {
+async fn wait_until_not_listening(server: &RunningServer) {
     wait_until("the server stops accepting requests", async || {
         let request = server.anonymous.build_request(Method::GET, "/health");
         request.timeout(Duration::from_secs(1)).send().await.err()

@@ -1,7 +1,7 @@
+use consta_test_support::UNKNOWN_RECIPIENT;
 use serde_json::{Value, json};
 
-use super::server_process::Installation;
-use super::smtp_listener::UNKNOWN_RECIPIENT;
+use super::installation::Installation;
 use crate::harness::{AUTHOR_EMAIL, TestAgreement, build_content, wait_until};
 
 fn parse_lines(log: &str) -> Vec<Value> {

@@ -2,7 +2,6 @@
 
 mod backup;
 mod crash;
+mod installation;
 mod lifecycle;
 mod logs;
-mod server_process;
-mod smtp_listener;

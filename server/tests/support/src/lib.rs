@@ -3,9 +3,13 @@
 mod clock;
 mod drafting;
 mod mailer;
+mod server_process;
 mod sessions;
+mod smtp_listener;
 
 pub use clock::FakeClock;
 pub use drafting::FakeDraftingService;
 pub use mailer::{FakeMailer, MailFault, find_code};
+pub use server_process::{PUBLIC_URL, ServerProcess, build_server_command};
 pub use sessions::create_session;
+pub use smtp_listener::{SmtpListener, UNKNOWN_RECIPIENT};

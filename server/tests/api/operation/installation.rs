@@ -1,21 +1,17 @@
+use std::fs;
 use std::path::Path;
-use std::process::Stdio;
 use std::sync::Arc;
 
 use consta_server::state::DATABASE_FILE_NAME;
-use serde_json::{Value, json};
+use consta_test_support::{ServerProcess, SmtpListener, build_server_command};
+use serde_json::json;
 use sqlx::sqlite::SqliteConnectOptions;
 use sqlx::{ConnectOptions, SqliteConnection};
-use tempfile::TempDir;
-use tokio::io::{AsyncBufReadExt, AsyncReadExt, BufReader};
-use tokio::process::{Child, Command};
-use tokio::task::JoinHandle;
+use tempfile::{NamedTempFile, TempDir};
+use tokio::process::Command;
 use tokio::time::timeout;
 
-use super::smtp_listener::SmtpListener;
 use crate::harness::{Client, TIMEOUT};
-
-pub const PUBLIC_URL: &str = "https://consta.example";
 
 /// What outlives a server process: its data directory and its mail server.
 pub struct Installation {
@@ -50,48 +46,32 @@ impl Installation {
     }
 
     pub fn build_command(&self) -> Command {
-        let mut command = Command::new(env!("CARGO_BIN_EXE_consta-server"));
-        command
-            .env_clear()
-            .env("BIND_ADDRESS", "127.0.0.1:0")
-            .env("PUBLIC_URL", PUBLIC_URL)
-            .env("DATA_DIRECTORY", self.get_path())
-            .env("SMTP_URL", &self.smtp.url)
-            .env("MAIL_FROM", "Consta <mail@consta.example>")
-            .kill_on_drop(true);
-        command
+        let binary = Path::new(env!("CARGO_BIN_EXE_consta-server"));
+        build_server_command(binary, self.get_path(), &self.smtp.url)
     }
 
-    pub async fn start_server(&self) -> ServerProcess {
-        let mut child = self.build_command().stdout(Stdio::piped()).spawn().unwrap();
-        let mut stdout = BufReader::new(child.stdout.take().unwrap());
-        let mut log = String::new();
-        timeout(TIMEOUT, stdout.read_line(&mut log))
-            .await
-            .unwrap()
-            .unwrap();
-        let first_line: Value = serde_json::from_str(&log).expect("the server did not start");
-        let base_url = format!("http://{}", first_line["address"].as_str().unwrap());
-        ServerProcess {
-            child,
-            anonymous: Client::new(&base_url, None),
+    pub async fn start_server(&self) -> RunningServer {
+        let log_file = NamedTempFile::new().unwrap();
+        let mut command = self.build_command();
+        let start = ServerProcess::start(&mut command, log_file.path());
+        let process = timeout(TIMEOUT, start).await.unwrap().unwrap();
+        RunningServer {
+            anonymous: Client::new(&process.base_url, None),
+            process,
             smtp: self.smtp.clone(),
-            log: tokio::spawn(async move {
-                stdout.read_to_string(&mut log).await.unwrap();
-                log
-            }),
+            log_file,
         }
     }
 }
 
-pub struct ServerProcess {
+pub struct RunningServer {
     pub anonymous: Client,
-    child: Child,
+    process: ServerProcess,
     smtp: Arc<SmtpListener>,
-    log: JoinHandle<String>,
+    log_file: NamedTempFile,
 }
 
-impl ServerProcess {
+impl RunningServer {
     /// Signs in with a code that arrives over SMTP.
     pub async fn sign_in(&self, email: &str, display_name: &str) -> Client {
         self.anonymous
@@ -119,30 +99,17 @@ impl ServerProcess {
     }
 
     pub async fn send_sigterm(&self) {
-        let script = format!("kill -TERM {}", self.child.id().unwrap());
-        assert!(
-            Command::new("sh")
-                .args(["-c", &script])
-                .status()
-                .await
-                .unwrap()
-                .success()
-        );
+        self.process.send_sigterm().await.unwrap();
     }
 
     /// Asserts exit status 0 and returns the log.
     pub async fn wait_for_exit(mut self) -> String {
-        assert!(
-            timeout(TIMEOUT, self.child.wait())
-                .await
-                .unwrap()
-                .unwrap()
-                .success()
-        );
-        self.log.await.unwrap()
+        let status = timeout(TIMEOUT, self.process.child.wait()).await;
+        assert!(status.unwrap().unwrap().success());
+        fs::read_to_string(self.log_file).unwrap()
     }
 
     pub async fn send_sigkill(mut self) {
-        self.child.kill().await.unwrap();
+        self.process.child.kill().await.unwrap();
     }
 }
