@@ -26,6 +26,7 @@ pub mod limits;
 pub mod live_updates;
 pub mod money;
 pub mod openapi;
+pub mod pages;
 pub mod participants;
 pub mod payments;
 pub mod rate_limit;

@@ -3,6 +3,7 @@ use utoipa_actix_web::service_config::ServiceConfig;
 /// Registers every route. The router tries them in order, so the most requested come first.
 pub fn configure(config: &mut ServiceConfig) {
     crate::agreements::configure(config);
+    crate::pages::configure(config);
     crate::participants::configure(config);
     crate::payments::configure(config);
     crate::activity::configure(config);

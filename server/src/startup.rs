@@ -13,7 +13,7 @@ use utoipa_actix_web::AppExt;
 
 use crate::config::Config;
 use crate::state::{AppState, Dependencies};
-use crate::{http, jobs, routes};
+use crate::{http, jobs, pages, routes};
 
 /// Longer than the idle timeout of a reverse proxy, which then never reuses a closing connection.
 pub const KEEP_ALIVE_TIMEOUT: Duration = Duration::from_secs(150);
@@ -88,6 +88,7 @@ pub fn create_app(
         .configure(routes::configure)
         .into_app()
         .wrap(from_fn(http::enforce_body_timeout))
+        .wrap(pages::render_error_pages())
         .wrap(from_fn(http::add_security_headers))
         .wrap(from_fn(http::compress_text))
         .wrap(from_fn(http::log_request))

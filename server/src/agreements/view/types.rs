@@ -137,3 +137,11 @@ pub struct AgreementVersion {
     /// From the version before, if the viewer may read that one.
     pub differences: Option<Differences>,
 }
+
+impl Agreement {
+    pub fn find_viewer_participant(&self) -> Option<&Participant> {
+        self.participants
+            .iter()
+            .find(|participant| Some(participant.id) == self.viewer_participant_id)
+    }
+}

@@ -18,7 +18,7 @@ use crate::database::WriteTransaction;
 use crate::error::Result;
 use crate::rate_limit::RateLimiter;
 use hasher::HashQueue;
-pub use send::send_code;
+pub use send::{COOLDOWN, send_code};
 pub use verify::{VerifiedCode, verify_code};
 
 pub const CODE_LIFETIME: TimeDelta = TimeDelta::minutes(10);

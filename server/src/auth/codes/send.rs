@@ -11,7 +11,7 @@ use crate::language::Language;
 use crate::limits::MAX_UNUSED_CODES_PER_EMAIL;
 use crate::state::AppState;
 
-const COOLDOWN: TimeDelta = TimeDelta::seconds(60);
+pub const COOLDOWN: TimeDelta = TimeDelta::seconds(60);
 
 struct CodeRequest {
     email: String,

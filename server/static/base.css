@@ -1,0 +1,381 @@
+/* Colors, type and page layout. The values are those of LOOK.md. */
+
+:root {
+  color-scheme: light dark;
+  --background: #f7f5f0;
+  --card: #fff;
+  --surface: #edeae2;
+  --text: #191b20;
+  --text-muted: #62646b;
+  --primary: #1d3461;
+  --on-primary: #fff;
+  --primary-soft: #e5ebf7;
+  --pending: #8a5200;
+  --pending-soft: #fcf0d6;
+  --success: #116b45;
+  --success-soft: #e0f3e8;
+  --danger: #b3261e;
+  --danger-soft: #fce8e5;
+  --border: 1px solid rgb(0 0 0 / 10%);
+}
+
+@media screen and (prefers-color-scheme: dark) {
+  :root {
+    --background: #0d0e11;
+    --card: #17191e;
+    --surface: #20232a;
+    --text: #f2f1ec;
+    --text-muted: #a3a6ae;
+    --primary: #a9c1f5;
+    --on-primary: #101a30;
+    --primary-soft: #1b2740;
+    --pending: #f5c56b;
+    --pending-soft: #382a0f;
+    --success: #74dba8;
+    --success-soft: #11321f;
+    --danger: #ffa79f;
+    --danger-soft: #401a17;
+    --border: 1px solid rgb(255 255 255 / 12%);
+  }
+}
+
+.primary {
+  --tone: var(--primary);
+  --tone-soft: var(--primary-soft);
+}
+.success {
+  --tone: var(--success);
+  --tone-soft: var(--success-soft);
+}
+.pending {
+  --tone: var(--pending);
+  --tone-soft: var(--pending-soft);
+}
+.danger {
+  --tone: var(--danger);
+  --tone-soft: var(--danger-soft);
+}
+.neutral {
+  --tone: var(--text-muted);
+  --tone-soft: var(--surface);
+}
+
+* {
+  box-sizing: border-box;
+  min-width: 0;
+  margin: 0;
+  padding: 0;
+}
+
+html {
+  background: var(--background);
+  -webkit-text-size-adjust: 100%;
+  scroll-padding: 20px;
+}
+
+body {
+  display: flex;
+  flex-direction: column;
+  max-width: 34rem;
+  min-height: 100svh;
+  margin: 0 auto;
+  padding: 8px 20px;
+  color: var(--text);
+  font:
+    1rem/1.44 -apple-system,
+    Inter,
+    system-ui,
+    "Segoe UI",
+    Roboto,
+    sans-serif;
+  overflow-wrap: anywhere;
+}
+
+h1 {
+  font-size: 1.75rem;
+  line-height: 1.2;
+  letter-spacing: -0.02em;
+}
+h2 {
+  font-size: 1rem;
+  font-weight: 600;
+}
+strong {
+  color: var(--text);
+  font-weight: 600;
+}
+ul,
+ol {
+  list-style: none;
+}
+a {
+  color: var(--primary);
+  font-weight: 600;
+  text-underline-offset: 2px;
+}
+code {
+  font:
+    0.8125rem/1.5 ui-monospace,
+    Menlo,
+    Consolas,
+    monospace;
+}
+
+:focus-visible {
+  outline: 2px solid var(--primary);
+  outline-offset: 2px;
+}
+[tabindex="-1"]:focus {
+  outline: 0;
+}
+[autofocus] {
+  scroll-margin: 96px;
+}
+
+.subheading {
+  font-size: 1.25rem;
+  font-weight: 700;
+  line-height: 1.25;
+}
+.muted {
+  color: var(--text-muted);
+}
+.caption {
+  color: var(--text-muted);
+  font-size: 0.8125rem;
+  font-weight: 400;
+}
+.centered {
+  text-align: center;
+}
+.user-text {
+  white-space: pre-wrap;
+}
+.selectable {
+  -webkit-user-select: all;
+  user-select: all;
+}
+.label {
+  color: var(--text-muted);
+  font-size: 0.6875rem;
+  font-weight: 700;
+  letter-spacing: 0.11em;
+  text-transform: uppercase;
+}
+
+.visually-hidden {
+  position: absolute;
+  width: 1px;
+  height: 1px;
+  border: 0;
+  overflow: hidden;
+  clip-path: inset(50%);
+  white-space: nowrap;
+  -webkit-user-select: none;
+  user-select: none;
+}
+
+.icon {
+  flex: none;
+  width: 1.125em;
+  height: 1.125em;
+  fill: none;
+  stroke: currentcolor;
+  stroke-width: 2;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+}
+
+main,
+.stack,
+.columns,
+.section,
+.heading {
+  display: flex;
+  flex-direction: column;
+  gap: 20px;
+}
+main {
+  flex: 1;
+  padding: 8px 0 32px;
+}
+.section {
+  gap: 8px;
+}
+.heading {
+  gap: 6px;
+}
+.row {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  gap: 0 12px;
+}
+
+.site-header {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+}
+.brand {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  min-height: 44px;
+  color: var(--text);
+  font-size: 1.0625rem;
+  font-weight: 700;
+  text-decoration: none;
+}
+.brand svg {
+  width: 26px;
+  height: 26px;
+}
+
+.site-footer {
+  color: var(--text-muted);
+  font-size: 0.75rem;
+  text-align: center;
+}
+.site-footer nav {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: center;
+  gap: 0 20px;
+}
+.site-footer a {
+  display: grid;
+  place-items: center;
+  min-height: 44px;
+  color: inherit;
+  font-weight: 400;
+}
+
+.card {
+  border: var(--border);
+  border-radius: 16px;
+  padding: 4px 16px;
+  background: var(--card);
+}
+.card > * {
+  padding: 12px 0;
+}
+.card > * + * {
+  border-top: var(--border);
+}
+
+.hero {
+  display: flex;
+  flex-direction: column;
+  align-items: center;
+  padding-top: 12px;
+  text-align: center;
+}
+.hero h1 {
+  margin: 16px 0 6px;
+  text-wrap: balance;
+}
+.hero p {
+  color: var(--text-muted);
+  font-size: 0.9375rem;
+  text-wrap: balance;
+}
+.home > svg {
+  width: 72px;
+  height: 72px;
+}
+
+.emblem {
+  display: grid;
+  place-items: center;
+  width: 76px;
+  height: 76px;
+  border-radius: 50%;
+  background: var(--tone-soft);
+  color: var(--tone);
+  font-size: 30px;
+}
+.emblem.success {
+  background: var(--tone);
+  box-shadow: 0 0 0 9px var(--tone-soft);
+  color: var(--card);
+  font-size: 36px;
+}
+
+.steps li {
+  display: flex;
+  gap: 14px;
+}
+.steps p {
+  font-size: 0.9375rem;
+}
+.tile {
+  display: grid;
+  flex: none;
+  place-items: center;
+  width: 40px;
+  height: 40px;
+  border-radius: 10px;
+  background: var(--tone-soft);
+  color: var(--tone);
+}
+
+.banner {
+  display: flex;
+  gap: 10px;
+  border-radius: 14px;
+  padding: 12px 14px;
+  background: var(--tone-soft);
+  color: var(--tone);
+  font-size: 0.9375rem;
+}
+.banner > .icon {
+  margin-top: 0.16em;
+}
+.banner a {
+  color: inherit;
+}
+
+.toast:not(:empty) {
+  position: fixed;
+  inset: auto 0 24px;
+  width: fit-content;
+  margin: 0 auto;
+  border-radius: 22px;
+  padding: 10px 20px;
+  background: var(--text);
+  color: var(--background);
+  font-size: 0.9375rem;
+  font-weight: 600;
+}
+
+@media (prefers-reduced-motion: no-preference) {
+  .emblem.success {
+    animation: expand-ring 0.6s ease-out;
+  }
+}
+
+@keyframes expand-ring {
+  from {
+    box-shadow: 0 0 0 0 var(--tone);
+  }
+}
+
+@media (min-width: 56rem) {
+  body {
+    padding-top: 32px;
+  }
+  main {
+    padding-top: 28px;
+  }
+  .wide {
+    max-width: 58rem;
+  }
+  .columns {
+    display: grid;
+    grid-template-columns: 1fr 1fr;
+    align-items: start;
+    gap: 40px;
+  }
+}

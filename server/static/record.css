@@ -1,0 +1,275 @@
+/* The parts of a record: terms, parties, changes and payments. */
+
+.amount {
+  font-size: 1.5rem;
+  font-weight: 700;
+  line-height: 1.25;
+  letter-spacing: -0.01em;
+}
+.amount small {
+  color: var(--text-muted);
+  font-size: 0.8125rem;
+  font-weight: 600;
+  letter-spacing: 0;
+  white-space: nowrap;
+}
+
+.figures {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: space-between;
+  gap: 8px 16px;
+}
+.figures dt {
+  color: var(--text-muted);
+  font-size: 0.8125rem;
+}
+.figures > :first-child {
+  flex: 1 1 min-content;
+}
+.figures > div + div {
+  margin-left: auto;
+  text-align: right;
+}
+.figures .amount {
+  overflow-wrap: normal;
+}
+.due-date {
+  font-weight: 600;
+  line-height: 1.875rem;
+}
+
+.facts {
+  display: grid;
+  gap: 6px;
+  font-size: 0.875rem;
+}
+.facts > div {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: space-between;
+  gap: 0 16px;
+}
+.facts dt {
+  color: var(--text-muted);
+}
+.facts dd {
+  font-weight: 500;
+  font-variant-numeric: tabular-nums;
+}
+
+.link-row {
+  display: flex;
+  align-items: center;
+  gap: 10px;
+  min-height: 44px;
+  color: var(--text);
+  font-size: 0.9375rem;
+  font-weight: 500;
+  text-decoration: none;
+}
+.link-row > .icon {
+  color: var(--primary);
+}
+.link-row > :is(bdi, span):not(.chip, .caption) {
+  margin-right: auto;
+}
+.link-row .caption {
+  display: block;
+  flex: none;
+}
+.list {
+  padding-block: 0;
+}
+.list > li {
+  padding: 4px 0;
+}
+
+.card > .attachments {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(68px, 1fr));
+  gap: 0 8px;
+  padding: 4px 0 0;
+}
+.attachments li:not(.document) {
+  padding: 8px 0 4px;
+}
+.attachments:not(:has(.document)) {
+  margin-bottom: 8px;
+}
+.attachments img {
+  display: block;
+  width: 100%;
+  height: auto;
+  aspect-ratio: 1;
+  border: var(--border);
+  border-radius: 10px;
+  background: var(--surface);
+  object-fit: cover;
+  overflow: hidden;
+  font-size: 0.6875rem;
+}
+.attachments .document {
+  grid-column: 1 / -1;
+}
+
+.chip {
+  display: inline-flex;
+  align-items: center;
+  gap: 6px;
+  border-radius: 12px;
+  padding: 2px 10px;
+  background: var(--tone-soft);
+  color: var(--tone);
+  font-size: 0.75rem;
+  font-weight: 600;
+}
+.link-row .chip {
+  flex: none;
+}
+.chip::before {
+  flex: none;
+  width: 6px;
+  height: 6px;
+  border-radius: 50%;
+  background: currentcolor;
+  content: "";
+}
+
+.parties li {
+  display: flex;
+  gap: 8px;
+  margin-top: 10px;
+  font-size: 0.9375rem;
+  font-weight: 500;
+}
+.parties li > div {
+  flex: 1;
+}
+.parties .icon {
+  margin-top: 0.16em;
+  color: var(--text-muted);
+}
+.parties .confirmed .icon {
+  color: var(--success);
+}
+.parties .declined .icon {
+  color: var(--danger);
+}
+.parties blockquote {
+  margin-top: 6px;
+  border-radius: 10px;
+  padding: 8px 12px;
+  background: var(--surface);
+  font-size: 0.875rem;
+  font-weight: 400;
+}
+
+.card > .fingerprint {
+  margin-bottom: -4px;
+  padding: 0;
+}
+.fingerprint > .caption {
+  padding: 12px 0;
+}
+.fingerprint button {
+  display: flex;
+  align-items: center;
+  gap: 6px;
+  min-height: 44px;
+  font-size: 0.75rem;
+}
+.fingerprint .icon {
+  color: var(--text-muted);
+}
+.fingerprint noscript {
+  padding-bottom: 12px;
+}
+
+del,
+ins {
+  border-radius: 4px;
+  padding: 1px 2px;
+  -webkit-box-decoration-break: clone;
+  box-decoration-break: clone;
+}
+del {
+  background: var(--danger-soft);
+  color: var(--danger);
+}
+ins {
+  background: var(--success-soft);
+  color: var(--success);
+  text-underline-offset: 3px;
+}
+
+.paying-now {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 12px;
+}
+.paying-now label {
+  font-size: 0.9375rem;
+  font-weight: 500;
+}
+.paying-now .amount-input {
+  flex: none;
+  width: calc(50% - 4px);
+}
+.paying-now input {
+  text-align: right;
+}
+
+.pay-buttons {
+  display: grid;
+  gap: 8px;
+}
+.pay-buttons.compact {
+  display: flex;
+  flex-wrap: wrap;
+}
+.pay-buttons.compact > * {
+  flex: 1 1 calc(50% - 4px);
+  min-width: fit-content;
+  padding-inline: 8px;
+}
+.pay-notes {
+  display: grid;
+  gap: 4px;
+}
+.pay-notes strong {
+  font-weight: 500;
+}
+
+progress {
+  display: block;
+  width: 100%;
+  height: 6px;
+  border: 0;
+  border-radius: 3px;
+  background: var(--surface);
+  overflow: hidden;
+  appearance: none;
+}
+progress::-webkit-progress-bar {
+  background: none;
+}
+progress::-webkit-progress-value {
+  border-radius: 3px;
+  background: var(--success);
+}
+progress::-moz-progress-bar {
+  border-radius: 3px;
+  background: var(--success);
+}
+
+@media print {
+  form,
+  #pay,
+  .button,
+  .text-button,
+  .site-footer nav {
+    display: none;
+  }
+}

@@ -1,0 +1,1 @@
+<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100" fill="none" stroke-width="8" stroke-linecap="round" stroke-linejoin="round" aria-hidden="true"><rect width="100" height="100" rx="26" fill="#1D3461"/><path d="M65.5 27.9A27 27 0 1 0 74.1 62.3" stroke="#FFF"/><path d="M39.5 49.5l10.5 10.5 25-24" stroke="#74DBA8"/></svg>

@@ -1,0 +1,62 @@
+{% extends "pages/base.html" %}
+{% import "pages/components/forms.html" as forms %}
+{% import "pages/components/ui.html" as ui %}
+
+{% macro current_terms() -%}
+<div class="stack">
+  {% if let Some(changes) = changes %}{{ changes }}{% endif %}
+  <section class="section">
+    <p class="label">{{ page.translate("response-terms").with("author", agreement.author_name) }}</p>
+    <h2 class="subheading" dir="auto">{{ agreement.title }}</h2>
+    {{ terms_card }}
+  </section>
+</div>
+{%- endmacro %}
+
+{% block title %}{{ page.translate("form-code-title") }}{% endblock %}
+{% block layout %}wide{% endblock %}
+
+{% block content %}
+{% if was_revised -%}
+<div class="heading" role="alert">
+  <h1>{{ page.translate("response-revised-title") }}</h1>
+  <p class="muted">{{ page.translate("response-revised-text").with("author", agreement.author_name) }}</p>
+</div>
+{%- else -%}
+{{ forms::code_introduction("{}#respond"|format(path)) }}
+{%- endif %}
+<div class="columns">
+  {# Changed terms come before the buttons, so that nobody confirms without passing them. #}
+  {% if was_revised %}{{ current_terms() }}{% endif %}
+  <form class="stack" method="post" action="{{ path }}/code">
+    {{ forms::ignore_enter_key() }}
+    <input type="hidden" name="contentHash" value="{{ agreement.content_hash.as_deref().unwrap_or_default() }}">
+    <input type="hidden" name="timeZone">
+    {% if feedback.code() != Some(ErrorCode::ContentHashMismatch) %}{{ forms::form_error(agreement.author_name) }}{% endif %}
+    {{ forms::code_field(form.verification_code, !was_revised) }}
+    <div class="section">
+      {% if feedback.needs_new_code() -%}
+      <input type="hidden" name="declineReason" value="{{ form.decline_reason }}">
+      {%- else -%}
+      <button class="button" name="action" value="confirm">{{ page.translate("response-confirm").with("name", participant.name) }}</button>
+      {% if participant.status != ParticipantStatus::Declined -%}
+      <details{% if form.is_declining() %} open{% endif %}>
+        <summary class="button secondary">{{ page.translate("response-decline-or-change") }}</summary>
+        <div class="stack">
+          <div class="field">
+            <label class="label" for="declineReason">{{ page.translate("response-reason") }}</label>
+            <textarea {{ forms::field_attributes("declineReason") }} rows="3" dir="auto">{{ form.decline_reason }}</textarea>
+            {{ forms::field_error("declineReason") }}
+            <p class="caption">{{ page.translate("response-reason-hint").with("author", agreement.author_name) }}</p>
+          </div>
+          <button class="button destructive" name="action" value="decline">{{ page.translate("response-decline").with("name", participant.name) }}</button>
+        </div>
+      </details>
+      {%- endif %}
+      {%- endif %}
+      {{ forms::resend_button() }}
+    </div>
+  </form>
+  {% if !was_revised %}{{ current_terms() }}{% endif %}
+</div>
+{% endblock %}
