@@ -42,7 +42,11 @@ export async function renderApp({
     await AsyncStorage.setItem(SESSION_USER_KEY, JSON.stringify(session.user));
   }
 
-  const api = createApi(services.secureStorage);
+  // A timer that the app set under the fake timers of `renderRouter` would never fire,
+  // so the app starts only after they are gone.
+  const realTimers = Promise.withResolvers<void>();
+  const idleApi = createApi(services.secureStorage);
+  const api: Api = { ...idleApi, start: () => realTimers.promise.then(idleApi.start) };
   const view = await renderRouter("./src/app", {
     initialUrl: route,
     wrapper: ({ children }) => (
@@ -53,6 +57,7 @@ export async function renderApp({
   });
   // `renderRouter` installs fake timers, under which `findBy` gives up before the server answers.
   jest.useRealTimers();
+  realTimers.resolve();
   await waitFor(() => expect(view.toJSON()).not.toBeNull());
 
   return {
