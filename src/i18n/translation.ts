@@ -40,11 +40,16 @@ export function createTranslation(
   const language = preference === "system" ? findSupportedLanguage(deviceLocales) : preference;
   const regionCode = deviceLocales[0]?.regionCode ?? null;
   return {
-    t: (key, values) => i18n.t(key, { ...values, locale: language }),
+    t: (key, values) => keepLeftToRight(i18n.t(key, { ...values, locale: language })),
     language,
     locale: regionCode ? `${language}-${regionCode}` : language,
     regionCode,
   };
+}
+
+/** A sentence that starts with a Hebrew or Arabic name would be laid out from right to left. */
+function keepLeftToRight(text: string): string {
+  return /^\P{L}*[\u0590-\u08FF]/u.test(text) ? `\u200E${text}` : text;
 }
 
 function findSupportedLanguage(deviceLocales: readonly DeviceLocale[]): Language {

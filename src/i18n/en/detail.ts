@@ -43,6 +43,7 @@ export const detail = {
     deleted: "Account deleted",
     remind: "Remind",
     remindPerson: "Remind %{name}",
+    hint: "Wrong email or wrong person? Tap their name.",
     manageHint: "Opens the options for this person",
     justConfirmed: "%{name} confirmed",
   },

@@ -45,6 +45,7 @@ export const detail: typeof english = {
     deleted: "Cuenta eliminada",
     remind: "Recordar",
     remindPerson: "Recordar a %{name}",
+    hint: "¿Correo o persona equivocada? Toca su nombre.",
     manageHint: "Abre las opciones de esta persona",
     justConfirmed: "%{name} confirmó",
   },

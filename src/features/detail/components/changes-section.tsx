@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { Fragment, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
@@ -71,12 +71,17 @@ function Change({ label, segments }: { label: string; segments: Segment[] }): Re
   );
 }
 
-function renderSegment({ kind, text }: Segment, index: number): ReactNode {
+function renderSegment({ kind, text }: Segment, index: number, segments: Segment[]): ReactNode {
   if (kind === "unchanged") return text;
+  // Without the space, a removed "1" and an added "5" would read as "15".
+  const isReplacement = kind === "added" && segments[index - 1]?.kind === "removed";
   return (
-    <Text key={index} color={kind === "added" ? "success" : "danger"} style={styles[kind]}>
-      {text}
-    </Text>
+    <Fragment key={index}>
+      {isReplacement ? " " : null}
+      <Text color={kind === "added" ? "success" : "danger"} style={styles[kind]}>
+        {text}
+      </Text>
+    </Fragment>
   );
 }
 

@@ -23,8 +23,12 @@ export function CurrentPeople({ agreement }: { agreement: FinalizedAgreement }):
   const isAuthor = agreement.viewerRole === "author";
   const canManageSlots = agreement.actions.includes("manage_slots");
 
+  function isManageable({ bound, canReset }: Schemas["Participant"]): boolean {
+    return canReset || (canManageSlots && !bound);
+  }
+
   function getRowOptions(participant: Schemas["Participant"]): ParticipantRowOptions {
-    const { id, name, status, bound, canReset, deleted } = participant;
+    const { id, name, status, deleted } = participant;
     const balance = agreement.balance?.participants.find(
       ({ participantId }) => participantId === id,
     );
@@ -36,7 +40,7 @@ export function CurrentPeople({ agreement }: { agreement: FinalizedAgreement }):
         canManageSlots && status === "invited" && !deleted
           ? () => shareSheet.shareText(buildReminderMessage(t, agreement, name))
           : undefined,
-      onManage: canReset || (canManageSlots && !bound) ? () => setManagedId(id) : undefined,
+      onManage: isManageable(participant) ? () => setManagedId(id) : undefined,
     };
   }
 
@@ -57,6 +61,7 @@ export function CurrentPeople({ agreement }: { agreement: FinalizedAgreement }):
           caption: agreement.authorDeleted ? t("detail.people.deleted") : authorEmail,
         }}
         participants={agreement.participants}
+        hint={agreement.participants.some(isManageable) ? t("detail.people.hint") : undefined}
         getRowOptions={getRowOptions}
       />
       {managedSlot && (

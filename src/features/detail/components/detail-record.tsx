@@ -36,6 +36,7 @@ export function DetailRecord({ agreement, query }: DetailRecordProps): ReactElem
   const authorAction = useAuthorAction(id);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const terms = parseSnapshot(agreement.snapshot);
+  const isPayingNext = Boolean(agreement.payingMinor) && !agreement.actions.includes("respond");
 
   return (
     <Screen
@@ -76,11 +77,12 @@ export function DetailRecord({ agreement, query }: DetailRecordProps): ReactElem
       </Section>
       <ChangesSection differences={agreement.differences} />
       <AttachmentList attachments={agreement.attachments} />
+      {isPayingNext && <PaymentsSection agreement={agreement} />}
       <CurrentPeople agreement={agreement} />
       <Section label={t("detail.record.title")}>
         <FingerprintRow version={agreement.version} contentHash={agreement.contentHash} />
       </Section>
-      <PaymentsSection agreement={agreement} />
+      {!isPayingNext && <PaymentsSection agreement={agreement} />}
       <PaymentTermsSection terms={terms} />
       <VersionHistory agreement={agreement} />
       <Timeline agreementId={id} />

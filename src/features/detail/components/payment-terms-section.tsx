@@ -56,5 +56,5 @@ export function PaymentTermsSection({
 
 const styles = StyleSheet.create((theme) => ({
   row: { paddingVertical: theme.space.md },
-  text: { flexShrink: 1 },
+  text: { maxWidth: "100%" },
 }));

@@ -2,7 +2,7 @@ import { Fragment, type ReactElement } from "react";
 import { View } from "react-native";
 
 import type { Schemas } from "@/api";
-import { Section } from "@/components";
+import { FieldMessage, Section } from "@/components";
 import { useDateFormat, useTranslation } from "@/i18n";
 
 import { ParticipantRow, type ParticipantRowOptions } from "./participant-row";
@@ -12,12 +12,14 @@ import { ResponseIcon } from "./response-icon";
 type PeopleSectionProps = {
   author: { name: string; finalizedAt: string; isViewer?: boolean; caption?: string | null };
   participants: Schemas["Participant"][];
+  hint?: string;
   getRowOptions?(participant: Schemas["Participant"]): ParticipantRowOptions;
 };
 
 export function PeopleSection({
   author,
   participants,
+  hint,
   getRowOptions,
 }: PeopleSectionProps): ReactElement {
   const { t } = useTranslation();
@@ -43,6 +45,7 @@ export function PeopleSection({
           </Fragment>
         ))}
       </View>
+      <FieldMessage hint={hint} />
     </Section>
   );
 }

@@ -43,6 +43,7 @@ export function Invitation({ agreement, query, onRecorded }: InvitationProps): R
   });
   const terms = parseSnapshot(agreement.snapshot);
   const canRespond = form.slots.length > 0;
+  const ViewerActions = agreement.viewerRole === "visitor" ? VisitorActions : PartyActions;
 
   // A refetch can replace the terms at any moment, so new ones need a press of their own.
   const [reviewedHash, setReviewedHash] = useState(agreement.contentHash);
@@ -104,11 +105,8 @@ export function Invitation({ agreement, query, onRecorded }: InvitationProps): R
           <ResponseFields form={form} />
         </View>
       )}
-      {agreement.viewerRole === "visitor" ? (
-        <VisitorActions agreement={agreement} />
-      ) : (
-        <PartyActions agreement={agreement} />
-      )}
+      {/* While a code awaits its decision, nothing else competes with it. */}
+      {form.step !== "code" || !canRespond ? <ViewerActions agreement={agreement} /> : null}
       <RecordCard agreement={agreement} />
       <LegalFooter />
       <DeclineSheet

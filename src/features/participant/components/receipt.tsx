@@ -83,7 +83,7 @@ export function Receipt({
           {title}
         </Text>
         <Text color="textMuted" align="center">
-          {isNew ? `${message} ${t("participant.receipt.copySent")}` : message}
+          {isNew ? `${message}\n${t("participant.receipt.copySent")}` : message}
         </Text>
       </View>
       <RecordCard agreement={agreement} />

@@ -24,7 +24,7 @@ export function RecordCard({ agreement }: { agreement: FinalizedAgreement }): Re
   return (
     <Card style={styles.card}>
       <SplitRow>
-        <Text variant="rowTitle" style={styles.shrink}>
+        <Text variant="rowTitle" style={styles.name}>
           {title}
         </Text>
         <AgreementStatusChip status={status} participants={participants} />
@@ -60,7 +60,7 @@ function PartyRow({ name, status, respondedAt, typedName, verifiedEmail }: Party
       </View>
       <View style={styles.texts}>
         <SplitRow>
-          <Text variant="control" style={styles.shrink}>
+          <Text variant="control" style={styles.name}>
             {name}
           </Text>
           <Text variant="caption" color="textMuted" aria-label={response}>
@@ -79,7 +79,7 @@ function PartyRow({ name, status, respondedAt, typedName, verifiedEmail }: Party
 
 const styles = StyleSheet.create((theme) => ({
   card: { gap: 10 },
-  shrink: { flexShrink: 1 },
+  name: { maxWidth: "100%" },
   party: { flexDirection: "row", gap: theme.space.sm },
   icon: { paddingTop: 2 },
   texts: { flex: 1 },
