@@ -70,6 +70,8 @@ async fn serve(environment: &Environment) -> anyhow::Result<()> {
         .json()
         .flatten_event(true)
         .with_span_list(false)
+        // Reporting a failed write panics if stderr is on the same full disk.
+        .log_internal_errors(false)
         .with_env_filter(log_filter.unwrap_or_else(|| EnvFilter::new("warn,consta_server=info")))
         .init();
 

@@ -33,7 +33,7 @@ pub async fn delete_credentials(
 }
 
 pub async fn delete_expired_credentials(state: &AppState) -> Result<()> {
-    state.code_guards.request_limiter.remove_idle_keys();
+    state.code_guards.remove_idle_keys();
     state
         .database
         .run_write_transaction(async |transaction| {

@@ -5,6 +5,7 @@ mod send;
 mod verify;
 
 use std::fmt;
+use std::num::NonZeroU32;
 use std::sync::Arc;
 use std::time::Duration;
 
@@ -24,6 +25,8 @@ pub use verify::{VerifiedCode, verify_code};
 pub const CODE_LIFETIME: TimeDelta = TimeDelta::minutes(10);
 const CODE_DIGIT_COUNT: usize = 6;
 const REQUEST_LIMIT_PERIOD: Duration = Duration::from_secs(10 * 60);
+/// A right code costs no attempt, and could otherwise be repeated to occupy the hash queue.
+const MAX_CHECK_COUNT: NonZeroU32 = NonZeroU32::new(30).unwrap();
 const UNUSED_CODE_LIMIT_PERIOD: TimeDelta = TimeDelta::days(1);
 
 /// What a code is valid for. Each email has its own code and cooldown in each scope.
@@ -46,7 +49,9 @@ impl fmt::Display for CodeScope {
 
 /// Bounds the CPU time and memory that unauthenticated requests can take.
 pub struct CodeGuards {
-    pub(super) request_limiter: RateLimiter<ClientAddress>,
+    request_limiter: RateLimiter<ClientAddress>,
+    /// Keyed by code id.
+    check_limiter: RateLimiter<i64>,
     hash_queue: HashQueue,
 }
 
@@ -54,9 +59,15 @@ impl CodeGuards {
     pub fn new(config: &Config, clock: Arc<dyn Clock>) -> Self {
         let request_count = config.max_code_requests_per_address;
         Self {
-            request_limiter: RateLimiter::new(request_count, REQUEST_LIMIT_PERIOD, clock),
+            request_limiter: RateLimiter::new(request_count, REQUEST_LIMIT_PERIOD, clock.clone()),
+            check_limiter: RateLimiter::new(MAX_CHECK_COUNT, REQUEST_LIMIT_PERIOD, clock),
             hash_queue: HashQueue::new(),
         }
+    }
+
+    pub(super) fn remove_idle_keys(&self) {
+        self.request_limiter.remove_idle_keys();
+        self.check_limiter.remove_idle_keys();
     }
 }
 

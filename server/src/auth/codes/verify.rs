@@ -37,10 +37,9 @@ impl VerifiedCode {
     }
 }
 
-struct Attempt {
-    code_id: i64,
+struct StoredCode {
+    id: i64,
     code_hash: String,
-    attempt_count: i64,
     language: Language,
 }
 
@@ -52,21 +51,19 @@ pub async fn verify_code(
     typed_code: &str,
 ) -> Result<VerifiedCode> {
     let code = normalize_code(typed_code).ok_or(ErrorCode::CodeInvalid)?;
+    let StoredCode {
+        id,
+        code_hash,
+        language,
+    } = load_current_code(state, email, scope).await?;
+    state.code_guards.check_limiter.check(&id)?;
+
     // Held until the refund, so that simultaneous retries of a right code do not add up to a lock.
     let hasher = state.code_guards.hash_queue.acquire().await?;
-    let email = email.clone();
-    let Attempt {
-        code_id,
-        code_hash,
-        attempt_count,
-        language,
-    } = state
+    let attempt_count = state
         .database
-        .run_write_transaction(async move |transaction| {
-            count_attempt(transaction, &email, scope).await
-        })
+        .run_write_transaction(async move |transaction| count_attempt(transaction, id).await)
         .await?;
-
     if !hasher.matches_hash(&state.keys, &code, code_hash).await? {
         return Err(if attempt_count < MAX_CODE_ATTEMPT_COUNT {
             ErrorCode::CodeInvalid.into()
@@ -76,12 +73,9 @@ pub async fn verify_code(
     }
     state
         .database
-        .run_write_transaction(async move |transaction| refund_attempt(transaction, code_id).await)
+        .run_write_transaction(async move |transaction| refund_attempt(transaction, id).await)
         .await?;
-    Ok(VerifiedCode {
-        id: code_id,
-        language,
-    })
+    Ok(VerifiedCode { id, language })
 }
 
 fn normalize_code(typed_code: &str) -> Option<String> {
@@ -93,31 +87,38 @@ fn normalize_code(typed_code: &str) -> Option<String> {
         .then_some(code)
 }
 
-async fn count_attempt(
-    transaction: &mut WriteTransaction,
+async fn load_current_code(
+    state: &AppState,
     email: &EmailAddress,
     scope: CodeScope,
-) -> Result<Attempt> {
+) -> Result<StoredCode> {
     let email = email.as_str();
     let scope = scope.to_string();
-    let cutoff = transaction.now - CODE_LIFETIME;
-    let attempt = sqlx::query_as!(
-        Attempt,
-        r#"UPDATE verification_codes SET attempt_count = attempt_count + 1
-           WHERE id = (SELECT max(id) FROM verification_codes WHERE email = ? AND scope = ?)
-               AND created_at > ?
-           RETURNING id AS "code_id!", code_hash, attempt_count, language AS "language: _""#,
+    let cutoff = state.clock.now() - CODE_LIFETIME;
+    sqlx::query_as!(
+        StoredCode,
+        r#"SELECT id AS "id!", code_hash, language AS "language: _" FROM verification_codes
+           WHERE email = ? AND scope = ? AND created_at > ? ORDER BY id DESC LIMIT 1"#,
         email,
         scope,
         cutoff,
     )
+    .fetch_optional(&state.database.readers)
+    .await?
+    .ok_or(ErrorCode::CodeExpired.into())
+}
+
+/// Returns the attempt count, this attempt included.
+async fn count_attempt(transaction: &mut WriteTransaction, code_id: i64) -> Result<i64> {
+    sqlx::query_scalar!(
+        "UPDATE verification_codes SET attempt_count = attempt_count + 1
+         WHERE id = ? AND attempt_count < ? RETURNING attempt_count",
+        code_id,
+        MAX_CODE_ATTEMPT_COUNT,
+    )
     .fetch_optional(&mut transaction.connection)
     .await?
-    .ok_or(ErrorCode::CodeExpired)?;
-    if attempt.attempt_count > MAX_CODE_ATTEMPT_COUNT {
-        return Err(ErrorCode::CodeLocked.into());
-    }
-    Ok(attempt)
+    .ok_or(ErrorCode::CodeLocked.into())
 }
 
 async fn refund_attempt(transaction: &mut WriteTransaction, code_id: i64) -> Result<()> {

@@ -210,3 +210,16 @@ async fn unverified_email_is_deleted_after_a_day() {
     let row_count: i64 = query.fetch_one(&app.state.database.readers).await.unwrap();
     assert_eq!(row_count, 0);
 }
+
+#[actix_web::test]
+async fn one_code_is_checked_at_most_thirty_times_at_once() {
+    let app = TestApp::start().await;
+    let code = receive_code(&app).await;
+    for _ in 0..30 {
+        submit_code(&app, &code).await.expect_status(200);
+    }
+
+    submit_code(&app, &code)
+        .await
+        .expect_problem(429, "rate_limited");
+}
