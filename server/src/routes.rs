@@ -13,5 +13,6 @@ pub fn configure(config: &mut ServiceConfig) {
     crate::attachments::configure(config);
     crate::exports::configure(config);
     crate::drafting::configure(config);
+    crate::reminders::configure(config);
     crate::health::configure(config);
 }

@@ -96,6 +96,7 @@ fn convert_error(error: smtp::Error) -> MailError {
 #[cfg(test)]
 mod tests {
     use super::*;
+    use crate::accounts::EmailAddress;
 
     #[tokio::test]
     async fn remote_server_requires_tls() {
@@ -103,6 +104,34 @@ mod tests {
         assert!(create_transport("smtp://mail.example?tls=opportunistic").is_err());
         assert!(create_transport("smtp://mail.example?tls=required").is_ok());
         assert!(create_transport("smtps://mail.example").is_ok());
+    }
+
+    #[tokio::test]
+    async fn message_has_one_click_unsubscribe_headers_and_no_injected_header() {
+        let variables = [
+            ("SMTP_URL", "smtp://localhost"),
+            ("MAIL_FROM", "mail@consta.example"),
+        ];
+        let mailer = SmtpMailer::from_environment(&variables.into_iter().collect()).unwrap();
+        let url = format!("https://consta.example/reminders/{}", "a".repeat(76));
+        let email = Email {
+            to: EmailAddress::parse("ana@example.com").unwrap(),
+            subject: "Loan\r\nBcc: jo@example.com".to_owned(),
+            text: String::new(),
+            html: String::new(),
+            pdf: None,
+            unsubscribe_url: Some(url.clone()),
+        };
+
+        let headers = mailer.build_message(email).unwrap().headers().to_string();
+
+        let headers = headers.replace("\r\n ", " ");
+        assert!(
+            headers.contains(&format!("List-Unsubscribe: <{url}>\r\n")),
+            "{headers}"
+        );
+        assert!(headers.contains("List-Unsubscribe-Post: List-Unsubscribe=One-Click\r\n"));
+        assert!(!headers.contains("\nBcc:"), "{headers}");
     }
 
     #[tokio::test]

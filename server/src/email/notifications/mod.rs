@@ -14,7 +14,7 @@ use super::{Email, PdfAttachment};
 use crate::accounts::{EmailAddress, load_user};
 use crate::agreements::{Access, Agreement, Credential, Notification, authorize};
 use crate::error::{ErrorCode, Result};
-use crate::exports::issue_record_pdf;
+use crate::exports::{RecordPdf, issue_record_pdf};
 use crate::i18n::{Argument, format_timestamp, translate};
 use crate::language::Language;
 use crate::state::AppState;
@@ -47,9 +47,26 @@ pub async fn render_notification(
         notification,
         Notification::ResponseCopy { .. } | Notification::Completed { .. }
     ) {
-        email.pdf = recipient.render_pdf().await;
+        let Recipient {
+            access,
+            language,
+            time_zone,
+            ..
+        } = &recipient;
+        email.pdf = convert_pdf(issue_record_pdf(state, access, *language, *time_zone).await);
     }
     Ok(Some(email))
+}
+
+/// The email holds the full terms too, so it is sent without a PDF that failed.
+fn convert_pdf(result: Result<RecordPdf>) -> Option<PdfAttachment> {
+    let pdf = result
+        .inspect_err(|error| tracing::error!(%error, "failed to render the PDF of an email"))
+        .ok()?;
+    Some(PdfAttachment {
+        file_name: pdf.file_name,
+        content: pdf.bytes,
+    })
 }
 
 /// A party, with the agreement as they may see it.
@@ -108,20 +125,6 @@ impl<'a> Recipient<'a> {
         }
     }
 
-    /// The email holds the full terms too, so it is sent without a PDF that failed.
-    async fn render_pdf(&self) -> Option<PdfAttachment> {
-        match issue_record_pdf(self.state, &self.access, self.language, self.time_zone).await {
-            Ok(pdf) => Some(PdfAttachment {
-                file_name: pdf.file_name,
-                content: pdf.bytes,
-            }),
-            Err(error) => {
-                tracing::error!(%error, "failed to render the PDF of an email");
-                None
-            }
-        }
-    }
-
     /// Builds content from the messages `{key}-subject`, `{key}-heading` and `{key}-introduction`.
     fn start_content(&self, key: &str, arguments: &[(&str, &dyn Argument)]) -> Content {
         let translate_part = |part| self.translate(&format!("{key}-{part}"), arguments);
@@ -168,5 +171,15 @@ impl<'a> Recipient<'a> {
 
     fn format_time(&self, time: DateTime<Utc>) -> String {
         format_timestamp(time, self.time_zone, self.language)
+    }
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn failed_pdf_is_left_out_and_does_not_fail_the_email() {
+        assert!(convert_pdf(Err(anyhow::anyhow!("layout failed").into())).is_none());
     }
 }
