@@ -49,13 +49,13 @@ const config: ExpoConfig = {
       monochromeImage: "./assets/android-icon-monochrome.png",
       backgroundColor: "#1D3461",
     },
+    // WRITE_EXTERNAL_STORAGE stays: expo-image-picker needs it for the camera up to Android 9.
     blockedPermissions: [
       "READ_EXTERNAL_STORAGE",
       "READ_MEDIA_IMAGES",
       "RECORD_AUDIO",
       "SYSTEM_ALERT_WINDOW",
       "WRITE_CONTACTS",
-      "WRITE_EXTERNAL_STORAGE",
     ].map((permission) => `android.permission.${permission}`),
     intentFilters: appLinkHost
       ? [

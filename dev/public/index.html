@@ -56,6 +56,11 @@
         field-sizing: content;
       }
 
+      /* react-native-web colors the thumb of an active switch teal. */
+      div:has(+ input[role="switch"]) {
+        background-color: #ffffff !important;
+      }
+
       /* Native headers inset their buttons. The browser's header does not. */
       div[style*="height: 64px"] > div:has(> div > h1) {
         padding: 0 20px;

@@ -27,6 +27,7 @@ export default function RootLayout(): ReactElement {
             <Stack.Screen name="editor" options={stack.MODAL_OPTIONS} />
             <Stack.Screen name="settings/about" />
             <Stack.Screen name="settings/name" />
+            <Stack.Screen name="settings/payment-methods" />
           </Stack.Protected>
 
           <Stack.Protected guard={entryRoute === "welcome"} redirectTo={entryRoute}>

@@ -94,12 +94,17 @@ function OpenSheet({
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View aria-modal role="dialog" aria-label={title}>
             {header}
-            <View style={styles.content(insets.bottom)}>{children}</View>
+            <SheetContent>{children}</SheetContent>
           </View>
         </BottomSheetScrollView>
       )}
     </BottomSheetModal>
   );
+}
+
+// It reads the insets inside the portal. Those of a tab screen include the tab bar.
+function SheetContent({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.content(useSafeAreaInsets().bottom)}>{children}</View>;
 }
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {

@@ -31,7 +31,7 @@ export const settings: typeof english = {
     done: "Tu cuenta se eliminó",
   },
   about: {
-    label: "Información y privacidad",
+    label: "Acerca de Consta",
     version: "Versión %{version}",
     purpose: {
       title: "Qué es Consta",

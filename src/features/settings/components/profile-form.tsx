@@ -1,5 +1,5 @@
 import { usePreventRemove } from "expo-router";
-import { useEffect, type ReactElement, type ReactNode } from "react";
+import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 
 import { Button, ErrorBanner, Screen, ScreenHeader, showToast } from "@/components";
 import { useTranslation } from "@/i18n";
@@ -24,15 +24,18 @@ export function ProfileForm({
 }: ProfileFormProps): ReactElement {
   const { t } = useTranslation();
   const { dialogs } = useServices();
+  const [isDiscarded, setIsDiscarded] = useState(false);
 
-  usePreventRemove(isDirty && !save.isSuccess, async ({ repeat }) => {
+  usePreventRemove(isDirty && !isDiscarded && !save.isSuccess, async ({ repeat }) => {
     const shouldDiscard = await dialogs.confirm({
       title: t("settings.discard.title"),
       cancelLabel: t("settings.discard.cancel"),
       confirmLabel: t("settings.discard.confirm"),
       isDestructive: true,
     });
-    if (shouldDiscard) repeat();
+    if (!shouldDiscard) return;
+    setIsDiscarded(true);
+    repeat();
   });
 
   // In an effect, so that the guard above is already lifted.

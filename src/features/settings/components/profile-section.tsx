@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 
 import { useCurrentUser } from "@/api";
 import { Avatar, IconTile, ListRow, RowGroup } from "@/components";
+import { formatProviderNames, toHandleTexts } from "@/features/payment-methods";
 import { useTranslation } from "@/i18n";
 
 export function ProfileSection(): ReactElement {
@@ -21,6 +22,14 @@ export function ProfileSection(): ReactElement {
         leading={<IconTile icon="user" />}
         label={t("settings.name.label")}
         onPress={() => router.push("/settings/name")}
+      />
+      <ListRow
+        leading={<IconTile icon="credit-card" />}
+        label={t("settings.handles.label")}
+        value={
+          formatProviderNames(toHandleTexts(user.defaultHandles)) || t("settings.handles.none")
+        }
+        onPress={() => router.push("/settings/payment-methods")}
       />
     </RowGroup>
   );

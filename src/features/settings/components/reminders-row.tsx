@@ -6,6 +6,7 @@ import { getErrorMessage, useCurrentUser } from "@/api";
 import { IconTile, ListRow, showToast } from "@/components";
 import { useUpdateProfile } from "@/features/auth/hooks/use-update-profile";
 import { useTranslation } from "@/i18n";
+import { lightColors } from "@/styles/colors";
 
 export function RemindersRow(): ReactElement {
   const { t } = useTranslation();
@@ -31,6 +32,7 @@ export function RemindersRow(): ReactElement {
           value={isPending ? Boolean(variables.remindersEnabled) : user.remindersEnabled}
           disabled={isPending}
           onValueChange={saveChoice}
+          thumbColor={lightColors.card}
           trackColor={{ true: colors.success, false: colors.track }}
         />
       }

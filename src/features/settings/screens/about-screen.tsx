@@ -37,7 +37,7 @@ export function AboutScreen(): ReactElement {
         role="link"
         label={t("settings.about.privacyPage")}
         trailingIcon="arrow-up-right"
-        onPress={() => externalLinks.openUrl(`${getApiUrl()}/privacy?language=${language}`)}
+        onPress={() => externalLinks.openUrl(`${getApiUrl()}/privacy?lang=${language}`)}
       />
       <LegalFooter />
     </Screen>

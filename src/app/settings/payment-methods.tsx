@@ -1,0 +1,1 @@
+export { PaymentMethodsScreen as default } from "@/features/settings/screens/payment-methods-screen";

@@ -1,0 +1,210 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { UnistylesRuntime } from "react-native-unistyles";
+
+import type { Session, User } from "@/api";
+import { interceptRequests, setOnline } from "@test/network";
+import { renderApp, server } from "@test/render-app";
+
+const OFFLINE_MESSAGE = "You're offline — try again when connected.";
+
+async function renderSettings() {
+  const session = await server.createSession();
+  const app = await renderApp({ session, route: "/settings" });
+  await screen.findByText(session.user.email);
+
+  async function press(name: string | RegExp, role = "button"): Promise<void> {
+    await app.user.press(await screen.findByRole(role, { name }));
+  }
+  return { ...app, session, press };
+}
+
+function fetchProfile(session: Session): Promise<User> {
+  return server.request("GET", "/me", { session });
+}
+
+describe("preferences", () => {
+  test("switching to Spanish translates every label at once", async () => {
+    const { press } = await renderSettings();
+
+    await press(/Language/);
+    await press("Español", "radio");
+
+    for (const label of ["Idioma", "Apariencia", "Exportar mis datos", "Cerrar sesión"]) {
+      expect(screen.getByText(label)).toBeOnTheScreen();
+    }
+    expect(screen.getByRole("heading", { name: "Ajustes" })).toBeOnTheScreen();
+  });
+
+  test("a language chosen offline survives a restart and reaches the server later", async () => {
+    const { press, restart, session } = await renderSettings();
+    await setOnline(false);
+    await press(/Language/);
+    await press("Español", "radio");
+
+    await restart("/settings");
+    await screen.findByText("Idioma");
+    await setOnline(true);
+
+    await waitFor(async () => expect((await fetchProfile(session)).resolvedLanguage).toBe("es"));
+  });
+
+  test("choosing Dark applies the dark theme", async () => {
+    const setTheme = jest.spyOn(UnistylesRuntime, "setTheme");
+    const { press } = await renderSettings();
+
+    await press(/Appearance/);
+    await press("Dark", "radio");
+
+    expect(setTheme).toHaveBeenLastCalledWith("dark");
+  });
+
+  test("turning reminders off is saved", async () => {
+    const { session } = await renderSettings();
+
+    await fireEvent(screen.getByLabelText("Reminders"), "valueChange", false);
+
+    await waitFor(async () => expect((await fetchProfile(session)).remindersEnabled).toBe(false));
+  });
+});
+
+describe("display name", () => {
+  async function renderEditedName() {
+    const app = await renderSettings();
+    await app.press("Display name");
+    await app.user.paste(await screen.findByLabelText("Your name"), "張偉");
+    return app;
+  }
+
+  test("a saved name shows in Settings", async () => {
+    const { press, getPathname } = await renderEditedName();
+
+    await press("Save");
+
+    await waitFor(() => expect(getPathname()).toBe("/settings"));
+    expect(screen.getByText("張偉")).toBeOnTheScreen();
+  });
+
+  test("a failed save keeps what was typed", async () => {
+    const { press } = await renderEditedName();
+    await setOnline(false);
+
+    await press("Save");
+
+    expect(await screen.findByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
+    expect(screen.getByLabelText("Your name")).toHaveDisplayValue("張偉");
+  });
+
+  test.each([
+    ["Keep editing", "/settings/name"],
+    ["Discard", "/settings"],
+  ])("going back with changes asks first, and %s leads to %s", async (choice, expectedPathname) => {
+    const { press, services, getPathname } = await renderEditedName();
+
+    await press("Back");
+    await services.dialogs.press(choice);
+
+    await waitFor(() => expect(getPathname()).toBe(expectedPathname));
+  });
+});
+
+describe("default payment methods", () => {
+  test("a pasted profile link is saved as the bare handle", async () => {
+    const { press, user, session } = await renderSettings();
+
+    await press(/Payment methods/);
+    await user.paste(await screen.findByLabelText("Venmo"), "https://venmo.com/u/sam-k");
+    await press("Save");
+
+    expect(await screen.findByRole("button", { name: /Payment methods.*Venmo/ })).toBeOnTheScreen();
+    expect((await fetchProfile(session)).defaultHandles).toEqual({ venmo: "sam-k" });
+  });
+
+  test("an invalid handle gets an error and is not saved", async () => {
+    const { press, user, session } = await renderSettings();
+
+    await press(/Payment methods/);
+    await user.paste(await screen.findByLabelText("Venmo"), "no!");
+    await press("Save");
+
+    expect(await screen.findByRole("alert")).toBeOnTheScreen();
+    expect((await fetchProfile(session)).defaultHandles).toEqual({});
+  });
+});
+
+describe("export", () => {
+  test("the archive is shared as a ZIP file", async () => {
+    const { press, services } = await renderSettings();
+
+    await press(/Export my data/);
+
+    await waitFor(() => expect(services.shareSheet.shareFile).toHaveBeenCalled());
+    const [{ uri, fileName }] = services.shareSheet.shareFile.mock.calls[0]!;
+    expect(fileName).toMatch(/^consta-.*\.zip$/);
+    expect(Buffer.from(services.files.readBytes(uri)).toString("latin1", 0, 2)).toBe("PK");
+  });
+
+  test("a failed download says so", async () => {
+    const { press, services } = await renderSettings();
+    services.files.downloadFile.mockRejectedValueOnce(new Error("The transfer stalled"));
+
+    await press(/Export my data/);
+
+    expect(await screen.findByText("The export didn't finish. Try again.")).toBeOnTheScreen();
+  });
+
+  test("exporting offline says so", async () => {
+    const { press } = await renderSettings();
+    await setOnline(false);
+
+    await press(/Export my data/);
+
+    expect(await screen.findByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
+  });
+});
+
+describe("account deletion", () => {
+  test("the dialog says what stays, and cancelling deletes nothing", async () => {
+    const { press, services, session } = await renderSettings();
+
+    await press("Delete account");
+    const { message } = await services.dialogs.findOpen();
+    await services.dialogs.press("Cancel");
+
+    expect(message).toContain("The others in your agreements keep their record");
+    expect((await fetchProfile(session)).id).toBe(session.user.id);
+  });
+
+  test("confirming deletes the account and returns to Welcome", async () => {
+    const { press, services, session } = await renderSettings();
+
+    await press("Delete account");
+    await services.dialogs.press("Delete account");
+
+    expect(await screen.findByText("Your account was deleted")).toBeOnTheScreen();
+    expect(await screen.findByLabelText("Email")).toBeOnTheScreen();
+    await expect(fetchProfile(session)).rejects.toThrow("401");
+  });
+
+  test("a failed deletion leaves the user signed in", async () => {
+    const { press, services, getPathname } = await renderSettings();
+    interceptRequests("DELETE", "/me", "unreachable");
+
+    await press("Delete account");
+    await services.dialogs.press("Delete account");
+
+    expect(await screen.findByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
+    expect(getPathname()).toBe("/settings");
+  });
+});
+
+test("About says what is stored and opens the privacy page", async () => {
+  const { press, services } = await renderSettings();
+
+  await press("About and privacy");
+  await press("Read the privacy page", "link");
+
+  expect(screen.getByRole("heading", { name: "What is stored" })).toBeOnTheScreen();
+  expect(services.externalLinks.openUrl).toHaveBeenCalledWith(
+    expect.stringContaining(`${server.url}/privacy`),
+  );
+});
