@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { userEvent, waitFor } from "@testing-library/react-native";
-import { renderRouter } from "expo-router/testing-library";
+import { getMockContext, renderRouter } from "expo-router/testing-library";
 
 import { createApi, getApiUrl, type Api, type Session } from "@/api";
 import { SESSION_TOKEN_KEY, SESSION_USER_KEY } from "@/api/session-store";
@@ -9,6 +9,12 @@ import { setPreferences, type LanguagePreference } from "@/lib/preferences";
 
 import { createFakeServices, type FakeServices } from "./fake-services";
 import { createServerClient } from "./server-client";
+
+const ROUTES_DIRECTORY = "./src/app";
+
+// With a cold cache, transforming the routes can take minutes. At import no timeout is running.
+const routes = getMockContext(ROUTES_DIRECTORY);
+for (const routePath of routes.keys()) routes(routePath);
 
 export const server = createServerClient(getApiUrl());
 
@@ -47,7 +53,7 @@ export async function renderApp({
   const realTimers = Promise.withResolvers<void>();
   const idleApi = createApi(services.secureStorage);
   const api: Api = { ...idleApi, start: () => realTimers.promise.then(idleApi.start) };
-  const view = await renderRouter("./src/app", {
+  const view = await renderRouter(ROUTES_DIRECTORY, {
     initialUrl: route,
     wrapper: ({ children }) => (
       <AppProviders services={services} api={api}>

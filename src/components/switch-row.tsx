@@ -2,6 +2,8 @@ import type { ReactElement, ReactNode } from "react";
 import { Switch } from "react-native";
 import { useUnistyles } from "react-native-unistyles";
 
+import { lightColors } from "@/styles/colors";
+
 import { ListRow } from "./list-row";
 
 type SwitchRowProps = {
@@ -25,6 +27,7 @@ export function SwitchRow({ value, onChange, disabled, ...row }: SwitchRowProps)
           value={value}
           disabled={disabled}
           onValueChange={onChange}
+          thumbColor={lightColors.card}
           trackColor={{ true: colors.success, false: colors.track }}
         />
       }

@@ -2,16 +2,14 @@ import { z } from "zod";
 
 import { limits } from "@/api/constants.json";
 import type { Translate } from "@/i18n";
+import { isEmailAddress } from "@/lib/email-address";
 import { countCodePoints } from "@/lib/text";
 
 export type EmailValues = { email: string };
 export type NameValues = { displayName: string };
 
-// Looser than the server's check, which decides, so that no deliverable address is refused here.
-const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
-
 export function createEmailField(t: Translate): z.ZodString {
-  return z.string().trim().toLowerCase().regex(EMAIL_PATTERN, t("errors.fields.email_invalid"));
+  return z.string().trim().toLowerCase().refine(isEmailAddress, t("errors.fields.email_invalid"));
 }
 
 export function createNameField(t: Translate): z.ZodString {

@@ -1,16 +1,12 @@
 import type { ReactElement } from "react";
-import { Switch } from "react-native";
-import { useUnistyles } from "react-native-unistyles";
 
 import { getErrorMessage, useCurrentUser } from "@/api";
-import { IconTile, ListRow, showToast } from "@/components";
+import { IconTile, showToast, SwitchRow } from "@/components";
 import { useUpdateProfile } from "@/features/auth/hooks/use-update-profile";
 import { useTranslation } from "@/i18n";
-import { lightColors } from "@/styles/colors";
 
 export function RemindersRow(): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useUnistyles().theme;
   const user = useCurrentUser();
   const { mutate, isPending, variables } = useUpdateProfile();
 
@@ -22,20 +18,13 @@ export function RemindersRow(): ReactElement {
   }
 
   return (
-    <ListRow
+    <SwitchRow
       leading={<IconTile icon="bell" />}
       label={t("settings.reminders.label")}
       description={t("settings.reminders.description")}
-      trailing={
-        <Switch
-          aria-label={t("settings.reminders.label")}
-          value={isPending ? Boolean(variables.remindersEnabled) : user.remindersEnabled}
-          disabled={isPending}
-          onValueChange={saveChoice}
-          thumbColor={lightColors.card}
-          trackColor={{ true: colors.success, false: colors.track }}
-        />
-      }
+      value={isPending ? Boolean(variables.remindersEnabled) : user.remindersEnabled}
+      disabled={isPending}
+      onChange={saveChoice}
     />
   );
 }
