@@ -24,6 +24,15 @@ pub fn spawn_jobs(state: &web::Data<AppState>) -> JoinSet<()> {
     ));
     jobs.spawn(repeat_job(
         state.clone(),
+        "remove_idle_drafting_limits",
+        CLEANUP_INTERVAL,
+        |state| async move {
+            state.drafting_limiter.remove_idle_keys();
+            Ok(())
+        },
+    ));
+    jobs.spawn(repeat_job(
+        state.clone(),
         "delete_unreferenced_files",
         attachments::CLEANUP_INTERVAL,
         |state| async move { attachments::delete_unreferenced_files(&state).await },

@@ -3,7 +3,8 @@
 use std::time::Duration;
 
 use actix_multipart::{Field, Multipart, MultipartError};
-use futures_util::{Stream, TryStreamExt};
+use futures_util::stream::Fuse;
+use futures_util::{Stream, StreamExt, TryStreamExt};
 use sha2::{Digest, Sha256};
 use tempfile::TempPath;
 use tokio::io::{AsyncWriteExt, BufWriter};
@@ -43,8 +44,13 @@ pub async fn receive_upload(store: &AttachmentStore, mut form: Multipart) -> Res
                 file_name = Some(read_text(&mut field, "fileName").await?);
             }
             Some("file") if file.is_none() => {
+                // A `Field` panics if it is polled after its end.
+                let mut field = field.fuse();
                 let result = receive_file(store, &mut field).await;
-                if result.is_err() {
+                if result
+                    .as_ref()
+                    .is_err_and(|error| error.code() != ErrorCode::ValidationFailed)
+                {
                     discard_remainder(&mut field).await;
                 }
                 file = Some(result?);
@@ -69,7 +75,7 @@ pub async fn receive_upload(store: &AttachmentStore, mut form: Multipart) -> Res
     })
 }
 
-async fn receive_file(store: &AttachmentStore, field: &mut Field) -> Result<ReceivedFile> {
+async fn receive_file(store: &AttachmentStore, field: &mut Fuse<Field>) -> Result<ReceivedFile> {
     let (file, path) = store
         .create_temporary_file(MIN_FREE_DISK_BYTES)
         .await?
@@ -92,7 +98,7 @@ async fn receive_file(store: &AttachmentStore, field: &mut Field) -> Result<Rece
     writer.flush().await?;
     writer.get_ref().sync_all().await?;
 
-    let disposition = field.content_disposition();
+    let disposition = field.get_ref().content_disposition();
     Ok(ReceivedFile {
         path,
         part_file_name: disposition
@@ -107,7 +113,7 @@ async fn receive_file(store: &AttachmentStore, field: &mut Field) -> Result<Rece
 
 /// Reads a bounded remainder of a refused file, because a client that is cut off while sending
 /// reports a network error instead of the refusal.
-async fn discard_remainder(field: &mut Field) {
+async fn discard_remainder(field: &mut Fuse<Field>) {
     let mut discarded_bytes = 0;
     while discarded_bytes <= MAX_ATTACHMENT_BYTES
         && let Ok(Some(chunk)) = read_next(field).await

@@ -21,13 +21,23 @@
   "Noto Color Emoji", "Noto Sans CJK SC", "DejaVu Sans",
 )
 
-// Lets a word that is wider than its container break anywhere, instead of leaving the page.
-#let wrap(string) = layout(container => {
-  let break-word(word) = if word.len() > 5 and measure(word).width > container.width {
-    word.clusters().join("\u{200B}")
-  } else { word }
-  par(string.split(" ").map(break-word).join(" "))
-})
+// Measuring is slow, and 20 ASCII letters fit every container. Other glyphs can be far wider.
+#let may-overflow(word) = word.len() > 20 or (word.len() > 5 and word.len() != word.codepoints().len())
+
+// Joiners can make one grapheme cluster of any length.
+#let break-anywhere(word) = {
+  let pieces = word.clusters().map(cluster => if cluster.len() > 64 { cluster.codepoints() } else { cluster })
+  pieces.flatten().join("\u{200B}")
+}
+
+// A paragraph in which a word that is wider than its container breaks instead of leaving the page.
+#let wrap(string) = {
+  let words = string.split(" ")
+  if not words.any(may-overflow) { return par(string) }
+  layout(container => par(words.map(word => {
+    if may-overflow(word) and measure(word).width > container.width { break-anywhere(word) } else { word }
+  }).join(" ")))
+}
 
 #let caption(body) = text(size: 8.5pt, fill: muted, body)
 #let code(string, size: 8pt) = text(font: "DejaVu Sans Mono", size: size, string)
@@ -85,8 +95,10 @@
 
 #let rows(section) = {
   for (index, item) in section.rows.enumerate() {
+    // A row stays on one page unless it might not fit on one.
+    let is-long = item.details.map(str.len).sum(default: 0) > 600
     block(
-      breakable: false, width: 100%, spacing: 0pt, inset: (y: 8pt),
+      breakable: is-long, width: 100%, spacing: 0pt, inset: (y: 8pt),
       stroke: (top: if index > 0 { hairline }), row(item),
     )
   }
@@ -104,6 +116,8 @@
 
 #set document(title: data.title, author: "Consta")
 #set text(font: text-fonts, size: 10pt, fill: ink, lang: data.language, hyphenate: false, overhang: false)
+// Contextual alternates would turn "->" and "2x3" into other symbols than people typed.
+#set text(features: (calt: 0))
 #set block(spacing: 6pt)
 #set par(leading: 0.55em, spacing: 6pt)
 #set page(
@@ -129,7 +143,7 @@
 )
 #if data.notices.len() > 0 {
   block(above: 14pt, card(fill: primary-soft, for notice in data.notices {
-    block(spacing: 8pt, text(fill: primary, weight: 600, wrap(notice)))
+    block(spacing: 11pt, text(fill: primary, weight: 600, wrap(notice)))
   }))
 }
 

@@ -3,9 +3,11 @@
 mod account_deletion;
 mod activity;
 mod agreements;
+mod attachments;
 mod auth;
 mod drafting;
 mod emails;
+mod exports;
 mod full_disk;
 mod harness;
 mod http;

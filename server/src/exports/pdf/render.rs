@@ -106,3 +106,48 @@ fn convert_diagnostics(diagnostics: EcoVec<SourceDiagnostic>) -> anyhow::Error {
         .collect();
     anyhow!("Typst failed: {}", messages.join("; "))
 }
+
+#[cfg(test)]
+mod tests {
+    use std::fs;
+    use std::process::Command;
+
+    use super::*;
+    use crate::exports::pdf::{Chip, Tone};
+    use crate::language::Language;
+
+    #[test]
+    fn machine_without_fonts_prints_code_points_for_what_the_built_in_ones_lack() {
+        let document = Document {
+            language: Language::En,
+            label: String::new(),
+            title: "Núñez 張".to_owned(),
+            subtitle: String::new(),
+            status: Chip {
+                label: String::new(),
+                tone: Tone::Neutral,
+            },
+            notices: Vec::new(),
+            sections: Vec::new(),
+            footer: String::new(),
+        };
+        let file = tempfile::NamedTempFile::new().unwrap();
+
+        fs::write(
+            &file,
+            render_with_fonts(&FontIndex::new([]), &document, &[]).unwrap(),
+        )
+        .unwrap();
+
+        let output = Command::new("pdftotext")
+            .arg(file.path())
+            .arg("-")
+            .output()
+            .unwrap();
+        assert!(
+            String::from_utf8(output.stdout)
+                .unwrap()
+                .contains("Núñez [U+5F35]")
+        );
+    }
+}

@@ -1,11 +1,13 @@
 mod agreements;
 mod app;
+mod attachments;
 mod client;
 
 use std::time::{Duration, Instant};
 
 pub use agreements::*;
 pub use app::{START_TIME, TestApp};
+pub use attachments::*;
 pub use client::{Client, TestResponse, send_request};
 
 /// Generous, because it is reached only by a test that fails.

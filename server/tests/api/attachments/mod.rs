@@ -1,0 +1,3 @@
+mod cleanup;
+mod download;
+mod upload;
