@@ -21,22 +21,29 @@
   "Noto Color Emoji", "Noto Sans CJK SC", "DejaVu Sans",
 )
 
-// Measuring is slow, and 20 ASCII letters fit every container. Other glyphs can be far wider.
-#let may-overflow(word) = word.len() > 20 or (word.len() > 5 and word.len() != word.codepoints().len())
+// Measuring is slow, and 20 letters of the common alphabets fit every container.
+#let wide-character = regex("[^\u{0}-\u{7FF}]")
+#let may-overflow(word) = word.codepoints().len() > 20 or word.contains(wide-character)
 
-// Joiners can make one grapheme cluster of any length.
-#let break-anywhere(word) = {
-  let pieces = word.clusters().map(cluster => if cluster.len() > 64 { cluster.codepoints() } else { cluster })
-  pieces.flatten().join("\u{200B}")
+// Cuts `word` into pieces that fit `width`. They are few, because each break opportunity starts
+// another search for a fallback font.
+#let break-word(word, width) = {
+  if not may-overflow(word) { return word }
+  // Joiners can make one grapheme cluster of any length.
+  let units = word.clusters().map(cluster => if cluster.len() > 64 { cluster.codepoints() } else { cluster }).flatten()
+  let line-count = measure(word).width / width
+  if line-count <= 1 or units.len() == 1 { return word }
+  units
+    .chunks(calc.max(1, calc.floor(units.len() / line-count)))
+    .map(piece => break-word(piece.join(), width))
+    .join("\u{200B}")
 }
 
 // A paragraph in which a word that is wider than its container breaks instead of leaving the page.
 #let wrap(string) = {
   let words = string.split(" ")
   if not words.any(may-overflow) { return par(string) }
-  layout(container => par(words.map(word => {
-    if may-overflow(word) and measure(word).width > container.width { break-anywhere(word) } else { word }
-  }).join(" ")))
+  layout(container => par(words.map(word => break-word(word, container.width)).join(" ")))
 }
 
 #let caption(body) = text(size: 8.5pt, fill: muted, body)

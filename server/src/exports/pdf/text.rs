@@ -52,9 +52,11 @@ pub fn spell_code_points(text: &str, clusters: &BTreeSet<String>) -> String {
         ' '..='~' => character.to_string(),
         _ => format!("[U+{:04X}]", u32::from(character)),
     };
+    // In reverse order, a cluster comes before any shorter one that it starts with.
     clusters
         .iter()
         .rev()
+        .filter(|cluster| text.contains(*cluster))
         .fold(text.to_owned(), |text, cluster| {
             text.replace(
                 cluster,
