@@ -23,6 +23,7 @@ export default function RootLayout(): ReactElement {
           <Stack.Protected guard={entryRoute === "(tabs)"} redirectTo={entryRoute}>
             <Stack.Screen name="(tabs)" options={stack.HEADERLESS_OPTIONS} />
             <Stack.Screen name="agreements/[id]/index" />
+            <Stack.Screen name="photo-draft" options={stack.MODAL_OPTIONS} />
             <Stack.Screen name="search" />
             <Stack.Screen name="editor" options={stack.MODAL_OPTIONS} />
             <Stack.Screen name="settings/about" />

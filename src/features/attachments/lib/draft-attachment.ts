@@ -1,9 +1,10 @@
 import { randomUUID } from "expo-crypto";
 
+import type { Schemas } from "@/api";
 import constants from "@/api/constants.json";
 import type { FileStorage, PickedFile } from "@/services";
 
-export type AttachmentKind = "image" | "pdf";
+export type AttachmentKind = Schemas["AttachmentKind"];
 
 /** An attachment on the device, on the server or both. The API's attachment is assignable to it. */
 export type DraftAttachment = {

@@ -1,6 +1,6 @@
 import { isCancel } from "axios";
 
-import { ApiError, toApiError } from "@/api";
+import { ApiError, toApiError, type Schemas } from "@/api";
 import { runWithStallTimeout } from "@/lib/stall-timeout";
 
 import type { TransferDependencies } from "./attachment-file";
@@ -57,7 +57,7 @@ async function postFile(
   await files.appendToForm(form, "file", { localName, fileName, mediaType: contentType });
 
   const { data } = await runWithStallTimeout((signal, reportProgress) =>
-    api.client.post<{ url: string }>(`/agreements/${agreementId}/attachments`, form, {
+    api.client.post<Schemas["Attachment"]>(`/agreements/${agreementId}/attachments`, form, {
       signal,
       timeout: 0,
       onUploadProgress({ progress = 0 }) {

@@ -1,0 +1,1 @@
+export { PhotoDraftScreen as default } from "@/features/photo-draft/screens/photo-draft-screen";

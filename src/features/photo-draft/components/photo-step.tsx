@@ -1,0 +1,80 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import { Button, EmptyState, Screen, Spinner, Text, useAnnouncement } from "@/components";
+import { PhotoProblemBanner } from "@/features/attachments/components/photo-problem-banner";
+import { useTranslation } from "@/i18n";
+
+import { ChatIllustration } from "./chat-illustration";
+import type { PhotoReader } from "../hooks/use-photo-reader";
+
+type PhotoStepProps = { reader: PhotoReader; onTypeInstead(): void };
+
+export function PhotoStep({ reader, onTypeInstead }: PhotoStepProps): ReactElement {
+  const { t } = useTranslation();
+  const { readPhoto, isPicking, isRecognizing, pickProblem, recognitionProblem } = reader;
+  useAnnouncement(recognitionProblem ? t(`photoDraft.${recognitionProblem}.title`) : undefined);
+
+  if (isRecognizing) {
+    return (
+      <Screen>
+        <EmptyState
+          icon="align-left"
+          title={t("photoDraft.recognizing.title")}
+          message={t("photoDraft.recognizing.message")}
+        >
+          <Spinner />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  const footer = (
+    <>
+      <Button
+        icon="image"
+        label={t("photoDraft.chooseScreenshot")}
+        disabled={isPicking}
+        onPress={() => readPhoto("library")}
+      />
+      <Button
+        variant="secondary"
+        icon="camera"
+        label={t("photoDraft.takePhoto")}
+        disabled={isPicking}
+        onPress={() => readPhoto("camera")}
+      />
+    </>
+  );
+
+  return (
+    <Screen footer={footer}>
+      {pickProblem && <PhotoProblemBanner problem={pickProblem} />}
+      {recognitionProblem ? (
+        <EmptyState
+          icon="type"
+          tone="neutral"
+          title={t(`photoDraft.${recognitionProblem}.title`)}
+          message={t(`photoDraft.${recognitionProblem}.message`)}
+        >
+          <Button variant="soft" label={t("photoDraft.typeInstead")} onPress={onTypeInstead} />
+        </EmptyState>
+      ) : (
+        <View style={styles.intro}>
+          <ChatIllustration />
+          <Text role="heading" variant="heading" align="center">
+            {t("photoDraft.intro.title")}
+          </Text>
+          <Text color="textMuted" align="center">
+            {t("photoDraft.intro.message")}
+          </Text>
+        </View>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  intro: { flexGrow: 1, justifyContent: "center", gap: theme.space.md },
+}));

@@ -1,0 +1,219 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
+import type { Schemas, Session } from "@/api";
+import type { RecognizedLine } from "@/services";
+import { JPEG_BYTES } from "@test/attachments";
+import { interceptRequests, setOnline } from "@test/network";
+import { renderApp, server, type RenderedApp } from "@test/render-app";
+
+const AI_BADGE = "AI draft — review before sharing";
+const CHAT_LINES = [
+  { text: "Sure, by February 1", frame: { left: 520, top: 320, width: 480, height: 40 } },
+  { text: "Can you lend me $750?", frame: { left: 60, top: 200, width: 560, height: 40 } },
+];
+const TRANSCRIPT = "Them: Can you lend me $750?\nMe: Sure, by February 1";
+
+type PhotoDraftApp = RenderedApp & { session: Session };
+
+async function renderPhotoDraft(): Promise<PhotoDraftApp> {
+  const session = await server.createSession();
+  return { ...(await renderApp({ session, route: "/photo-draft" })), session };
+}
+
+async function press({ user }: RenderedApp, name: string): Promise<void> {
+  await user.press(await screen.findByRole("button", { name }));
+}
+
+async function pickPhoto(
+  app: RenderedApp,
+  lines: RecognizedLine[] | Promise<RecognizedLine[]>,
+  label = "Choose a screenshot",
+): Promise<void> {
+  const { files, photoPicker, textRecognizer } = app.services;
+  const photos = [files.createPickedFile("chat.jpg", JPEG_BYTES)];
+  photoPicker.pickPhotos.mockResolvedValueOnce({ status: "picked", photos });
+  textRecognizer.recognizeLines.mockImplementationOnce(async () => lines);
+  await press(app, label);
+}
+
+async function renderTranscript(): Promise<PhotoDraftApp> {
+  const app = await renderPhotoDraft();
+  await pickPhoto(app, CHAT_LINES);
+  await screen.findByDisplayValue(TRANSCRIPT);
+  return app;
+}
+
+async function requestDraft(app: RenderedApp): Promise<void> {
+  await press(app, "Draft");
+  await app.services.dialogs.press("Send text");
+}
+
+describe("drafting", () => {
+  test("a chat screenshot opens the Editor pre-filled with the AI badge, as a draft", async () => {
+    const app = await renderTranscript();
+
+    await requestDraft(app);
+
+    expect(await screen.findByText(AI_BADGE)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue("Car repair loan")).toBeOnTheScreen();
+    expect(screen.getByDisplayValue("750.00")).toBeOnTheScreen();
+    expect(screen.getByText("Diego Ramos")).toBeOnTheScreen();
+    await press(app, "Save draft");
+    await waitFor(async () => {
+      const { items } = await server.request<Schemas["AgreementPage"]>(
+        "GET",
+        "/agreements?scope=drafts",
+        { session: app.session },
+      );
+      expect(items).toMatchObject([{ title: "Car repair loan", status: "draft" }]);
+    });
+  });
+
+  test("the edited text is what is sent", async () => {
+    const app = await renderTranscript();
+    const post = jest.spyOn(app.api.client, "post");
+
+    await app.user.paste(screen.getByLabelText("Conversation"), "Diego: Lend me $750?");
+    await requestDraft(app);
+
+    await screen.findByText(AI_BADGE);
+    expect(post).toHaveBeenCalledWith("/ai/draft", {
+      text: "Diego: Lend me $750?",
+      language: "en",
+      defaultCurrency: "USD",
+    });
+  });
+
+  test("nothing is sent without consent", async () => {
+    const app = await renderTranscript();
+    const post = jest.spyOn(app.api.client, "post");
+
+    await press(app, "Draft");
+    expect((await app.services.dialogs.findOpen()).message).toContain("the text, not the photo");
+    await app.services.dialogs.press("Not now");
+
+    await waitFor(() => expect(screen.getByRole("button", { name: "Draft" })).toBeEnabled());
+    expect(post).not.toHaveBeenCalled();
+  });
+
+  test("consent is asked only once", async () => {
+    const firstRun = await renderTranscript();
+    await requestDraft(firstRun);
+    await screen.findByText(AI_BADGE);
+    const app = await firstRun.restart("/photo-draft");
+    await pickPhoto(app, CHAT_LINES);
+
+    await press(app, "Draft");
+
+    expect(await screen.findByText(AI_BADGE)).toBeOnTheScreen();
+    expect(app.services.dialogs.requests).toHaveLength(1);
+  });
+
+  test.each([
+    [{ status: 502, code: "drafting_failed" }, /couldn't write a draft/],
+    [{ status: 503, code: "drafting_unavailable" }, /isn't available right now/],
+    [{ status: 429, code: "rate_limited" }, /Too many tries/],
+    [{ status: 504, code: "timeout" }, /taking too long/],
+    ["unreachable" as const, /You're offline/],
+  ])("after the outcome %j the text is offered as the body", async (outcome, message) => {
+    const app = await renderTranscript();
+    interceptRequests("POST", "/ai/draft", outcome);
+
+    await requestDraft(app);
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+    await press(app, "Use this text as it is");
+
+    expect(await screen.findByLabelText("What was agreed")).toHaveDisplayValue(TRANSCRIPT);
+    expect(screen.queryByText(AI_BADGE)).toBeNull();
+  });
+
+  test("offline it says so and keeps the text", async () => {
+    const app = await renderTranscript();
+    await setOnline(false);
+
+    await requestDraft(app);
+
+    expect(await screen.findByText("You're offline — try again when connected.")).toBeOnTheScreen();
+    expect(screen.getByDisplayValue(TRANSCRIPT)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ["blank", " ", "Add some text first."],
+    ["too long", "a".repeat(10_001), "That's too long. Keep it within 10,000 characters."],
+  ])("text that is %s is refused with the reason", async (_description, text, message) => {
+    const app = await renderTranscript();
+    await app.user.paste(screen.getByLabelText("Conversation"), text);
+
+    await press(app, "Draft");
+
+    expect(screen.getByText(message)).toBeOnTheScreen();
+    expect(app.services.dialogs.requests).toEqual([]);
+  });
+});
+
+describe("reading a photo", () => {
+  test("it shows progress while the text is recognized", async () => {
+    const app = await renderPhotoDraft();
+    let finishRecognition = (_lines: RecognizedLine[]): void => {};
+
+    await pickPhoto(app, new Promise((resolve) => (finishRecognition = resolve)), "Take a photo");
+
+    expect(await screen.findByText("Reading the text")).toBeOnTheScreen();
+    finishRecognition(CHAT_LINES);
+    expect(await screen.findByDisplayValue(TRANSCRIPT)).toBeOnTheScreen();
+  });
+
+  test("a photo without text says No text found and offers typing", async () => {
+    const app = await renderPhotoDraft();
+
+    await pickPhoto(app, []);
+    expect(await screen.findByText("No text found")).toBeOnTheScreen();
+    await press(app, "Type it instead");
+
+    expect(screen.getByLabelText("Conversation")).toHaveDisplayValue("");
+  });
+
+  test("a recognizer failure offers typing", async () => {
+    const app = await renderPhotoDraft();
+    app.services.textRecognizer.recognizeLines.mockRejectedValueOnce(new Error("Not linked"));
+
+    await pickPhoto(app, []);
+
+    expect(await screen.findByText("We couldn't read this photo")).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Type it instead" })).toBeOnTheScreen();
+  });
+
+  test("a second screenshot is appended to the text", async () => {
+    const app = await renderTranscript();
+
+    await pickPhoto(app, [{ text: "Deal" }], "Add a screenshot");
+
+    expect(await screen.findByDisplayValue(`${TRANSCRIPT}\nDeal`)).toBeOnTheScreen();
+  });
+
+  test("denied photo access is explained, with a button that opens Settings", async () => {
+    const app = await renderPhotoDraft();
+    app.services.photoPicker.pickPhotos.mockResolvedValueOnce({ status: "denied" });
+
+    await press(app, "Choose a screenshot");
+    expect(await screen.findByText("Photo access is off")).toBeOnTheScreen();
+    await press(app, "Open Settings");
+
+    expect(app.services.externalLinks.openSettings).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe("closing with typed text", () => {
+  test.each([
+    ["Keep editing", "/photo-draft"],
+    ["Discard", "/"],
+  ])("%s leads to %s", async (label, expectedPathname) => {
+    const app = await renderTranscript();
+    await app.user.paste(screen.getByLabelText("Conversation"), "Typed by hand");
+
+    await press(app, "Close");
+    await app.services.dialogs.press(label);
+
+    await waitFor(() => expect(app.getPathname()).toBe(expectedPathname));
+  });
+});
