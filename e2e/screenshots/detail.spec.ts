@@ -52,7 +52,7 @@ test("a pending group and its sheets", async ({ page, server, openApp, t, captur
   await capture("detail-live-confirmation");
 
   await page.context().setOffline(true);
-  await expect(page.getByText(t("common.offlineBanner"))).toBeVisible();
+  await page.getByText(t("common.offlineBanner")).scrollIntoViewIfNeeded();
   await capture("detail-offline");
 });
 
@@ -71,6 +71,13 @@ test("a revision and its versions", async ({ page, server, openApp, t, capture }
   await page.getByRole("button", { name: t("detail.notices.openVersion", { version: 1 }) }).click();
   await expect(page.getByText(LOAN.body, { exact: true })).toBeVisible();
   await capture("detail-version");
+});
+
+test("an attachment", async ({ page, server, openApp, t, capture }) => {
+  await openApp("/", await server.createSession({ email: "maya@example.com" }));
+  await page.getByRole("button", { name: /^Car repair loan/ }).click();
+  await expect(page.getByRole("heading", { name: t("attachments.title") })).toBeVisible();
+  await capture("detail-attachment");
 });
 
 test("a decline", async ({ page, server, openApp, capture }) => {

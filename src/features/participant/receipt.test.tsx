@@ -85,6 +85,18 @@ describe("opening a link", () => {
     expect(await screen.findByText("You're offline — try again when connected.")).toBeOnTheScreen();
   });
 
+  test("is retried after a server error", async () => {
+    const { shareToken } = await createAgreement(server, await server.createSession());
+    const recover = interceptRequests("GET", /^\/links/, { status: 500, code: "internal" });
+    const app = await renderApp({ route: `/a/${shareToken}` });
+    await screen.findByText("That didn't load");
+    recover();
+
+    await pressButton(app, "Try again");
+
+    expect(await screen.findByText("Maya Chen asks you to confirm")).toBeOnTheScreen();
+  });
+
   test("with an expired session continues as a visitor", async () => {
     const { shareToken } = await createAgreement(server, await server.createSession());
     const session = await server.createSession();

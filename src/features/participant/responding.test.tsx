@@ -233,8 +233,9 @@ describe("in a group", () => {
 
   test("the last open slot does not replace one that someone else just took", async () => {
     const content = { participants: ["Jo Walker", "Sam Kim"] };
-    const { app, agreement } = await openNewLink(content, await createReaderSession());
+    const { app, agreement } = await openNewLink(content);
     await app.user.press(screen.getByRole("radio", { name: /Jo Walker/ }));
+    await enterCode(app, await enterEmail(app));
     await respondAsNewUser(server, agreement);
 
     await pressButton(app, "Confirm as Jo Walker");
@@ -271,7 +272,8 @@ describe("when the terms on screen are not the current ones", () => {
   });
 
   test("a cancellation replaces the form", async () => {
-    const { app, author, agreement } = await openNewLink({}, await createReaderSession());
+    const { app, author, agreement } = await openNewLink();
+    await enterCode(app, await enterEmail(app));
     await cancelAgreement(server, author, agreement);
 
     await pressButton(app, CONFIRM);

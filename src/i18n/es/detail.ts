@@ -37,7 +37,7 @@ export const detail: typeof english = {
   },
   people: {
     title: "Personas",
-    invited: "Falta su respuesta",
+    invited: "Sin responder",
     confirmed: "Confirmó el %{time}",
     declined: "Rechazó el %{time}",
     paid: "Pagado",
@@ -80,7 +80,7 @@ export const detail: typeof english = {
   },
   changes: {
     title: "Cambios desde la versión %{version}",
-    none: "Las condiciones vuelven a ser las mismas.",
+    none: "Los términos vuelven a ser los mismos.",
     agreementTitle: "Título",
     amount: "Monto",
     dueDate: "Fecha límite",

@@ -43,6 +43,8 @@ export function Invitation({ agreement, query, onRecorded }: InvitationProps): R
   });
   const terms = parseSnapshot(agreement.snapshot);
   const canRespond = form.slots.length > 0;
+  // A group must check its split, and a payee their own handles, before they answer.
+  const isPaymentTermsFirst = terms.participants.length > 1 || terms.payer === "author";
   const ViewerActions = agreement.viewerRole === "visitor" ? VisitorActions : PartyActions;
 
   // A refetch can replace the terms at any moment, so new ones need a press of their own.
@@ -96,7 +98,7 @@ export function Invitation({ agreement, query, onRecorded }: InvitationProps): R
         <TermsCard terms={terms} participantId={form.slot?.id ?? agreement.viewerParticipantId} />
       </View>
       <AttachmentList attachments={agreement.attachments} />
-      {terms.participants.length > 1 && <PaymentTermsSection terms={terms} />}
+      {isPaymentTermsFirst && <PaymentTermsSection terms={terms} />}
       {canRespond && (
         <View
           style={styles.form}
@@ -107,6 +109,7 @@ export function Invitation({ agreement, query, onRecorded }: InvitationProps): R
       )}
       {/* While a code awaits its decision, nothing else competes with it. */}
       {form.step !== "code" || !canRespond ? <ViewerActions agreement={agreement} /> : null}
+      {!isPaymentTermsFirst && <PaymentTermsSection terms={terms} />}
       <RecordCard agreement={agreement} />
       <LegalFooter />
       <DeclineSheet
