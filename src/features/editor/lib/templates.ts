@@ -14,7 +14,10 @@ type TemplateText = DraftValues["generated"];
 
 export type SubjectTemplateId = Exclude<TemplateId, "loan">;
 
-const DATE_LOCALES = { en: enUS, es };
+const DATE_FORMATS = {
+  en: { pattern: "MMMM d, yyyy", locale: enUS },
+  es: { pattern: "PPP", locale: es },
+};
 
 export function hasSubject(templateId: TemplateId | null): templateId is SubjectTemplateId {
   return templateId !== null && templateId !== "loan";
@@ -44,8 +47,8 @@ export function generateTemplateText(values: DraftValues, translation: Translati
   const names = participants.map(({ name }) => name.trim());
   const subject = values.subject.trim().replace(/\.+$/, "");
   const amountMinor = readAmountMinor(values);
-  const dueText =
-    dueDate && format(parseCalendarDate(dueDate), "PPP", { locale: DATE_LOCALES[language] });
+  const { pattern, ...dateOptions } = DATE_FORMATS[language];
+  const dueText = dueDate && format(parseCalendarDate(dueDate), pattern, dateOptions);
   const details = {
     names: joinNames(names, translation) || t("templates.unnamedPerson"),
     subject: subject || (hasSubject(templateId) ? t(`templates.${templateId}.anySubject`) : ""),

@@ -1,0 +1,154 @@
+import { randomUUID } from "node:crypto";
+
+import { screen } from "@testing-library/react-native";
+
+import { saveDraft } from "@test/agreements";
+import {
+  attachPdf,
+  fillField,
+  fillValidAgreement,
+  finalizeAndRead,
+  listServerAgreements,
+  listStoredDraftKeys,
+  pressControl,
+  renderEditor,
+  waitForDetail,
+  waitForServerDrafts,
+} from "@test/editor";
+import { interceptRequests, setOnline } from "@test/network";
+import { server } from "@test/render-app";
+
+const OFFLINE_MESSAGE = "You're offline — try again when connected.";
+
+test("finalizing without a participant shows an error and shares nothing", async () => {
+  const session = await server.createSession();
+  const app = await renderEditor(session);
+  await fillField("Title", "Car repair loan");
+  await fillField("What was agreed", "I lend Diego the money.");
+
+  await pressControl("Finalize & share");
+
+  expect(await screen.findByText("Add at least one participant")).toBeOnTheScreen();
+  expect(app.services.shareSheet.shareText).not.toHaveBeenCalled();
+  expect(await listServerAgreements(session, "mine")).toEqual([]);
+});
+
+test("finalizing a valid draft makes it pending and opens the share sheet with its link", async () => {
+  const session = await server.createSession();
+  const app = await renderEditor(session);
+  await fillValidAgreement();
+
+  const agreement = await finalizeAndRead(app, session);
+
+  expect(agreement).toMatchObject({ status: "pending", finalizedAt: expect.any(String) });
+  expect(app.services.shareSheet.shareText).toHaveBeenCalledWith({
+    subject: "Car repair loan",
+    message: expect.stringContaining(agreement.shareUrl ?? "no link"),
+  });
+  expect(await listStoredDraftKeys()).toEqual([]);
+});
+
+test("an error goes away as soon as its field is corrected", async () => {
+  await renderEditor(await server.createSession());
+  await pressControl("Finalize & share");
+  await screen.findByText("Add a title.");
+
+  await fillField("Title", "Car repair loan");
+
+  expect(screen.queryByText("Add a title.")).toBeNull();
+  expect(screen.getByText("Write what you agreed.")).toBeOnTheScreen();
+});
+
+test("a field error from the server shows at its field", async () => {
+  const session = await server.createSession();
+  await renderEditor(session, `?id=${(await saveDraft(server, session)).id}`);
+  const errors = [{ field: "participants.0.contact", code: "contact_invalid" }];
+  interceptRequests("POST", /finalize$/, { status: 422, code: "validation_failed", errors });
+
+  await pressControl("Finalize & share");
+
+  expect(
+    await screen.findByText("Diego Ramos: Enter an email or a phone number."),
+  ).toBeOnTheScreen();
+});
+
+test("finalizing offline says so and keeps the text", async () => {
+  await renderEditor(await server.createSession());
+  await fillValidAgreement();
+  await setOnline(false);
+
+  await pressControl("Finalize & share");
+
+  expect(await screen.findByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
+  expect(screen.getByLabelText("Title")).toHaveDisplayValue("Car repair loan");
+});
+
+test("finalizing again after a lost response yields the same single agreement", async () => {
+  const session = await server.createSession();
+  const app = await renderEditor(session);
+  await fillValidAgreement();
+  const restoreNetwork = interceptRequests("POST", /finalize$/, "lose-response");
+  await pressControl("Finalize & share");
+  await screen.findByText(OFFLINE_MESSAGE);
+  const [firstResult] = await listServerAgreements(session, "mine");
+  restoreNetwork();
+
+  await finalizeAndRead(app, session);
+
+  expect(await listServerAgreements(session, "mine")).toEqual([firstResult]);
+  expect(await listServerAgreements(session, "drafts")).toEqual([]);
+});
+
+test("a draft that changed elsewhere is not shared unseen", async () => {
+  const session = await server.createSession();
+  const { id, lockVersion } = await saveDraft(server, session);
+  const app = await renderEditor(session, `?id=${id}`);
+  const body = { title: "Other device", lockVersion, mutationId: randomUUID() };
+  await server.request("PUT", `/agreements/${id}`, { session, body });
+
+  await pressControl("Finalize & share");
+
+  expect(await screen.findByText(/so nothing was shared/)).toBeOnTheScreen();
+  expect(app.services.shareSheet.shareText).not.toHaveBeenCalled();
+  expect(await finalizeAndRead(app, session)).toMatchObject({ title: "Car repair loan" });
+  await waitForServerDrafts(session, [{ id, title: "Other device" }]);
+});
+
+test("finalizing waits for an upload and says why", async () => {
+  const session = await server.createSession();
+  const app = await renderEditor(session);
+  await fillValidAgreement();
+  const resumeUpload = interceptRequests("POST", /attachments$/, "hang");
+  await attachPdf(app, "Quote.pdf");
+
+  await pressControl("Finalize & share");
+  expect(await screen.findByText(/^Waiting for 1 file to upload/)).toBeOnTheScreen();
+  resumeUpload();
+
+  const { attachments } = await waitForDetail(app, session);
+  expect(attachments).toMatchObject([{ fileName: "Quote.pdf" }]);
+  expect(app.services.files.listLocalNames()).toEqual([]);
+});
+
+test("a failed upload stops finalizing and says where to retry it", async () => {
+  const session = await server.createSession();
+  const app = await renderEditor(session);
+  await fillValidAgreement();
+  interceptRequests("POST", /attachments$/, { status: 415, code: "file_type_unsupported" });
+  await attachPdf(app, "Quote.pdf");
+
+  await pressControl("Finalize & share");
+
+  expect(await screen.findByText(/^A file didn't upload/)).toBeOnTheScreen();
+  expect(await listServerAgreements(session, "mine")).toEqual([]);
+});
+
+test("the agreement opens even when the share sheet fails", async () => {
+  const session = await server.createSession();
+  const app = await renderEditor(session, `?id=${(await saveDraft(server, session)).id}`);
+  app.services.shareSheet.shareText.mockRejectedValue(new Error("No activity found"));
+
+  await finalizeAndRead(app, session);
+
+  expect(screen.getByText(/^Your agreement is ready/)).toBeOnTheScreen();
+});
