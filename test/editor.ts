@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
+import { act, fireEvent, screen, userEvent, waitFor, within } from "@testing-library/react-native";
 import { router } from "expo-router";
 
 import type { Schemas, Session } from "@/api";
@@ -29,13 +29,13 @@ export async function fillField(label: string | RegExp, text: string): Promise<v
 /** Of several matches, the last belongs to the top screen. */
 export async function pressControl(name: string | RegExp, role = "button"): Promise<void> {
   const controls = await screen.findAllByRole(role, { name });
-  await fireEvent.press(controls[controls.length - 1]!);
+  await userEvent.press(controls[controls.length - 1]!);
 }
 
 export async function closeSheet(): Promise<void> {
   // Only a sheet is modal for screen readers.
   const [sheet] = screen.container.queryAll(({ props }) => props["aria-modal"] === true);
-  await fireEvent.press(within(sheet!).getByRole("button", { name: "Close" }));
+  await userEvent.press(within(sheet!).getByRole("button", { name: "Close" }));
 }
 
 export async function addPerson(name: string, contact = ""): Promise<void> {

@@ -20,6 +20,8 @@ const TALL_SNAP_POINTS = ["90%"];
 type SheetProps = {
   isOpen: boolean;
   onClose(): void;
+  /** Focus an input here: `autoFocus` would fire while the sheet is still off screen. */
+  onOpened?(): void;
   title: string;
   /**
    * "content" fits the sheet to its children, pads them and scrolls them when needed.
@@ -37,6 +39,7 @@ export function Sheet({ isOpen, ...props }: SheetProps): ReactElement | null {
 // Mounting presents the sheet, and the library animates it out on unmount.
 function OpenSheet({
   onClose,
+  onOpened,
   title,
   layout = "content",
   children,
@@ -45,12 +48,19 @@ function OpenSheet({
   const { theme } = useUnistyles();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  const hasOpened = useRef(false);
   useAndroidBack(onClose);
 
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current?.present();
   }, []);
+
+  function handleChange(index: number): void {
+    if (index < 0 || hasOpened.current) return;
+    hasOpened.current = true;
+    onOpened?.();
+  }
 
   const header = (
     <View style={styles.header}>
@@ -66,6 +76,7 @@ function OpenSheet({
       ref={modalRef}
       // After an unmount the owner may have opened another sheet, which `onClose` would close.
       onDismiss={() => modalRef.current && onClose()}
+      onChange={handleChange}
       stackBehavior="push"
       enableDynamicSizing={layout === "content"}
       snapPoints={layout === "list" ? TALL_SNAP_POINTS : undefined}

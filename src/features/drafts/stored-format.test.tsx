@@ -48,7 +48,12 @@ test("drafts stored in format 1 sync with all their content", async () => {
       attachments: [{ fileName: "Booking.pdf" }],
     },
     { title: "Parking spot, edited", lockVersion: 2 },
-    { title: "Préstamo 🤝", payer: "author", handles: { mercadoPago: "diego.mp" }, aiDrafted: true },
+    {
+      title: "Préstamo 🤝",
+      payer: "author",
+      handles: { mercadoPago: "diego.mp" },
+      aiDrafted: true,
+    },
   ]);
 });
 

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { saveDraft } from "@test/agreements";
 import {
@@ -55,7 +55,7 @@ test("an error goes away as soon as its field is corrected", async () => {
 
   await fillField("Title", "Car repair loan");
 
-  expect(screen.queryByText("Add a title.")).toBeNull();
+  await waitFor(() => expect(screen.queryByText("Add a title.")).toBeNull());
   expect(screen.getByText("Write what you agreed.")).toBeOnTheScreen();
 });
 
@@ -81,6 +81,20 @@ test("finalizing offline says so and keeps the text", async () => {
 
   expect(await screen.findByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
   expect(screen.getByLabelText("Title")).toHaveDisplayValue("Car repair loan");
+});
+
+test("reformatting the amount on leaving its field keeps a failure on screen", async () => {
+  await renderEditor(await server.createSession());
+  await fillValidAgreement();
+  await fillField(/^Amount/, "750");
+  await setOnline(false);
+  await pressControl("Finalize & share");
+  await screen.findByText(OFFLINE_MESSAGE);
+
+  await fireEvent(screen.getByLabelText(/^Amount/), "blur", { nativeEvent: {} });
+
+  expect(await screen.findByDisplayValue("750.00")).toBeOnTheScreen();
+  expect(screen.getByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
 });
 
 test("finalizing again after a lost response yields the same single agreement", async () => {

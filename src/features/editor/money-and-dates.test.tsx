@@ -15,6 +15,10 @@ async function renderDraft(content?: ContentOverrides): Promise<[RenderedApp, Se
   return [await renderEditor(session, `?id=${id}`), session];
 }
 
+async function leaveAmountField(): Promise<void> {
+  await fireEvent(screen.getByLabelText(AMOUNT_LABEL), "blur", { nativeEvent: {} });
+}
+
 async function selectCurrency(query: string, code: string): Promise<void> {
   await pressControl(/^Currency:/);
   await fillField("Search by name or code", query);
@@ -31,7 +35,7 @@ describe("amount", () => {
 
     await fillField(AMOUNT_LABEL, text);
     expect(screen.getByText(reading, { exact: false })).toBeOnTheScreen();
-    await fireEvent(screen.getByLabelText(AMOUNT_LABEL), "blur");
+    await leaveAmountField();
 
     expect(screen.getByLabelText(AMOUNT_LABEL)).toHaveDisplayValue(formatted);
   });
@@ -45,7 +49,7 @@ describe("amount", () => {
       ["1000000.01", "The amount can be one million at most."],
     ] as const) {
       await fillField(AMOUNT_LABEL, text);
-      await fireEvent(screen.getByLabelText(AMOUNT_LABEL), "blur");
+      await leaveAmountField();
       expect(await screen.findByText(reason)).toBeOnTheScreen();
     }
   });

@@ -17,6 +17,8 @@ import {
 import { interceptRequests, setOnline } from "@test/network";
 import { renderApp, server } from "@test/render-app";
 
+import { fetchAgreement } from "./lib/load-draft";
+
 test("a draft shows a skeleton while it loads", async () => {
   const session = await server.createSession();
   const { id } = await saveDraft(server, session);
@@ -68,7 +70,7 @@ test("an AI draft is marked for review", async () => {
 
 test("a synced draft opens with the newer text from another device", async () => {
   const session = await server.createSession();
-  await renderEditor(session);
+  const app = await renderEditor(session);
   await fillField("Title", "This phone");
   await saveAndClose();
   const [draft] = await waitForServerDrafts(session, [{ title: "This phone" }]);
@@ -78,6 +80,8 @@ test("a synced draft opens with the newer text from another device", async () =>
   });
   const body = { title: "Other device", lockVersion: 1, mutationId: randomUUID() };
   await server.request("PUT", `/agreements/${draft?.id}`, { session, body });
+  // The Editor waits only briefly for the server, and the outcome must not depend on that.
+  await fetchAgreement(app.api, draft?.id ?? "");
 
   await openEditor(`?id=${draft?.id}`);
 

@@ -1,7 +1,14 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { createAgreement, saveDraft } from "@test/agreements";
-import { addPerson, closeSheet, fillField, finalizeAndRead, pressControl, renderEditor } from "@test/editor";
+import {
+  addPerson,
+  closeSheet,
+  fillField,
+  finalizeAndRead,
+  pressControl,
+  renderEditor,
+} from "@test/editor";
 import { server } from "@test/render-app";
 
 const getBodyField = (): ReturnType<typeof screen.getByLabelText> =>

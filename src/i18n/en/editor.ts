@@ -57,15 +57,6 @@ export const editor = {
   amount: {
     label: "Amount",
     optionalLabel: "Amount (optional)",
-    required: "Enter the amount.",
-    errors: {
-      malformed: "Enter a number, like 750 or 15.38.",
-      negative: "The amount can't be negative.",
-      zero: "Enter an amount above zero.",
-      decimalsNotAllowed: "%{currency} has no decimals. Enter a whole number.",
-      tooManyDecimals: "That's too many decimals for %{currency}.",
-      tooLarge: "The amount can be one million at most.",
-    },
   },
   currency: {
     title: "Currency",
@@ -112,8 +103,8 @@ export const editor = {
   },
   uploads: {
     waiting: {
-      one: "Waiting for 1 file to upload, so that it's part of the record…",
-      other: "Waiting for %{count} files to upload, so that they're part of the record…",
+      one: "Waiting for 1 file to upload…",
+      other: "Waiting for %{count} files to upload…",
     },
     failed: {
       one: "A file didn't upload. Open Photos and PDFs to try again or remove it.",
@@ -151,7 +142,7 @@ export const editor = {
     done: "Draft deleted",
   },
   handles: {
-    unsupportedCurrency: "%{provider} doesn't take %{currency}, so the amount won't be filled in.",
+    unsupportedCurrency: "%{provider} doesn't take %{currency}, so no amount is filled in.",
     venmo: {
       placeholder: "@username or profile link",
       invalid: "Enter a Venmo username (5 to 30 characters) or profile link.",

@@ -66,6 +66,15 @@ export const errors = {
     drafting_unavailable: "AI drafting isn't available right now.",
     drafting_failed: "The AI couldn't write a draft from this text.",
   } satisfies Record<ErrorCode, string>,
+  amount: {
+    empty: "Enter the amount.",
+    malformed: "Enter a number, like 750 or 15.38.",
+    negative: "The amount can't be negative.",
+    zero: "Enter an amount above zero.",
+    decimalsNotAllowed: "%{currency} has no decimals. Enter a whole number.",
+    tooManyDecimals: "That's too many decimals for %{currency}.",
+    tooLarge: "The amount can be one million at most.",
+  },
   fields: {
     required: "Fill this in.",
     invalid: "Check this and try again.",

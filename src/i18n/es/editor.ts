@@ -56,15 +56,6 @@ export const editor: typeof english = {
   amount: {
     label: "Monto",
     optionalLabel: "Monto (opcional)",
-    required: "Escribe el monto.",
-    errors: {
-      malformed: "Escribe un número, como 750 o 15.38.",
-      negative: "El monto no puede ser negativo.",
-      zero: "Escribe un monto mayor que cero.",
-      decimalsNotAllowed: "%{currency} no usa decimales. Escribe un número entero.",
-      tooManyDecimals: "Son demasiados decimales para %{currency}.",
-      tooLarge: "El monto puede ser de un millón como máximo.",
-    },
   },
   currency: {
     title: "Moneda",
@@ -111,8 +102,8 @@ export const editor: typeof english = {
   },
   uploads: {
     waiting: {
-      one: "Esperando a que se suba 1 archivo para que quede en el registro…",
-      other: "Esperando a que se suban %{count} archivos para que queden en el registro…",
+      one: "Esperando a que se suba 1 archivo…",
+      other: "Esperando a que se suban %{count} archivos…",
     },
     failed: {
       one: "Un archivo no se subió. Abre Fotos y PDF para reintentar o quitarlo.",

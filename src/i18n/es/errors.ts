@@ -68,6 +68,15 @@ export const errors: typeof english = {
     drafting_unavailable: "La redacción con IA no está disponible por ahora.",
     drafting_failed: "La IA no pudo redactar un borrador con este texto.",
   },
+  amount: {
+    empty: "Escribe el monto.",
+    malformed: "Escribe un número, como 750 o 15.38.",
+    negative: "El monto no puede ser negativo.",
+    zero: "Escribe un monto mayor que cero.",
+    decimalsNotAllowed: "%{currency} no usa decimales. Escribe un número entero.",
+    tooManyDecimals: "Son demasiados decimales para %{currency}.",
+    tooLarge: "El monto puede ser de un millón como máximo.",
+  },
   fields: {
     required: "Completa este dato.",
     invalid: "Revisa este dato e inténtalo de nuevo.",

@@ -1,11 +1,11 @@
-import { useState, type ReactElement } from "react";
+import { useRef, useState, type ReactElement } from "react";
 import { useController, useFormState } from "react-hook-form";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import type { Schemas } from "@/api";
 import constants from "@/api/constants.json";
-import { Chip, FieldMessage, Section, Sheet } from "@/components";
+import { Chip, FieldMessage, Section, Sheet, type TextInputHandle } from "@/components";
 import {
   createParticipant,
   isBlankParticipant,
@@ -30,6 +30,7 @@ export function PeopleField({ form, boundParticipants }: PeopleFieldProps): Reac
   const { field } = useController({ control, name: "participants" });
   const { participants: errors } = useFormState({ control, name: "participants" }).errors;
   const [editing, setEditing] = useState<{ id: string; isNew: boolean } | null>(null);
+  const nameInput = useRef<TextInputHandle>(null);
   const participants = field.value;
   const isFull = participants.length >= maxParticipantCount;
 
@@ -43,6 +44,8 @@ export function PeopleField({ form, boundParticipants }: PeopleFieldProps): Reac
     const participant = createParticipant();
     field.onChange([...listFilled(), participant]);
     setEditing({ id: participant.id, isNew: true });
+    // The input exists already when this follows "Add another".
+    nameInput.current?.focus();
   }
 
   function closeSheet(): void {
@@ -88,11 +91,12 @@ export function PeopleField({ form, boundParticipants }: PeopleFieldProps): Reac
       <Sheet
         isOpen={editing !== null}
         onClose={closeSheet}
+        onOpened={() => editing?.isNew && nameInput.current?.focus()}
         title={t(editing?.isNew ? "editor.people.add" : "editor.people.edit")}
       >
         {editing && (
           <PersonForm
-            key={editing.id}
+            nameInputRef={nameInput}
             form={form}
             participantId={editing.id}
             boundParticipant={boundParticipants.find(({ id }) => id === editing.id)}

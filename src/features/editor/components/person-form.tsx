@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from "react";
+import { useRef, type ReactElement, type Ref } from "react";
 import { useFormState, useWatch } from "react-hook-form";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -13,6 +13,7 @@ import type { EditorFieldProps } from "../lib/editor-form";
 
 type PersonFormProps = EditorFieldProps & {
   participantId: string;
+  nameInputRef: Ref<TextInputHandle>;
   /** Set when someone has responded in this participant's slot. */
   boundParticipant: Schemas["Participant"] | undefined;
   people: Schemas["Person"][];
@@ -23,6 +24,7 @@ type PersonFormProps = EditorFieldProps & {
 export function PersonForm({
   form,
   participantId,
+  nameInputRef,
   boundParticipant,
   people,
   onDone,
@@ -55,12 +57,12 @@ export function PersonForm({
   return (
     <>
       <TextField
+        ref={nameInputRef}
         label={t("editor.people.name")}
         placeholder={t("editor.people.namePlaceholder")}
         value={participant.name}
         onChangeText={(name) => updateParticipant({ name })}
         error={errors?.name?.message}
-        autoFocus={participant.name === ""}
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}

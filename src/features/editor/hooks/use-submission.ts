@@ -1,4 +1,4 @@
-import { useMutation } from "@tanstack/react-query";
+import { onlineManager, useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useEffect, useRef } from "react";
 import { Keyboard } from "react-native";
@@ -7,6 +7,7 @@ import { ApiError, toApiError, useApi } from "@/api";
 import { showToast } from "@/components";
 import { buildShareMessage } from "@/features/detail/lib/share-messages";
 import { useDraftManager } from "@/features/drafts/hooks/use-draft-manager";
+import { toContent } from "@/features/drafts/lib/draft-content";
 import type { Agreement } from "@/features/drafts/lib/draft-context";
 import {
   isRevision,
@@ -27,7 +28,7 @@ export type Submission = {
   submit(): Promise<void>;
   /** Stays true after success, until the Editor is gone. */
   isSubmitting: boolean;
-  /** The failure of the last attempt, until the next edit. */
+  /** The failure of the last attempt, until the next edit or reconnection. */
   error: Error | null;
 };
 
@@ -52,10 +53,18 @@ export function useSubmission(
   });
 
   useEffect(() => {
-    if (error) return form.subscribe({ formState: { values: true }, callback: resetOnEdit });
-    function resetOnEdit({ type }: { type?: string }): void {
-      if (type === "change") reset();
-    }
+    if (!error) return;
+    // Values are compared as content, because leaving a field also reformats its text.
+    const readContent = (): string => JSON.stringify(toContent(form.getValues(), []));
+    const failedContent = readContent();
+    const subscriptions = [
+      form.subscribe({
+        formState: { values: true },
+        callback: () => readContent() !== failedContent && reset(),
+      }),
+      onlineManager.subscribe((isOnline) => isOnline && reset()),
+    ];
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }, [error, form, reset]);
 
   /** Resolves to null when the author cancels. */

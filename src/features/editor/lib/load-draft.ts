@@ -1,4 +1,4 @@
-import { hasErrorCode, queryKeys, type Api, type User } from "@/api";
+import { ApiError, hasErrorCode, queryKeys, type Api, type User } from "@/api";
 import type { Agreement } from "@/features/drafts/lib/draft-context";
 import type { DraftStore } from "@/features/drafts/lib/draft-store";
 import {
@@ -24,35 +24,35 @@ export async function loadDraft(
   if (localDraft && !isSynced(localDraft)) return localDraft;
 
   const cached = api.queryClient.getQueryData<Agreement>(queryKeys.agreement(agreementId));
-  let agreement: Agreement;
-  try {
-    const timeout = localDraft || cached ? REFRESH_TIMEOUT_MS : undefined;
-    agreement = await fetchAgreement(api, agreementId, timeout);
-  } catch (error) {
-    if (hasErrorCode(error, "not_found")) {
-      if (localDraft) store.remove(localDraft.localId);
-      throw error;
-    }
-    if (localDraft) return localDraft;
-    if (!cached) throw error;
-    agreement = cached;
-  }
+  const request = fetchAgreement(api, agreementId);
+  const agreement = await (localDraft || cached ? limitWait(request) : request).catch(
+    (error: unknown) => {
+      const isDeleted = hasErrorCode(error, "not_found");
+      if (isDeleted && localDraft) store.remove(localDraft.localId);
+      if (isDeleted || !(localDraft || cached)) throw error;
+      return cached;
+    },
+  );
+  if (!agreement) return localDraft ?? null;
 
   const isDraft = agreement.status === "draft";
-  if (isDraft && localDraft?.lockVersion === agreement.lockVersion) return localDraft;
+  if (isDraft && localDraft && localDraft.lockVersion >= agreement.lockVersion) return localDraft;
   if (localDraft) store.remove(localDraft.localId);
   const isEditable = isDraft || (isRevising && agreement.actions.includes("revise"));
   return isEditable ? createDraftFromAgreement(agreement, author, locale) : null;
 }
 
-export function fetchAgreement(
-  { client, queryClient }: Api,
-  agreementId: string,
-  timeout?: number,
-): Promise<Agreement> {
-  return queryClient.fetchQuery({
+export function fetchAgreement(api: Api, agreementId: string): Promise<Agreement> {
+  return api.queryClient.fetchQuery({
     queryKey: queryKeys.agreement(agreementId),
-    queryFn: async ({ signal }) =>
-      (await client.get<Agreement>(`/agreements/${agreementId}`, { signal, timeout })).data,
+    queryFn: async () => (await api.client.get<Agreement>(`/agreements/${agreementId}`)).data,
+  });
+}
+
+/** The request itself goes on, since other screens share it. */
+function limitWait(request: Promise<Agreement>): Promise<Agreement> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new ApiError({ code: "timeout" })), REFRESH_TIMEOUT_MS);
+    request.then(resolve, reject).finally(() => clearTimeout(timer));
   });
 }

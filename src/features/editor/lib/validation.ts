@@ -57,7 +57,7 @@ export function getAmountError(
 ): string | undefined {
   const amount = parseAmount(text, currency, options);
   if (amount.ok || amount.error === "empty") return undefined;
-  return t(`editor.amount.errors.${amount.error}`, { currency });
+  return t(`errors.amount.${amount.error}`, { currency });
 }
 
 export function getSplitError(values: SplitValues, t: Translate): string | undefined {
@@ -140,7 +140,7 @@ function checkPayment(values: DraftValues, t: Translate): FieldCheck[] {
   const { amountText, currency, payer, participants, templateId } = values;
   if (amountText.trim() === "") {
     const isRequired = needsAmount(templateId) && isBodyGenerated(values);
-    return isRequired ? [{ path: ["amountText"], message: t("editor.amount.required") }] : [];
+    return isRequired ? [{ path: ["amountText"], message: t("errors.amount.empty") }] : [];
   }
 
   const handlesName = getHandlesFieldName(payer);
