@@ -162,7 +162,8 @@ test("the agreement opens even when the share sheet fails", async () => {
   const app = await renderEditor(session, `?id=${(await saveDraft(server, session)).id}`);
   app.services.shareSheet.shareText.mockRejectedValue(new Error("No activity found"));
 
-  await finalizeAndRead(app, session);
+  await pressControl("Finalize & share");
 
-  expect(screen.getByText(/^Your agreement is ready/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Your agreement is ready/)).toBeOnTheScreen();
+  expect((await waitForDetail(app, session)).status).toBe("pending");
 });
