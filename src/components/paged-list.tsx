@@ -101,6 +101,6 @@ export function NextPageButton({ query }: { query: PagedQuery<unknown> }): React
 }
 
 const styles = StyleSheet.create((theme) => ({
-  header: { gap: theme.space.lg },
+  header: { gap: theme.space.lg, paddingBottom: theme.space.xs },
   placeholder: { paddingTop: theme.space.md },
 }));

@@ -10,8 +10,8 @@ export const agreements = {
     waitingOnOthers: "Waiting on others",
     receivable: "Owed to you",
     payable: "You owe",
-    nextDue: "Next due: %{title}, %{date}",
-    overdue: "Overdue: %{title}, %{date}",
+    nextDue: "Next due: %{title}",
+    overdue: "Overdue: %{title}",
   },
   row: {
     untitled: "Untitled draft",

@@ -4,6 +4,7 @@ export const payments = {
   balance: {
     progress: "Paid so far",
     partlyPaid: "%{paid} paid · %{outstanding} to go",
+    paidOnly: "%{paid} paid",
     paid: "Paid in full",
     paidOn: "Paid in full on %{date}",
     overpaid: "%{amount} more than agreed",
@@ -25,7 +26,7 @@ export const payments = {
     enterAmount: "You'll enter the amount in %{provider}.",
     currencyUnsupported: "%{provider} doesn't take %{currency}. Agree on the amount first.",
     copied: "Copied: %{handle}",
-    sendAmount: "Send %{amount} to it in %{provider}.",
+    sendAmount: "Paste it in %{provider} and send %{amount}.",
     sendAny: "Paste it in %{provider}.",
     bankApp: "your bank's app",
     findBank: "Find your bank",

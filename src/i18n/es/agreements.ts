@@ -12,8 +12,8 @@ export const agreements: typeof english = {
     waitingOnOthers: "Falta respuesta",
     receivable: "Te deben",
     payable: "Debes",
-    nextDue: "Próximo: %{title}, %{date}",
-    overdue: "Vencido: %{title}, %{date}",
+    nextDue: "Próximo: %{title}",
+    overdue: "Vencido: %{title}",
   },
   row: {
     untitled: "Borrador sin título",

@@ -7,6 +7,7 @@ export const payments: typeof english = {
   balance: {
     progress: "Pagado hasta ahora",
     partlyPaid: "Pagado: %{paid} · Falta: %{outstanding}",
+    paidOnly: "Pagado: %{paid}",
     paid: "Pagado por completo",
     paidOn: "Pagado por completo el %{date}",
     overpaid: "%{amount} más de lo acordado",
@@ -28,7 +29,7 @@ export const payments: typeof english = {
     enterAmount: "Escribirás el monto en %{provider}.",
     currencyUnsupported: "%{provider} no acepta %{currency}. Acuerden el monto primero.",
     copied: "Copiado: %{handle}",
-    sendAmount: "Envíale %{amount} desde %{provider}.",
+    sendAmount: "Pégalo en %{provider} y envía %{amount}.",
     sendAny: "Pégalo en %{provider}.",
     bankApp: "la app de tu banco",
     findBank: "Buscar tu banco",

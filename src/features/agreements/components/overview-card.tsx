@@ -16,36 +16,63 @@ type OverviewCardProps = { overview: Schemas["Overview"]; now: Date };
 
 export function OverviewCard({ overview, now }: OverviewCardProps): ReactElement {
   const { t } = useTranslation();
-  const { formatCalendarDate } = useDateFormat();
-  const { totals, nextDue } = overview;
+  const { totals, nextDue, waitingOnOthersCount } = overview;
   const receivable = listAmounts(totals, "receivableMinor");
   const payable = listAmounts(totals, "payableMinor");
   if (totals.length === 0) receivable.push({ amountMinor: 0, currency: getDefaultCurrencyCode() });
 
+  // The card has room for two figures, so with amounts on both sides the count moves below them.
+  const hasBothSides = receivable.length > 0 && payable.length > 0;
+
   return (
     <View style={styles.card}>
       <View style={styles.figures}>
-        <Figure label={t("agreements.overview.waitingOnOthers")}>
-          <Text variant="amountMedium" color="onSummary">
-            {overview.waitingOnOthersCount}
-          </Text>
-        </Figure>
+        {!hasBothSides && (
+          <Figure label={t("agreements.overview.waitingOnOthers")}>
+            <Text variant="amountMedium" color="onSummary">
+              {waitingOnOthersCount}
+            </Text>
+          </Figure>
+        )}
         <AmountsFigure label={t("agreements.overview.receivable")} amounts={receivable} />
         <AmountsFigure label={t("agreements.overview.payable")} amounts={payable} />
       </View>
-      {nextDue && (
-        <PressableScale hitSlop={13} onPress={() => router.push(`/agreements/${nextDue.id}`)}>
-          <Text variant="caption" color="onSummaryMuted" numberOfLines={2}>
-            {t(
-              countDaysUntil(nextDue.dueDate, now) < 0
-                ? "agreements.overview.overdue"
-                : "agreements.overview.nextDue",
-              { title: nextDue.title, date: formatCalendarDate(nextDue.dueDate) },
-            )}
-          </Text>
-        </PressableScale>
+      {hasBothSides && waitingOnOthersCount > 0 && (
+        <Text variant="caption" color="onSummaryMuted">
+          {t("agreements.overview.waitingOnOthers")}: {waitingOnOthersCount}
+        </Text>
       )}
+      {nextDue && <NextDueLink agreement={nextDue} now={now} />}
     </View>
+  );
+}
+
+function NextDueLink({
+  agreement,
+  now,
+}: {
+  agreement: Schemas["DueAgreement"];
+  now: Date;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { formatCalendarDate } = useDateFormat();
+  const { id, title, dueDate } = agreement;
+  const isOverdue = countDaysUntil(dueDate, now) < 0;
+
+  // Two texts, so that a long title is cut short and the date is not.
+  return (
+    <PressableScale
+      hitSlop={13}
+      onPress={() => router.push(`/agreements/${id}`)}
+      style={styles.nextDue}
+    >
+      <Text variant="caption" color="onSummaryMuted" numberOfLines={1} style={styles.dueTitle}>
+        {t(isOverdue ? "agreements.overview.overdue" : "agreements.overview.nextDue", { title })}
+      </Text>
+      <Text variant="caption" color="onSummaryMuted">
+        , {formatCalendarDate(dueDate)}
+      </Text>
+    </PressableScale>
   );
 }
 
@@ -93,12 +120,14 @@ function Figure({ label, children }: { label: string; children: ReactNode }): Re
 
 const styles = StyleSheet.create((theme) => ({
   card: {
-    gap: 10,
+    gap: theme.space.xs,
     padding: theme.space.page,
     borderRadius: theme.radius.card,
     backgroundColor: theme.colors.summary,
   },
-  figures: { flexDirection: "row", flexWrap: "wrap", gap: theme.space.md },
+  figures: { flexDirection: "row", flexWrap: "wrap", gap: theme.space.md, marginBottom: 6 },
   // Two figures fit a line, and one that needs more than its half wraps instead of breaking.
   figure: { flexGrow: 1, minWidth: "45%", maxWidth: "100%", gap: 2 },
+  nextDue: { flexDirection: "row" },
+  dueTitle: { flexShrink: 1 },
 }));

@@ -34,7 +34,8 @@ function BalanceProgress({ agreement, balance }: BalanceProgressProps): ReactEle
   function describeProgress(): string {
     if (paidAt) return t("payments.balance.paidOn", { date: formatDate(paidAt) });
     if (agreement.paid) return t("payments.balance.paid");
-    return t("payments.balance.partlyPaid", {
+    const isCancelled = agreement.status === "cancelled";
+    return t(isCancelled ? "payments.balance.paidOnly" : "payments.balance.partlyPaid", {
       paid: formatMoney(paidMinor, currency, locale),
       outstanding: formatMoney(outstandingMinor, currency, locale),
     });

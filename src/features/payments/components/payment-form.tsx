@@ -58,8 +58,6 @@ export function PaymentForm({
       input.showError();
       return;
     }
-    // The default follows the balance, which changes if only the response is lost.
-    input.setAmount(amountMinor);
     mutation.mutate({ participantId, amountMinor, currency }, { onSuccess: () => onSaved() });
   }
 

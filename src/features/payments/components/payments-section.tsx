@@ -12,16 +12,16 @@ import { PaymentHistory } from "./payment-history";
 /** A party's payment sections, as siblings that take the gap of the screen around them. */
 export function PaymentsSection({ agreement }: { agreement: Schemas["Agreement"] }): ReactElement {
   const { t } = useTranslation();
-  const { balance, actions, paid } = agreement;
-  const isGroup = (balance?.participants.length ?? 0) > 1;
+  const { balance, actions, paid, status } = agreement;
+  const showsBalances = (balance?.participants.length ?? 0) > 1 && status !== "cancelled";
   const canRecord = actions.includes("record_payment") && !paid;
 
   return (
     <>
       <PayButtons agreement={agreement} />
-      {balance && (isGroup || canRecord) && (
+      {balance && (showsBalances || canRecord) && (
         <Section label={t("payments.title")}>
-          {isGroup && <ParticipantBalances agreement={agreement} balance={balance} />}
+          {showsBalances && <ParticipantBalances agreement={agreement} balance={balance} />}
           {canRecord && <PayeeActions agreement={agreement} balance={balance} />}
         </Section>
       )}

@@ -11,18 +11,19 @@ export type PaymentSheetState = {
 };
 
 /**
- * Keeps one `paymentId` until the agreement is seen to hold it. A payment whose response was lost
- * then counts once, even when the user closes the sheet before trying again.
+ * Keeps one `paymentId` until the agreement is seen to hold it, which also closes the sheet. A
+ * payment whose response was lost then counts once, even when the sheet is reopened to retry it.
  */
 export function usePaymentSheet({ payments }: Schemas["Agreement"]): PaymentSheetState {
   const [isOpen, setIsOpen] = useState(false);
   const [paymentId, setPaymentId] = useState(() => randomUUID());
+  const isStored = payments.some(({ id }) => id === paymentId);
 
   return {
-    isOpen,
+    isOpen: isOpen && !isStored,
     paymentId,
     open() {
-      if (payments.some(({ id }) => id === paymentId)) setPaymentId(randomUUID());
+      if (isStored) setPaymentId(randomUUID());
       setIsOpen(true);
     },
     close: () => setIsOpen(false),

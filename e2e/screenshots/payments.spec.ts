@@ -1,0 +1,85 @@
+import type { Locator } from "@playwright/test";
+
+import { addPayment, createConfirmedAgreement, reviewLastPayment } from "@test/agreements";
+
+import { expect, test } from "../support/fixtures";
+
+async function scrollToTop(locator: Locator): Promise<void> {
+  await locator.evaluate((element) => element.scrollIntoView({ block: "start" }));
+}
+
+/** Resolves when `locator` can be clicked, which is after its sheet has stopped moving. */
+async function waitUntilSettled(locator: Locator): Promise<void> {
+  await locator.click({ trial: true });
+}
+
+test("payments for the side that is paid", async ({ page, server, openApp, t, capture }) => {
+  const { author, participants, agreement } = await createConfirmedAgreement(server, {
+    title: "Cabin weekend",
+    body: "I booked the cabin. Each of you pays me back $160.",
+    participants: ["Ana Núñez", "Jo Walker", "Sam Kim"],
+    amountMinor: 48_000,
+  });
+  const mistake = await addPayment(server, author, agreement, { amountMinor: 1600 });
+  await reviewLastPayment(server, author, mistake, "voided");
+  await addPayment(server, author, agreement, { amountMinor: 16_000 });
+  await addPayment(server, author, agreement, { amountMinor: 6000, participantIndex: 2 });
+  await addPayment(server, participants[1]!, agreement, { amountMinor: 8000, participantIndex: 1 });
+
+  await openApp(`/agreements/${agreement.id}`, author);
+  await expect(page.getByText(t("payments.claim.checkFirst"))).toBeVisible();
+  await capture("payments-claim");
+
+  await scrollToTop(page.getByRole("heading", { name: t("payments.title"), exact: true }));
+  await capture("payments-group");
+  await scrollToTop(page.getByRole("heading", { name: t("activity.timeline"), exact: true }));
+  await capture("activity-timeline");
+
+  const recordButton = page.getByRole("button", { name: t("payments.form.recordSubmit") });
+  await page.getByRole("button", { name: t("payments.form.record") }).click();
+  await page.getByRole("radio", { name: "Jo Walker" }).click();
+  await capture("payments-record-with-claim");
+  await page.getByRole("radio", { name: "Sam Kim" }).click();
+  await page.getByLabel(t("payments.form.amount")).fill("120");
+  await waitUntilSettled(recordButton);
+  await capture("payments-record-excess");
+  await recordButton.click();
+
+  const markPaid = { name: t("payments.markPaid.action") };
+  await page.getByRole("button", markPaid).click();
+  await page.getByRole("alertdialog").getByRole("button", markPaid).click();
+  await expect(page.getByText(t("payments.markPaid.saved"), { exact: true })).toBeVisible();
+  await scrollToTop(page.getByRole("heading", { name: agreement.title }));
+  await capture("payments-overpaid");
+});
+
+test("payments for the side that pays", async ({ page, server, openApp, t, capture }) => {
+  const { participants, agreement } = await createConfirmedAgreement(server, {
+    amountMinor: 75_000,
+    dueDate: "2030-02-01",
+    handles: { venmo: "maya-chen", zelle: "maya@example.com" },
+  });
+  await page.context().grantPermissions(["clipboard-write"]);
+  await openApp(`/agreements/${agreement.id}`, participants[0]);
+
+  const reportButton = page.getByRole("button", { name: t("payments.form.report") });
+  await reportButton.evaluate((element) => element.scrollIntoView({ block: "end" }));
+  await capture("payments-pay-buttons");
+
+  await page.getByLabel(t("payments.pay.payingNow")).fill("250");
+  await page.getByRole("button", { name: t("payments.pay.copy", { provider: "Zelle" }) }).click();
+  await page.getByText(t("payments.pay.findBank")).scrollIntoViewIfNeeded();
+  await capture("payments-copied");
+
+  await reportButton.click();
+  const submitButton = page.getByRole("button", {
+    name: t("payments.form.reportSubmit", { name: "Maya Chen" }),
+  });
+  await waitUntilSettled(submitButton);
+  await capture("payments-report");
+
+  await submitButton.click();
+  await expect(page.getByText(t("payments.claim.byViewer"))).toBeVisible();
+  await scrollToTop(page.getByRole("heading", { name: agreement.title }));
+  await capture("payments-reported");
+});
