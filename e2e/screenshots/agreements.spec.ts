@@ -29,6 +29,13 @@ test("agreements", async ({ page, server, openApp, t, capture }) => {
   await page.context().setOffline(true);
   await expect(page.getByText(t("common.offlineBanner"))).toBeVisible();
   await capture("agreements-offline");
+
+  await page.getByRole("tab", { name: t("agreements.scopes.drafts") }).click();
+  await page.getByRole("button", { name: t("agreements.create") }).click();
+  await page.getByLabel(t("editor.title.label"), { exact: true }).fill("Ladder on loan");
+  await page.getByRole("button", { name: t("editor.saveDraft") }).click();
+  await expect(page.getByText(t("agreements.row.notSynced"))).toBeVisible();
+  await capture("agreements-drafts-unsynced");
 });
 
 test("agreements with the longest content", async ({ page, server, openApp, t, capture }) => {

@@ -6,12 +6,15 @@ import {
   createConfirmedAgreement,
   reviseAgreement,
 } from "@test/agreements";
+import { disableLiveUpdatesForSuite } from "@test/live-updates";
 import { interceptRequests, setOnline } from "@test/network";
 import { renderApp, server } from "@test/render-app";
 
 async function findActivityList(): Promise<ReturnType<typeof within>> {
   return within(await screen.findByTestId("activity-list"));
 }
+
+disableLiveUpdatesForSuite();
 
 describe("Activity tab", () => {
   test("lists events newest first under their day", async () => {

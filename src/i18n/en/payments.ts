@@ -42,8 +42,6 @@ export const payments = {
     recordSubmit: "Record payment",
     paidBy: "Paid by",
     amount: "Amount paid",
-    amountRequired: "Enter an amount.",
-    amountMalformed: "Enter the amount in numbers.",
     useOutstanding: "Use all that's left: %{amount}",
     remainder: "%{amount} will be left to pay.",
     settles: "This covers everything that's left.",

@@ -45,8 +45,6 @@ export const payments: typeof english = {
     recordSubmit: "Registrar pago",
     paidBy: "Quién pagó",
     amount: "Monto pagado",
-    amountRequired: "Escribe un monto.",
-    amountMalformed: "Escribe el monto con números.",
     useOutstanding: "Usar todo lo que falta: %{amount}",
     remainder: "Quedará por pagar: %{amount}.",
     settles: "Esto cubre todo lo que falta.",

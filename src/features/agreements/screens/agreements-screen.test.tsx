@@ -12,6 +12,7 @@ import {
   reviseAgreement,
   saveDraft,
 } from "@test/agreements";
+import { disableLiveUpdatesForSuite } from "@test/live-updates";
 import { interceptRequests, setOnline } from "@test/network";
 import { renderApp, server, type RenderedApp } from "@test/render-app";
 
@@ -36,6 +37,8 @@ async function renderWithStoredList(session: Session): Promise<RenderedApp> {
   });
   return app;
 }
+
+disableLiveUpdatesForSuite();
 
 describe("states", () => {
   test("offers New and Draft from photo when there are no agreements", async () => {
@@ -89,6 +92,16 @@ describe("states", () => {
     expect(await findRow("Car repair loan")).toBeOnTheScreen();
     const list = within(screen.getByTestId("agreement-list"));
     expect(list.getByText(/^You're offline\. Showing/)).toBeOnTheScreen();
+  });
+
+  test("fetches new rows on a pull to refresh", async () => {
+    const session = await server.createSession();
+    await renderWithStoredList(session);
+    await createAgreement(server, session, { title: "Guitar" });
+
+    await fireEvent(screen.getByTestId("agreement-list"), "refresh");
+
+    expect(await findRow("Guitar")).toBeOnTheScreen();
   });
 
   test("keeps the rows and says why when a pull to refresh fails", async () => {
@@ -258,6 +271,21 @@ describe("Drafts", () => {
     await app.user.press(await findRow("Untitled draft"));
 
     expect(app.getPathname()).toBe("/editor");
+  });
+
+  test("marks a draft written offline until it is synced", async () => {
+    const { user } = await renderDrafts("Guitar");
+    await findRow("Guitar");
+    await setOnline(false);
+    await user.press(screen.getAllByRole("button", { name: "New agreement" })[0]!);
+    await user.paste(await screen.findByLabelText("Title"), "Ladder");
+    await user.press(screen.getByRole("button", { name: "Save draft" }));
+    expect(await findRow("Ladder")).toHaveTextContent(/Not synced yet/);
+
+    await setOnline(true);
+
+    await waitFor(() => expect(screen.queryByText("Not synced yet")).toBeNull());
+    expect(await findRow("Ladder")).toBeOnTheScreen();
   });
 
   test("deletes a draft after asking", async () => {

@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import type { Session } from "@/api";
 import { createAgreement, respondToAgreement, saveDraft } from "@test/agreements";
+import { disableLiveUpdatesForSuite } from "@test/live-updates";
 import { interceptRequests, setOnline } from "@test/network";
 import { renderApp, server, type RenderedApp } from "@test/render-app";
 
@@ -10,6 +11,8 @@ async function searchFor(session: Session, query: string): Promise<RenderedApp> 
   await app.user.paste(await screen.findByPlaceholderText("Title, terms or people"), query);
   return app;
 }
+
+disableLiveUpdatesForSuite();
 
 test("finds titles, terms and people in all three scopes, ignoring accents and case", async () => {
   const session = await server.createSession();

@@ -1,6 +1,5 @@
 import { useState } from "react";
 
-import { getFieldErrorMessage } from "@/api";
 import { useTranslation, type Translate } from "@/i18n";
 import { formatAmount, parseAmount, type AmountError } from "@/lib/money";
 
@@ -48,7 +47,8 @@ export function useAmountInput(
     currency,
     text,
     amountMinor: result.ok ? result.amountMinor : undefined,
-    error: isErrorShown && !result.ok ? getAmountErrorMessage(t, result.error) : undefined,
+    error:
+      isErrorShown && !result.ok ? getAmountErrorMessage(t, result.error, currency) : undefined,
     setText,
     setAmount,
     normalize,
@@ -56,15 +56,8 @@ export function useAmountInput(
   };
 }
 
-function getAmountErrorMessage(t: Translate, error: AmountError): string {
-  if (error === "empty") return t("payments.form.amountRequired");
-  if (error === "malformed") return t("payments.form.amountMalformed");
-  const codes = {
-    negative: "amount_negative",
-    zero: "amount_zero",
-    decimalsNotAllowed: "amount_too_precise",
-    tooManyDecimals: "amount_too_precise",
-    tooLarge: "amount_too_large",
-  } as const;
-  return getFieldErrorMessage(t, codes[error]);
+function getAmountErrorMessage(t: Translate, error: AmountError, currency: string): string {
+  return error === "empty"
+    ? t("editor.amount.required")
+    : t(`editor.amount.errors.${error}`, { currency });
 }
