@@ -2,7 +2,7 @@ import type { agreements as english } from "../en/agreements";
 
 export const agreements: typeof english = {
   create: "Nuevo acuerdo",
-  draftFromPhoto: "Redactar desde una foto",
+  draftFromPhoto: "Crear desde foto",
   scopes: { label: "Listas", mine: "Míos", shared: "Compartidos", drafts: "Borradores" },
   awaitingCount: {
     one: "Compartidos, %{count} espera tu respuesta",
@@ -30,7 +30,7 @@ export const agreements: typeof english = {
   empty: {
     mine: {
       title: "Aún no hay acuerdos",
-      message: "Escribe lo que acordaron y envía un enlace. Toma alrededor de un minuto.",
+      message: "Escribe lo que acordaron y envía un enlace.",
     },
     shared: {
       title: "Aún no te comparten nada",

@@ -1,5 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
 
 import { useCurrentUser } from "@/api";
 import { Button, EmptyState } from "@/components";
@@ -20,20 +22,26 @@ export function EmptyList({ scope }: { scope: Scope }): ReactElement {
       message={t(`agreements.empty.${scope}.message`, { email })}
     >
       {scope !== "shared" && (
-        <>
+        <View style={styles.actions}>
           <Button
-            icon="plus"
             label={t("agreements.empty.create")}
             onPress={() => router.push("/editor")}
+            style={styles.action}
           />
           <Button
             variant="secondary"
-            icon="camera"
             label={t("agreements.draftFromPhoto")}
             onPress={() => router.push("/photo-draft")}
+            style={styles.action}
           />
-        </>
+        </View>
       )}
     </EmptyState>
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  // Side by side, the buttons stay clear of the floating button on a short phone.
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: theme.space.sm },
+  action: { flexGrow: 1 },
+}));

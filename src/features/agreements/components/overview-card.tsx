@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import type { Schemas } from "@/api";
@@ -10,12 +10,15 @@ import { useDateFormat, useTranslation } from "@/i18n";
 import { countDaysUntil } from "@/lib/calendar-date";
 import { getDefaultCurrencyCode } from "@/lib/money";
 
+const NARROW_WINDOW_WIDTH = 360;
+
 type Money = Schemas["Money"];
 
 type OverviewCardProps = { overview: Schemas["Overview"]; now: Date };
 
 export function OverviewCard({ overview, now }: OverviewCardProps): ReactElement {
   const { t } = useTranslation();
+  const figureVariant = useFigureVariant();
   const { totals, nextDue, waitingOnOthersCount } = overview;
   const receivable = listAmounts(totals, "receivableMinor");
   const payable = listAmounts(totals, "payableMinor");
@@ -29,7 +32,7 @@ export function OverviewCard({ overview, now }: OverviewCardProps): ReactElement
       <View style={styles.figures}>
         {!hasBothSides && (
           <Figure label={t("agreements.overview.waitingOnOthers")}>
-            <Text variant="amountMedium" color="onSummary">
+            <Text variant={figureVariant} color="onSummary">
               {waitingOnOthersCount}
             </Text>
           </Figure>
@@ -69,11 +72,16 @@ function NextDueLink({
       <Text variant="caption" color="onSummaryMuted" numberOfLines={1} style={styles.dueTitle}>
         {t(isOverdue ? "agreements.overview.overdue" : "agreements.overview.nextDue", { title })}
       </Text>
-      <Text variant="caption" color="onSummaryMuted">
+      <Text variant="caption" color="onSummaryMuted" style={styles.dueDate}>
         , {formatCalendarDate(dueDate)}
       </Text>
     </PressableScale>
   );
+}
+
+/** Smaller figures stay side by side on a narrow phone, which leaves room for the list. */
+function useFigureVariant(): "header" | "amountMedium" {
+  return useWindowDimensions().width < NARROW_WINDOW_WIDTH ? "header" : "amountMedium";
 }
 
 function listAmounts(
@@ -93,6 +101,7 @@ function AmountsFigure({
   label: string;
   amounts: Money[];
 }): ReactElement | null {
+  const figureVariant = useFigureVariant();
   if (amounts.length === 0) return null;
   return (
     <Figure label={label}>
@@ -100,7 +109,7 @@ function AmountsFigure({
         <MoneyText
           key={amount.currency}
           {...amount}
-          variant={index === 0 ? "amountMedium" : "header"}
+          variant={index === 0 ? figureVariant : "header"}
           color="onSummary"
           codeColor="onSummaryMuted"
         />
@@ -130,4 +139,5 @@ const styles = StyleSheet.create((theme) => ({
   figure: { flexGrow: 1, minWidth: "45%", maxWidth: "100%", gap: 2 },
   nextDue: { flexDirection: "row" },
   dueTitle: { flexShrink: 1 },
+  dueDate: { flexShrink: 0 },
 }));
