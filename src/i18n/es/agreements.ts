@@ -2,7 +2,7 @@ import type { agreements as english } from "../en/agreements";
 
 export const agreements: typeof english = {
   create: "Nuevo acuerdo",
-  draftFromPhoto: "Crear desde foto",
+  draftFromPhoto: "Desde una foto",
   scopes: { label: "Listas", mine: "Míos", shared: "Compartidos", drafts: "Borradores" },
   awaitingCount: {
     one: "Compartidos, %{count} espera tu respuesta",

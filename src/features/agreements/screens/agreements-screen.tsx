@@ -58,7 +58,7 @@ export function AgreementsScreen(): ReactElement {
         <>
           <IconButton
             icon="camera"
-            label={t("agreements.draftFromPhoto")}
+            label={t("photoDraft.title")}
             onPress={() => router.push("/photo-draft")}
           />
           <IconButton
