@@ -1,7 +1,7 @@
 import { useState } from "react";
 
-import { useTranslation, type Translate } from "@/i18n";
-import { formatAmount, parseAmount, type AmountError } from "@/lib/money";
+import { useTranslation } from "@/i18n";
+import { formatAmount, parseAmount } from "@/lib/money";
 
 export type AmountInput = {
   currency: string;
@@ -48,16 +48,10 @@ export function useAmountInput(
     text,
     amountMinor: result.ok ? result.amountMinor : undefined,
     error:
-      isErrorShown && !result.ok ? getAmountErrorMessage(t, result.error, currency) : undefined,
+      isErrorShown && !result.ok ? t(`errors.amount.${result.error}`, { currency }) : undefined,
     setText,
     setAmount,
     normalize,
     showError: () => setIsErrorShown(true),
   };
-}
-
-function getAmountErrorMessage(t: Translate, error: AmountError, currency: string): string {
-  return error === "empty"
-    ? t("editor.amount.required")
-    : t(`editor.amount.errors.${error}`, { currency });
 }
