@@ -1,4 +1,5 @@
 import { getAgreement, saveDraft } from "@test/agreements";
+import { createAgreementWithFiles } from "@test/attachments";
 
 import { expect, test } from "./support/fixtures";
 import { chooseFiles, createChatScreenshot, createPhoto } from "./support/sample-files";
@@ -65,4 +66,41 @@ test("a chat screenshot becomes an AI draft", async ({ browser, page, server, op
 
   await expect(page.getByText("AI draft — review before sharing")).toBeVisible();
   await expect(page.getByRole("textbox", { name: "Title" })).toHaveValue("Car repair loan");
+});
+
+test.describe("the photo viewer", () => {
+  test.beforeEach(async ({ browser, page, server, openApp }) => {
+    const { buffer } = await createPhoto(browser, "photo.jpg");
+    const files = ["front.jpg", "back.jpg"].map((fileName) => ({ fileName, bytes: buffer }));
+    const session = await server.createSession();
+    const { id } = await createAgreementWithFiles(server, session, files);
+    await openApp(`/agreements/${id}`, session);
+    await page.getByRole("button", { name: "front.jpg" }).click();
+    await expect(page.getByRole("img", { name: "front.jpg" })).toBeVisible();
+    await expect(page.getByRole("progressbar")).toHaveCount(0);
+  });
+
+  test("a swipe shows the next photo", async ({ page }) => {
+    await page.mouse.move(370, 400);
+    await page.mouse.down();
+    await page.mouse.move(20, 400, { steps: 12 });
+    await page.mouse.up();
+
+    await expect(page.getByRole("heading", { name: "back.jpg" })).toBeVisible();
+  });
+
+  test("a pinch zooms in", async ({ page }) => {
+    const photo = page.getByRole("img", { name: "front.jpg" });
+    const devTools = await page.context().newCDPSession(page);
+
+    for (let spread = 20; spread <= 140; spread += 20) {
+      await devTools.send("Input.dispatchTouchEvent", {
+        type: spread === 20 ? "touchStart" : "touchMove",
+        touchPoints: [-spread, spread].map((offset, id) => ({ id, x: 195 + offset, y: 400 })),
+      });
+    }
+    await devTools.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+
+    await expect.poll(async () => (await photo.boundingBox())?.width).toBeGreaterThan(600);
+  });
 });

@@ -48,7 +48,7 @@ test("attachment viewers", async ({ browser, page, server, openApp, t, capture }
   const closeButton = page.getByRole("button", { name: t("common.close") });
   await openApp(`/agreements/${id}`, session);
   await pdfRow.scrollIntoViewIfNeeded();
-  await page.waitForLoadState("networkidle");
+  await expect(page.locator('img[src^="blob:"]')).toHaveCount(2);
   await capture("attachments-5-list");
 
   await page.getByRole("button", { name: "chat.jpg" }).click();
@@ -59,7 +59,7 @@ test("attachment viewers", async ({ browser, page, server, openApp, t, capture }
   await closeButton.click();
   await page.context().setOffline(true);
   await pdfRow.click();
-  await expect(page.getByText(t("errors.offlineTitle"))).toBeVisible();
+  await expect(page.getByRole("heading", { name: t("errors.offlineTitle") })).toBeVisible();
   await capture("attachments-7-pdf-offline");
 
   await page.context().setOffline(false);

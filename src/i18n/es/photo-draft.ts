@@ -1,7 +1,7 @@
 import type { photoDraft as english } from "../en/photo-draft";
 
 export const photoDraft: typeof english = {
-  title: "Redactar desde una foto",
+  title: "Desde una foto",
   intro: {
     title: "¿Ya lo acordaron por chat?",
     message: "Elige una captura y recibe un borrador para revisar. La foto no sale de tu teléfono.",

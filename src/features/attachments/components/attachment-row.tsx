@@ -11,7 +11,7 @@ import { formatFileSize } from "../lib/format-file-size";
 
 type AttachmentRowProps = {
   attachment: DraftAttachment;
-  /** Replaces the kind under the file name. */
+  /** Replaces the kind and size under the file name. */
   status?: string;
   onOpen(): void;
   /** Controls beside the pressable area. */
@@ -36,7 +36,7 @@ export function AttachmentRow({
             {fileName}
           </Text>
           <Text variant="caption" color="textMuted">
-            {status ?? t(`attachments.kinds.${kind}`)} · {formatFileSize(sizeBytes, locale)}
+            {status ?? `${t(`attachments.kinds.${kind}`)} · ${formatFileSize(sizeBytes, locale)}`}
           </Text>
         </View>
       </PressableScale>

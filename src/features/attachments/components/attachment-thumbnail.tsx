@@ -26,7 +26,14 @@ export function AttachmentThumbnail({ attachment }: ThumbnailProps): ReactElemen
 
 function ThumbnailImage({ attachment }: ThumbnailProps): ReactElement {
   const source = useImageSource(attachment, "thumbnail");
-  return <Image testID="attachment-thumbnail" alt="" source={source} style={IMAGE_STYLE} />;
+  return (
+    <Image
+      testID="attachment-thumbnail"
+      accessibilityLabel=""
+      source={source}
+      style={IMAGE_STYLE}
+    />
+  );
 }
 
 const styles = StyleSheet.create((theme) => ({

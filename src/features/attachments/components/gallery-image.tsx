@@ -27,7 +27,8 @@ export function GalleryImage({
   return (
     <View>
       <Image
-        alt={attachment.fileName}
+        accessible
+        accessibilityLabel={attachment.fileName}
         source={source}
         contentFit="contain"
         // A photo that is decoded at screen size blurs when zoomed.

@@ -1,4 +1,6 @@
 import { useState, type ReactElement } from "react";
+import { Keyboard } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 
 import type { Schemas } from "@/api";
 import constants from "@/api/constants.json";
@@ -30,6 +32,7 @@ export function TextStep({
   const { t, locale } = useTranslation();
   const { requestDraft, isDrafting, error } = useAiDraft(onDraft);
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const validationError = getValidationError();
 
   function getValidationError(): string | undefined {
@@ -42,7 +45,9 @@ export function TextStep({
 
   function submit(action: () => void): void {
     setIsSubmitted(true);
-    if (!validationError) action();
+    if (validationError) return;
+    Keyboard.dismiss();
+    action();
   }
 
   // Both errors are in the footer, where a long text cannot scroll them out of view.
@@ -59,12 +64,15 @@ export function TextStep({
         isLoading={isDrafting}
         onPress={() => submit(() => requestDraft(text))}
       />
-      <Button
-        variant={error ? "secondary" : "text"}
-        label={t("photoDraft.useText")}
-        disabled={isDrafting}
-        onPress={() => submit(onUseText)}
-      />
+      {/* Above the keyboard of a small phone, two buttons would leave no room for the text. */}
+      {!isKeyboardVisible && (
+        <Button
+          variant={error ? "secondary" : "text"}
+          label={t("photoDraft.useText")}
+          disabled={isDrafting}
+          onPress={() => submit(onUseText)}
+        />
+      )}
     </>
   );
 

@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import type { Schemas, Session } from "@/api";
 import type { RecognizedLine } from "@/services";
@@ -204,6 +204,16 @@ describe("reading a photo", () => {
 });
 
 describe("closing with typed text", () => {
+  test("an ended session still returns to sign-in", async () => {
+    const app = await renderTranscript();
+    await app.user.paste(screen.getByLabelText("Conversation"), "Typed by hand");
+    await server.request("POST", "/auth/sign-out", { session: app.session });
+
+    await act(() => app.api.client.get("/me").catch(() => undefined));
+
+    await waitFor(() => expect(app.getPathname()).toBe("/welcome"));
+  });
+
   test.each([
     ["Keep editing", "/photo-draft"],
     ["Discard", "/"],
