@@ -64,5 +64,7 @@ test("attachment viewers", async ({ browser, page, server, openApp, t, capture }
 
   await page.context().setOffline(false);
   await expect(page.getByTitle(LONG_FILE_NAME)).toBeVisible();
+  // Chromium draws a PDF in a plugin, which gives the page no signal when it is done.
+  await page.waitForTimeout(3000);
   await capture("attachments-8-pdf");
 });

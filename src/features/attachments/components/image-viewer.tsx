@@ -62,8 +62,15 @@ export function ImageViewer({ initialImage, images }: ImageViewerProps): ReactEl
     </View>
   );
 
+  const errorState = failedIds.includes(image.id) && (
+    <ErrorState
+      error={new ApiError({ code: isOnline ? "unknown" : "offline" })}
+      onRetry={() => setFailedIds([])}
+    />
+  );
+
   return (
-    <ViewerFrame attachment={image} controls={pager}>
+    <ViewerFrame attachment={image} controls={pager} status={errorState}>
       <View
         style={styles.gallery}
         onLayout={({ nativeEvent: { layout } }) =>
@@ -81,20 +88,11 @@ export function ImageViewer({ initialImage, images }: ImageViewerProps): ReactEl
           onIndexChange={setIndex}
         />
       </View>
-      {failedIds.includes(image.id) && (
-        <View style={styles.error}>
-          <ErrorState
-            error={new ApiError({ code: isOnline ? "unknown" : "offline" })}
-            onRetry={() => setFailedIds([])}
-          />
-        </View>
-      )}
     </ViewerFrame>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
   gallery: { flex: 1, backgroundColor: theme.colors.surface },
-  error: { position: "absolute", inset: 0, backgroundColor: theme.colors.background },
   pager: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
 }));

@@ -24,7 +24,7 @@ export function PdfViewer({ attachment }: { attachment: DraftAttachment }): Reac
     gcTime: 0,
   });
 
-  function renderContent(): ReactElement {
+  function renderStatus(): ReactElement {
     if (hasRenderFailed) {
       return (
         <EmptyState
@@ -35,20 +35,22 @@ export function PdfViewer({ attachment }: { attachment: DraftAttachment }): Reac
         />
       );
     }
-    if (file.error) return <ErrorState error={file.error} onRetry={file.refetch} />;
-    if (!file.data) return <Spinner />;
-    return (
-      <PdfView
-        uri={file.data}
-        accessibilityLabel={attachment.fileName}
-        onError={() => setHasRenderFailed(true)}
-      />
-    );
+    return file.error ? <ErrorState error={file.error} onRetry={file.refetch} /> : <Spinner />;
   }
 
   return (
-    <ViewerFrame attachment={attachment} fileUri={file.data}>
-      {renderContent()}
+    <ViewerFrame
+      attachment={attachment}
+      fileUri={file.data}
+      status={hasRenderFailed || !file.data ? renderStatus() : undefined}
+    >
+      {file.data && !hasRenderFailed ? (
+        <PdfView
+          uri={file.data}
+          accessibilityLabel={attachment.fileName}
+          onError={() => setHasRenderFailed(true)}
+        />
+      ) : null}
     </ViewerFrame>
   );
 }

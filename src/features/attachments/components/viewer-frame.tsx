@@ -16,6 +16,8 @@ type ViewerFrameProps = {
   fileUri?: string;
   /** Shown between the content and the main action. */
   controls?: ReactNode;
+  /** A loading or error state, which covers the content. */
+  status?: ReactNode;
   children: ReactNode;
 };
 
@@ -24,6 +26,7 @@ export function ViewerFrame({
   attachment,
   fileUri,
   controls,
+  status,
   children,
 }: ViewerFrameProps): ReactElement {
   const { t } = useTranslation();
@@ -44,7 +47,10 @@ export function ViewerFrame({
           {attachment.fileName}
         </Text>
       </View>
-      <View style={styles.content}>{children}</View>
+      <View style={styles.content}>
+        {children}
+        {status ? <View style={styles.status}>{status}</View> : null}
+      </View>
       <View style={styles.footer}>
         {controls}
         <Button
@@ -74,7 +80,14 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: theme.space.page,
   },
   title: { flex: 1 },
-  content: { flex: 1, justifyContent: "center", overflow: "hidden" },
+  content: { flex: 1, overflow: "hidden" },
+  status: {
+    position: "absolute",
+    inset: 0,
+    justifyContent: "center",
+    paddingHorizontal: theme.space.page,
+    backgroundColor: theme.colors.background,
+  },
   footer: {
     gap: theme.space.md,
     paddingVertical: theme.space.md,
