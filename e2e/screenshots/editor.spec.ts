@@ -17,8 +17,10 @@ const getButton = (page: Page, name: string): Locator => page.getByRole("button"
 const getField = (page: Page, name: string): Locator => page.getByRole("textbox", { name });
 
 async function waitForSheet(page: Page): Promise<void> {
-  // A trial tap waits until the element has stopped moving.
-  await page.getByRole("dialog").getByRole("button").first().tap({ trial: true });
+  // Playwright's own stability check scrolls, which would displace a sheet that is still moving.
+  const sheet = await page.getByRole("dialog").elementHandle();
+  await expect(page.getByRole("dialog")).toBeInViewport({ ratio: 0.3 });
+  await sheet?.waitForElementState("stable");
 }
 
 async function waitForNoSheet(page: Page): Promise<void> {

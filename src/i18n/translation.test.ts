@@ -47,3 +47,9 @@ test("a value with replacement patterns stays as it was typed", () => {
 
   expect(t("common.removeItem", { name: "$& $1 $$ %{name}" })).toBe("Remove $& $1 $$ %{name}");
 });
+
+test("a value that looks like a placeholder is inserted as plain text", () => {
+  const { t } = createTranslation("en", []);
+
+  expect(t("templates.list", { others: "$& %{last}", last: "Jo" })).toBe("$& %{last} and Jo");
+});

@@ -33,6 +33,12 @@ type DeviceLocale = { languageCode: string | null; regionCode: string | null };
 // The default pluralizer (one, other) fits both languages and needs no `Intl.PluralRules`.
 const i18n = new I18n({ en, es });
 
+// The default substitutes once per placeholder, and so also inside a value that a user typed.
+i18n.interpolate = (_i18n, message, values) =>
+  message.replace(/%\{(\w+)\}/g, (placeholder, name: string) =>
+    String(values[name] ?? placeholder),
+  );
+
 export function createTranslation(
   preference: LanguagePreference,
   deviceLocales: readonly DeviceLocale[],

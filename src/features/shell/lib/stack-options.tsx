@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import type { NativeStackNavigationOptions } from "expo-router";
 import type { ReactElement } from "react";
+import { Platform } from "react-native";
 
 import { typography } from "@/styles/typography";
 
@@ -26,8 +27,16 @@ export const VIEWER_OPTIONS: NativeStackNavigationOptions = {
 
 type ScreenLayoutProps = { options: NativeStackNavigationOptions; children: ReactElement };
 
-/** An iOS modal covers the root sheet host, so each modal screen gets its own. */
+/**
+ * An iOS modal covers the root sheet host, so it gets its own. Elsewhere the root host is kept,
+ * since its backdrop also covers the header.
+ */
 export function renderScreenLayout({ options, children }: ScreenLayoutProps): ReactElement {
   const isModal = options.presentation !== undefined && options.presentation !== "card";
-  return isModal ? <BottomSheetModalProvider>{children}</BottomSheetModalProvider> : children;
+  const coversRootHost = isModal && Platform.OS === "ios";
+  return coversRootHost ? (
+    <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+  ) : (
+    children
+  );
 }
