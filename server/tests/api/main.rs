@@ -1,5 +1,6 @@
 //! Tests of the server over HTTP. Each test has its own database and port.
 
+mod access;
 mod account_deletion;
 mod activity;
 mod agreements;
