@@ -75,6 +75,7 @@ POST   /account/delete/code                                        200 200 200 2
 GET    /account/deleted                                            200 200 200 200 200 200 200
 GET    /reminders/{token}                                          404 404 404 404 404 404 404
 POST   /reminders/{token}                                          404 404 404 404 404 404 404
+POST   /reminders/{token}/enable                                   404 404 404 404 404 404 404
 GET    /.well-known/apple-app-site-association                     404 404 404 404 404 404 404
 GET    /.well-known/assetlinks.json                                404 404 404 404 404 404 404
 ";
