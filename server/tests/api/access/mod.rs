@@ -13,9 +13,9 @@ use table::parse_rows;
 
 #[actix_web::test]
 async fn each_viewer_gets_the_expected_status_from_each_route() {
+    let app = TestApp::start().await;
     let mut mismatches = Vec::new();
     for row in parse_rows() {
-        let app = TestApp::start().await;
         let mut scenario = Scenario::create(&app).await;
         for (viewer, expected_status) in VIEWERS.into_iter().zip(row.expected_statuses) {
             let status = scenario
@@ -32,7 +32,6 @@ async fn each_viewer_gets_the_expected_status_from_each_route() {
                 scenario = Scenario::create(&app).await;
             }
         }
-        app.state.shutdown.cancel();
     }
     assert!(mismatches.is_empty(), "{}", mismatches.join("\n"));
 }

@@ -47,8 +47,9 @@ impl Scenario {
             build_loan_content(&["Ana", "Sam", "Lee"], 9000),
             json!({ "dueDate": "2099-01-01" }),
         );
-        let mut agreement = app.create_agreement(content).await;
-        let (ana, sam) = (app.sign_in_as("Ana").await, app.sign_in_as("Sam").await);
+        let sign_in = async |name| app.sign_in(&generate_email(), name).await;
+        let mut agreement = TestAgreement::create(&sign_in("Maya").await, content).await;
+        let (ana, sam) = (sign_in("Ana").await, sign_in("Sam").await);
         let ana_receipt = agreement.respond(&ana, 0, "decline").await.expect_json();
         let sam_receipt = agreement.respond(&sam, 1, "decline").await.expect_json();
         let payment_id =

@@ -122,3 +122,14 @@ async fn cancelled_agreement_offers_no_options() {
         json!([])
     );
 }
+
+#[actix_web::test]
+async fn deleted_authors_agreement_offers_no_options() {
+    let app = TestApp::start().await;
+    let agreement = app.create_agreement(build_venmo_content(&["Jo"])).await;
+    let jo = agreement.confirm(&app, 0).await;
+
+    agreement.author.delete("/me").await.expect_status(204);
+
+    assert_eq!(agreement.read_as(&jo).await["paymentOptions"], json!([]));
+}

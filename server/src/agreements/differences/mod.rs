@@ -1,18 +1,16 @@
 //! What changed between two versions: word by word for text, field by field for the rest.
 
-use std::time::Duration;
+mod text;
 
 use chrono::NaiveDate;
 use serde::Serialize;
-use similar::{ChangeTag, TextDiff};
 use utoipa::ToSchema;
 
 use super::content::Payer;
 use super::snapshot::Snapshot;
 use crate::money::{Currency, PaymentProvider};
-
-/// Past this, the comparison of two unrelated texts stays correct but marks larger runs as changed.
-const TEXT_DIFF_TIMEOUT: Duration = Duration::from_millis(20);
+use text::compare_text;
+pub use text::{SegmentKind, TextSegment};
 
 #[derive(Debug, Clone, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -23,20 +21,6 @@ pub struct Differences {
     pub title: Option<Vec<TextSegment>>,
     pub body: Option<Vec<TextSegment>>,
     pub fields: Vec<FieldChange>,
-}
-
-#[derive(Debug, Clone, PartialEq, Serialize, ToSchema)]
-pub struct TextSegment {
-    pub kind: SegmentKind,
-    pub text: String,
-}
-
-#[derive(Debug, Clone, Copy, PartialEq, Eq, Serialize, ToSchema)]
-#[serde(rename_all = "lowercase")]
-pub enum SegmentKind {
-    Unchanged,
-    Removed,
-    Added,
 }
 
 #[derive(Debug, Clone, Copy, PartialEq, Serialize, ToSchema)]
@@ -106,31 +90,6 @@ impl Differences {
             fields,
         }
     }
-}
-
-fn compare_text(before: &str, after: &str) -> Option<Vec<TextSegment>> {
-    if before == after {
-        return None;
-    }
-    let diff = TextDiff::configure()
-        .timeout(TEXT_DIFF_TIMEOUT)
-        .diff_unicode_words(before, after);
-    let mut segments: Vec<TextSegment> = Vec::new();
-    for change in diff.iter_all_changes() {
-        let kind = match change.tag() {
-            ChangeTag::Equal => SegmentKind::Unchanged,
-            ChangeTag::Delete => SegmentKind::Removed,
-            ChangeTag::Insert => SegmentKind::Added,
-        };
-        match segments.last_mut() {
-            Some(segment) if segment.kind == kind => segment.text.push_str(change.value()),
-            _ => segments.push(TextSegment {
-                kind,
-                text: change.value().to_owned(),
-            }),
-        }
-    }
-    Some(segments)
 }
 
 fn to_money(amount_minor: Option<i64>, terms: &Snapshot) -> Option<Money> {
@@ -247,31 +206,4 @@ fn compare_attachments(before: &Snapshot, after: &Snapshot) -> impl Iterator<Ite
         .into_iter()
         .map(|name| FieldChange::AttachmentAdded { name });
     removed.chain(added)
-}
-
-#[cfg(test)]
-mod tests {
-    use proptest::prelude::*;
-    use proptest::test_runner::RngSeed;
-
-    use super::*;
-
-    fn join_without(segments: &[TextSegment], excluded_kind: SegmentKind) -> String {
-        let included = segments
-            .iter()
-            .filter(|segment| segment.kind != excluded_kind);
-        included.map(|segment| segment.text.as_str()).collect()
-    }
-
-    proptest! {
-        #![proptest_config(ProptestConfig { rng_seed: RngSeed::Fixed(1), ..ProptestConfig::default() })]
-
-        #[test]
-        fn segments_rebuild_both_texts(before in "[a-cñ張 \n.]{0,40}", after in "[a-cñ張 \n.]{0,40}") {
-            prop_assume!(before != after);
-            let segments = compare_text(&before, &after).unwrap();
-            prop_assert_eq!(join_without(&segments, SegmentKind::Added), before);
-            prop_assert_eq!(join_without(&segments, SegmentKind::Removed), after);
-        }
-    }
 }
