@@ -95,6 +95,7 @@ calendar-description = Your agreement with { $author } on Consta.
 pay-heading = Ways to pay
 pay-heading-amount = Pay { $amount }
 pay-heading-due = Pay { $amount } by { $date }
+pay-awaiting-review = You reported { $amount }. It counts once { $author } marks it as received.
 pay-amount = Paying now
 pay-update-amount = Use this amount
 pay-with = Pay with { $provider }

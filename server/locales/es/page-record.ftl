@@ -95,6 +95,7 @@ calendar-description = Tu acuerdo con { $author } en Consta.
 pay-heading = Formas de pago
 pay-heading-amount = Paga { $amount }
 pay-heading-due = Paga { $amount } para el { $date }
+pay-awaiting-review = Informaste { $amount }. Contará cuando { $author } lo marque como recibido.
 pay-amount = Pagas ahora
 pay-update-amount = Usar este monto
 pay-with = Pagar con { $provider }

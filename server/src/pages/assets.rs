@@ -10,6 +10,7 @@ use super::get_or_head;
 
 const STYLESHEET: &str = concat!(
     include_str!("../../static/base.css"),
+    include_str!("../../static/layout.css"),
     include_str!("../../static/controls.css"),
     include_str!("../../static/record.css"),
 );

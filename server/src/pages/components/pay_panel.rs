@@ -9,6 +9,7 @@ use crate::money::{
 };
 use crate::pages::feedback::Feedback;
 use crate::pages::{Page, redirect_to};
+use crate::payments::ParticipantBalance;
 
 #[derive(Default, Deserialize)]
 pub struct PayQuery {
@@ -106,23 +107,24 @@ impl<'a> PayPanel<'a> {
         }
     }
 
+    fn find_own_balance(&self) -> Option<&ParticipantBalance> {
+        let agreement = &self.view.agreement;
+        agreement.balance.as_ref()?.find_participant(agreement.viewer_participant_id?)
+    }
+
     fn format_heading(&self) -> String {
         let page = self.page;
-        let agreement = &self.view.agreement;
-        let own_part = agreement.balance.as_ref().and_then(|balance| {
-            let part = balance.find_participant(agreement.viewer_participant_id?)?;
-            Some((part.outstanding_minor, balance.due_date))
-        });
-        let Some((amount_minor, due_date)) = own_part else {
+        let balance = self.view.agreement.balance.as_ref();
+        let Some((balance, own_balance)) = balance.zip(self.find_own_balance()) else {
             return page.translate("pay-heading").to_string();
         };
-        let message = match due_date {
+        let message = match balance.due_date {
             Some(date) => page
                 .translate("pay-heading-due")
                 .with("date", page.format_date(&date)),
             None => page.translate("pay-heading-amount"),
         };
-        let amount = page.format_amount(&amount_minor, &self.currency);
+        let amount = page.format_amount(&own_balance.outstanding_minor, &self.currency);
         message.with("amount", amount).to_string()
     }
 

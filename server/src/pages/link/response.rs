@@ -169,6 +169,7 @@ async fn resend_code(
     link.request_code(page, participant_id, &verification.email, client_address)
         .await?;
     verification.mark_resent(page);
+    verification.purpose.content_hash = form.content_hash.clone();
     // Up to its limit, the reason fits in the 4,096 bytes of a cookie.
     let decline_reason = normalize_paragraphs(&form.decline_reason);
     verification.purpose.decline_reason = decline_reason

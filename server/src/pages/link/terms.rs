@@ -264,11 +264,4 @@ impl TermsPage<'_> {
         let participants = &self.agreement.participants;
         participants.len() > 1 || self.agreement.status != AgreementStatus::Pending
     }
-
-    fn has_responses(&self) -> bool {
-        self.agreement
-            .participants
-            .iter()
-            .any(|participant| participant.bound)
-    }
 }

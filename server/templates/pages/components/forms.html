@@ -40,18 +40,22 @@ id="{{ field }}" name="{{ field }}"
 <button class="visually-hidden" disabled aria-hidden="true"></button>
 {%- endmacro %}
 
+{% macro code_recipient(change_url) -%}
+<p class="muted">
+  {% match verification.delivery -%}
+  {% when Delivery::Sent %}{{ page.translate("form-code-sent") }}
+  {% when Delivery::Resent %}{{ page.translate("form-code-resent") }}
+  {% when Delivery::Skipped %}{{ page.translate("form-code-already-sent") }}
+  {% endmatch -%}
+  <strong>{{ verification.email }}</strong>.
+  <a href="{{ change_url }}">{{ page.translate("form-change-email") }}</a>
+</p>
+{%- endmacro %}
+
 {% macro code_introduction(change_url) -%}
 <div class="heading">
   <h1>{{ page.translate("form-code-title") }}</h1>
-  <p class="muted">
-    {% match verification.delivery -%}
-    {% when Delivery::Sent %}{{ page.translate("form-code-sent") }}
-    {% when Delivery::Resent %}{{ page.translate("form-code-resent") }}
-    {% when Delivery::Skipped %}{{ page.translate("form-code-already-sent") }}
-    {% endmatch -%}
-    <strong>{{ verification.email }}</strong>.
-    <a href="{{ change_url }}">{{ page.translate("form-change-email") }}</a>
-  </p>
+  {{ code_recipient(change_url) }}
 </div>
 {%- endmacro %}
 

@@ -1,9 +1,16 @@
 {% import "pages/components/forms.html" as forms -%}
 {% import "pages/components/icons.html" as icons -%}
+{% import "pages/components/ui.html" as ui -%}
 {% let feedback = view.feedback -%}
 {% let options = view.agreement.payment_options -%}
 <section class="section" id="pay">
   <h2 class="label">{{ self.format_heading() }}</h2>
+  {% if let Some(balance) = view.agreement.balance && balance.version != view.agreement.version -%}
+  <p class="caption">{{ page.translate("payments-balance-version").with("version", balance.version) }}</p>
+  {%- endif %}
+  {% if let Some(own_balance) = self.find_own_balance() && own_balance.claimed_minor > 0 -%}
+  {% call ui::banner("pending", "clock") %}{{ page.translate("pay-awaiting-review").with("amount", page.format_amount(own_balance.claimed_minor, currency)).with("author", view.agreement.author_name) }}{% endcall %}
+  {%- endif %}
   <form class="section" action="{{ path }}#pay">
     {% if !options.is_empty() -%}
     <div class="paying-now">

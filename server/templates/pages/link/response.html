@@ -33,6 +33,7 @@
     <input type="hidden" name="contentHash" value="{{ agreement.content_hash.as_deref().unwrap_or_default() }}">
     <input type="hidden" name="timeZone">
     {% if feedback.code() != Some(ErrorCode::ContentHashMismatch) %}{{ forms::form_error(agreement.author_name) }}{% endif %}
+    {% if was_revised %}{{ forms::code_recipient("{}#respond"|format(path)) }}{% endif %}
     {{ forms::code_field(form.verification_code, !was_revised) }}
     <div class="section">
       {% if feedback.needs_new_code() -%}

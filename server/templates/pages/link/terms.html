@@ -39,8 +39,8 @@
         <button class="text-button">{{ page.translate("link-forget").with("name", reader.name) }}</button>
       </form>
     </div>
-    {%- else if self.has_responses() -%}
-    <a class="{% if choices.is_empty() %}button{% else %}text-button{% endif %}" href="{{ path }}/receipt">{{ page.translate("link-already-responded") }}</a>
+    {%- else -%}
+    <a class="{% if choices.is_empty() %}button secondary{% else %}text-button{% endif %}" href="{{ path }}/receipt">{{ page.translate("link-already-responded") }}</a>
     {%- endif %}
     {% if let Some(pay_panel) = pay_panel %}{{ pay_panel }}{% endif %}
   </div>
