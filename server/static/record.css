@@ -46,7 +46,6 @@
 }
 .facts > div {
   display: flex;
-  flex-wrap: wrap;
   justify-content: space-between;
   gap: 0 16px;
 }
@@ -54,8 +53,15 @@
   color: var(--text-muted);
 }
 .facts dd {
+  flex: none;
+  max-width: 65%;
+  text-align: right;
   font-weight: 500;
   font-variant-numeric: tabular-nums;
+}
+
+.facts dd > span {
+  display: inline-block;
 }
 
 .link-row {
@@ -63,6 +69,7 @@
   align-items: center;
   gap: 10px;
   min-height: 44px;
+  padding: 4px 0;
   color: var(--text);
   font-size: 0.9375rem;
   font-weight: 500;
@@ -124,6 +131,9 @@
   font-size: 0.75rem;
   font-weight: 600;
 }
+.row > .chip {
+  margin: 2px 0;
+}
 .link-row .chip {
   flex: none;
 }
@@ -166,6 +176,7 @@
 }
 
 .card > .fingerprint {
+  flex-wrap: nowrap;
   margin-bottom: -4px;
   padding: 0;
 }
@@ -174,6 +185,8 @@
 }
 .fingerprint button {
   display: flex;
+  flex: 0 0 auto;
+  max-width: 72%;
   align-items: center;
   gap: 6px;
   min-height: 44px;
@@ -183,7 +196,8 @@
   color: var(--text-muted);
 }
 .fingerprint noscript {
-  padding-bottom: 12px;
+  flex: 0 0 65%;
+  padding: 12px 0;
 }
 
 del,
@@ -215,7 +229,7 @@ ins {
 }
 .paying-now .amount-input {
   flex: none;
-  width: calc(50% - 4px);
+  width: max(50% - 4px, 10.5rem);
 }
 .paying-now input {
   text-align: right;

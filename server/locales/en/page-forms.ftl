@@ -26,6 +26,7 @@ refusal-code-expired = That code has expired or was already used. Ask for a new 
 refusal-code-locked = Too many wrong tries, so this code is locked. Ask for a new one.
 refusal-code-cooldown = We just sent a code. You can ask for another in { $seconds } s.
 refusal-rate-limited = Too many requests for now. Try again in about { $minutes } min.
+refusal-rate-limited-hours = Too many codes for this email today. Try again in about { $hours } h.
 refusal-mail-unavailable = We couldn’t send the email. Check the address and try again in a moment.
 refusal-agreement-cancelled = That wasn’t recorded, because { $author } has cancelled this agreement.
 refusal-author-deleted = That wasn’t recorded, because this record can’t change anymore.

@@ -70,11 +70,13 @@ fn find_field_of_refusal(code: ErrorCode) -> Option<&'static str> {
 
 fn describe_refusal(page: &Page, error: &Error) -> Message<'static> {
     use ErrorCode::*;
+    let seconds = error.retry_after_seconds().unwrap_or_default();
     let key = match error.code() {
         CodeInvalid => "refusal-code-invalid",
         CodeExpired => "refusal-code-expired",
         CodeLocked => "refusal-code-locked",
         CodeCooldown => "refusal-code-cooldown",
+        RateLimited if seconds > 3600 => "refusal-rate-limited-hours",
         RateLimited => "refusal-rate-limited",
         MailUnavailable => "refusal-mail-unavailable",
         AgreementCancelled => "refusal-agreement-cancelled",
@@ -96,10 +98,10 @@ fn describe_refusal(page: &Page, error: &Error) -> Message<'static> {
         DiskFull => "refusal-disk-full",
         _ => "refusal-other",
     };
-    let seconds = error.retry_after_seconds().unwrap_or_default();
     page.translate(key)
         .with("seconds", seconds)
         .with("minutes", seconds.div_ceil(60))
+        .with("hours", seconds.div_ceil(3600))
 }
 
 fn describe_field_error(page: &Page, field: &str, code: FieldErrorCode) -> Message<'static> {

@@ -14,6 +14,7 @@ mod harness;
 mod http;
 mod live_socket;
 mod operation;
+mod pages;
 mod participants;
 mod payments;
 mod profile;

@@ -109,7 +109,10 @@ impl<'a> PayPanel<'a> {
 
     fn find_own_balance(&self) -> Option<&ParticipantBalance> {
         let agreement = &self.view.agreement;
-        agreement.balance.as_ref()?.find_participant(agreement.viewer_participant_id?)
+        agreement
+            .balance
+            .as_ref()?
+            .find_participant(agreement.viewer_participant_id?)
     }
 
     fn format_heading(&self) -> String {
@@ -126,6 +129,13 @@ impl<'a> PayPanel<'a> {
         };
         let amount = page.format_amount(&own_balance.outstanding_minor, &self.currency);
         message.with("amount", amount).to_string()
+    }
+
+    fn is_main_option(&self, option: &PaymentOption) -> bool {
+        let mut options = self.view.agreement.payment_options.iter();
+        let first_direct_option = options
+            .find(|option| option.action == PaymentAction::Open && option.is_currency_supported);
+        self.is_primary && first_direct_option == Some(option)
     }
 
     fn get_instruction_key(option: &PaymentOption) -> Option<&'static str> {

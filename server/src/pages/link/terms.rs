@@ -153,10 +153,10 @@ impl IdentityForm {
         })
     }
 
-    /// Selects the only choice, and fills empty fields from the selected one.
+    /// Selects the only choice unless another slot was asked for, and fills empty fields from the selected one.
     fn fill_defaults(&mut self, choices: &[&Participant]) {
         let selected = match choices {
-            [only_choice] => Some(only_choice),
+            [only_choice] if self.participant_id.is_none() => Some(only_choice),
             _ => choices
                 .iter()
                 .find(|choice| Some(choice.id) == self.participant_id),

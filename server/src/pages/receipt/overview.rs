@@ -92,10 +92,11 @@ impl ReceiptPage<'_> {
         self.agreement.actions.contains(&Action::RecordPayment)
     }
 
-    /// Until something is paid, the pay buttons say all that a lone payer's balance would.
-    fn shows_balance(&self) -> bool {
-        self.pay_panel.is_none()
-            || !self.agreement.payments.is_empty()
-            || self.agreement.participants.len() > 1
+    /// Without payments, a balance tells nothing to a lone payer, or about a cancelled agreement.
+    fn shows_payments(&self) -> bool {
+        let agreement = self.agreement;
+        let is_lone_payer = self.pay_panel.is_some() && agreement.participants.len() == 1;
+        let has_open_balance = agreement.balance.is_some() && agreement.cancelled_at.is_none();
+        !agreement.payments.is_empty() || (has_open_balance && !is_lone_payer)
     }
 }

@@ -14,7 +14,7 @@
       <li class="confirmed">
         {{ icons::icon("check-circle") }}
         <div>
-          <p class="row"><bdi>{{ version.terms.author_name }}</bdi><span class="caption"><span class="visually-hidden">{{ page.translate("parties-confirmed") }} </span>{{ page.format_short_time(version.created_at) }}</span></p>
+          <p class="row"><bdi>{{ version.terms.author_name }}</bdi> <span class="caption"><span class="visually-hidden">{{ page.translate("parties-confirmed") }} </span>{{ page.format_short_time(version.created_at) }}</span></p>
           {% if let Some(email) = author_email %}<p class="caption">{{ email }}</p>{% endif %}
         </div>
       </li>

@@ -26,7 +26,7 @@
       {% match option.action -%}
       {% when PaymentAction::Open -%}
       {% let label = page.translate("pay-with").with("provider", provider) -%}
-      <a class="button{% if !(is_primary && loop.first) %} secondary{% endif %}" href="{{ option.web_url }}" target="_blank" rel="noreferrer" data-provider="{{ option.provider.key() }}"
+      <a class="button{% if !self.is_main_option(option) %} secondary{% endif %}" href="{{ option.web_url }}" target="_blank" rel="noreferrer" data-provider="{{ option.provider.key() }}"
         {%- if is_primary %}>{{ label }}{% else %} aria-label="{{ label }}">{{ provider }}{% endif %}{{ icons::icon("arrow-up-right") }}</a>
       {%- when PaymentAction::Copy -%}
       {% let label = page.translate("pay-copy").with("provider", provider) -%}

@@ -1,4 +1,3 @@
-{% if agreement.balance.is_some() || !agreement.payments.is_empty() -%}
 <section class="section" id="payments">
   <h2 class="label">{{ page.translate("payments-heading") }}</h2>
   {% if let Some(balance) = agreement.balance -%}
@@ -38,4 +37,3 @@
   {%- endif %}
   <p class="caption">{{ page.translate("payments-disclaimer") }}</p>
 </section>
-{%- endif %}

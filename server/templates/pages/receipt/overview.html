@@ -22,7 +22,7 @@
 {{ parties }}
 {% if let Some(changes) = changes %}{{ changes }}{% endif %}
 {% if let Some(pay_panel) = pay_panel %}{{ pay_panel }}{% endif %}
-{% if self.shows_balance() %}{% include "pages/receipt/balance.html" %}{% endif %}
+{% if self.shows_payments() %}{% include "pages/receipt/balance.html" %}{% endif %}
 <section class="section">
   <h2 class="label">{{ page.translate("receipt-terms") }}</h2>
   {{ terms_card }}

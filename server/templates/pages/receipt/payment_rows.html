@@ -2,9 +2,9 @@
 
 {# `balance` is the whole agreement's or one participant's. #}
 {% macro progress(balance, currency) -%}
-{{ page.translate("payments-paid-amount").with("amount", page.format_amount(balance.paid_minor, currency)) }}
-{%- if balance.outstanding_minor > 0 %} · {{ page.translate("payments-outstanding-amount").with("amount", page.format_amount(balance.outstanding_minor, currency)) }}{% endif %}
-{%- if balance.overpaid_minor > 0 %} · {{ page.translate("payments-overpaid-amount").with("amount", page.format_amount(balance.overpaid_minor, currency)) }}{% endif %}
+<span>{{ page.translate("payments-paid-amount").with("amount", page.format_amount(balance.paid_minor, currency)) }}</span>
+{%- if balance.outstanding_minor > 0 && agreement.cancelled_at.is_none() %} · <span>{{ page.translate("payments-outstanding-amount").with("amount", page.format_amount(balance.outstanding_minor, currency)) }}</span>{% endif %}
+{%- if balance.overpaid_minor > 0 %} · <span>{{ page.translate("payments-overpaid-amount").with("amount", page.format_amount(balance.overpaid_minor, currency)) }}</span>{% endif %}
 {%- endmacro %}
 
 {% macro payment_row(payment) -%}
