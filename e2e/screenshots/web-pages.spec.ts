@@ -1,6 +1,18 @@
 import { test } from "../support/fixtures";
 import { PAGE_TOURS } from "../support/page-states";
 
+test.describe("on a desktop, without JavaScript", () => {
+  test.use({ viewport: { width: 1280, height: 800 }, javaScriptEnabled: false });
+
+  test("web pages: desktop", async ({ page, server, capture }) => {
+    await PAGE_TOURS.response({
+      page,
+      server,
+      inspect: (stateName) => capture(`web-desktop-${stateName}`, { fullPage: true }),
+    });
+  });
+});
+
 for (const [name, runTour] of Object.entries(PAGE_TOURS)) {
   test(`web pages: ${name}`, async ({ page, server, capture }) => {
     await runTour({

@@ -24,7 +24,7 @@ import { getWrongCode, requestCode, submitCode, submitEmail, submitForm } from "
 
 type Agreement = Schemas["Agreement"];
 
-type Scene = {
+type TourContext = {
   page: Page;
   server: ServerClient;
   /** Called whenever `page` shows a state. */
@@ -63,7 +63,7 @@ const REVISION = {
 } satisfies ContentOverrides;
 
 /** Together these visit every state of every web page, for the screenshots and for axe. */
-export const PAGE_TOURS: Record<string, (scene: Scene) => Promise<void>> = {
+export const PAGE_TOURS = {
   async response({ page, server, inspect }) {
     const author = await server.createSession();
     await openLink(page, await createLoanWithFiles(server, author));
@@ -234,7 +234,7 @@ export const PAGE_TOURS: Record<string, (scene: Scene) => Promise<void>> = {
     await submitCode(page, code, "submit");
     await inspect("account-deleted");
   },
-};
+} satisfies Record<string, (context: TourContext) => Promise<void>>;
 
 export async function openLink(page: Page, { shareUrl }: Agreement): Promise<void> {
   await page.goto(shareUrl ?? "");

@@ -34,7 +34,8 @@ pub async fn download_due_date(page: Page) -> Result<HttpResponse> {
         .timestamp(page.state().clock.now())
         .summary(&summary.to_string())
         .description(&description.to_string())
-        .all_day(due_date)
+        // A date without an end is a whole day. `all_day` would write an end equal to the start.
+        .starts(due_date)
         .done();
     Ok(HttpResponse::Ok()
         .content_type("text/calendar; charset=utf-8")
