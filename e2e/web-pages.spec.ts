@@ -5,7 +5,7 @@ import { type ContentOverrides, createAgreement, getAgreement } from "@test/agre
 import { createUniqueEmail, type ServerClient } from "@test/server-client";
 
 import { expect, test } from "./support/fixtures";
-import { openLink } from "./support/page-states";
+import { createLoanWithFiles, openLink } from "./support/page-states";
 import { getWrongCode, requestCode, submitCode } from "./support/participant";
 
 const VENMO_LOAN = { amountMinor: 5_000, handles: { venmo: "maya-chen" } };
@@ -174,6 +174,25 @@ test("a new code can be asked for once the countdown ends", async ({ page, serve
   await page.clock.fastForward("01:01");
 
   await expect(page.getByRole("button", { name: "Send a new code", exact: true })).toBeEnabled();
+});
+
+test("attachments show without loading a full-size file", async ({ page, server }) => {
+  const agreement = await createLoanWithFiles(server, await server.createSession());
+  const [image, pdf] = agreement.attachments;
+  const requestedUrls: string[] = [];
+  await page.route("**/attachments/**", (route) => {
+    requestedUrls.push(route.request().url());
+    return route.continue();
+  });
+
+  await openLink(page, agreement);
+
+  await expect(page.getByAltText("clutch.png")).not.toHaveJSProperty("naturalWidth", 0);
+  await expect(page.getByRole("link", { name: "garage-quote.pdf 212 KB" })).toHaveAttribute(
+    "href",
+    String(pdf?.url),
+  );
+  expect(requestedUrls).toEqual([`${image?.url}?size=thumbnail`]);
 });
 
 test("the pay button carries an edited amount", async ({ page, server }) => {

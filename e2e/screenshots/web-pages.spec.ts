@@ -19,7 +19,7 @@ for (const [name, runTour] of Object.entries(PAGE_TOURS)) {
       page,
       server,
       async inspect(stateName) {
-        await page.waitForLoadState("networkidle");
+        await page.waitForFunction(() => [...document.images].every((image) => image.complete));
         await capture(`web-${stateName}`, { fullPage: true });
       },
     });

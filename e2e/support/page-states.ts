@@ -240,7 +240,10 @@ export async function openLink(page: Page, { shareUrl }: Agreement): Promise<voi
   await page.goto(shareUrl ?? "");
 }
 
-async function createLoanWithFiles(server: ServerClient, session: Session): Promise<Agreement> {
+export async function createLoanWithFiles(
+  server: ServerClient,
+  session: Session,
+): Promise<Agreement> {
   const { id, lockVersion } = await saveDraft(server, session);
   const files = {
     "clutch.png": await readFile(path.join(__dirname, "../../assets/icon.png")),

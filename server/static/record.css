@@ -60,10 +60,6 @@
   font-variant-numeric: tabular-nums;
 }
 
-.facts dd > span {
-  display: inline-block;
-}
-
 .link-row {
   display: flex;
   align-items: center;

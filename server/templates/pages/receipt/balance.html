@@ -15,9 +15,9 @@
       {%- endif %}
     </div>
     {% if balance.participants.len() > 1 -%}
-    <dl class="facts">
+    <dl class="section">
       {% for part in balance.participants -%}
-      <div><dt><bdi>{{ part.name }}</bdi></dt><dd>{{ payment_rows::progress(part, currency) }}</dd></div>
+      <div><dt><bdi>{{ part.name }}</bdi></dt><dd class="caption">{{ payment_rows::progress(part, currency) }}</dd></div>
       {%- endfor %}
     </dl>
     {%- endif %}

@@ -2,13 +2,13 @@
 
 {# `balance` is the whole agreement's or one participant's. #}
 {% macro progress(balance, currency) -%}
-<span>{{ page.translate("payments-paid-amount").with("amount", page.format_amount(balance.paid_minor, currency)) }}</span>
-{%- if balance.outstanding_minor > 0 && agreement.cancelled_at.is_none() %} · <span>{{ page.translate("payments-outstanding-amount").with("amount", page.format_amount(balance.outstanding_minor, currency)) }}</span>{% endif %}
-{%- if balance.overpaid_minor > 0 %} · <span>{{ page.translate("payments-overpaid-amount").with("amount", page.format_amount(balance.overpaid_minor, currency)) }}</span>{% endif %}
+{{ page.translate("payments-paid-amount").with("amount", page.format_amount(balance.paid_minor, currency)) }}
+{%- if balance.outstanding_minor > 0 && agreement.cancelled_at.is_none() %} · {{ page.translate("payments-outstanding-amount").with("amount", page.format_amount(balance.outstanding_minor, currency)) }}{% endif %}
+{%- if balance.overpaid_minor > 0 %} · {{ page.translate("payments-overpaid-amount").with("amount", page.format_amount(balance.overpaid_minor, currency)) }}{% endif %}
 {%- endmacro %}
 
 {% macro payment_row(payment) -%}
-<li class="section payment">
+<li class="section">
   <div>
     <div class="row">
       <strong>{{ page.format_amount_with_code(payment.amount_minor, payment.currency) }}</strong>
