@@ -1,8 +1,8 @@
 //! A page's language is the one chosen with the switch, or else the browser's.
 
 use actix_web::cookie::time::Duration;
-use actix_web::http::header::ACCEPT_LANGUAGE;
-use actix_web::{HttpRequest, HttpResponseBuilder};
+use actix_web::http::header::{AcceptLanguage, Quality};
+use actix_web::{HttpMessage, HttpRequest, HttpResponseBuilder};
 use url::form_urlencoded;
 
 use super::Page;
@@ -18,7 +18,7 @@ const COOKIE: CookieSpec = CookieSpec {
 pub fn resolve_language(request: &HttpRequest) -> Language {
     find_switched_language(request)
         .or_else(|| parse_language_tag(&COOKIE.read(request)?))
-        .or_else(|| negotiate_language(request.headers().get(ACCEPT_LANGUAGE)?.to_str().ok()?))
+        .or_else(|| negotiate_language(request))
         .unwrap_or_default()
 }
 
@@ -44,11 +44,13 @@ fn find_switched_language(request: &HttpRequest) -> Option<Language> {
         .and_then(|(_, value)| parse_language_tag(&value))
 }
 
-fn negotiate_language(accept_language: &str) -> Option<Language> {
-    accept_language::parse_with_quality(accept_language)
+fn negotiate_language(request: &HttpRequest) -> Option<Language> {
+    let mut preferences: AcceptLanguage = request.get_header()?;
+    preferences.retain(|preference| preference.quality > Quality::ZERO);
+    let ranked_tags = preferences.ranked();
+    ranked_tags
         .iter()
-        .filter(|(_, quality)| *quality > 0.0)
-        .find_map(|(tag, _)| parse_language_tag(tag))
+        .find_map(|tag| parse_language_tag(tag.item()?.as_str()))
 }
 
 fn parse_language_tag(tag: &str) -> Option<Language> {
@@ -60,10 +62,16 @@ fn parse_language_tag(tag: &str) -> Option<Language> {
 
 #[cfg(test)]
 mod tests {
+    use actix_web::test::TestRequest;
     use proptest::prelude::*;
     use proptest::test_runner::RngSeed;
 
     use super::*;
+
+    fn negotiate_header(header: &str) -> Option<Language> {
+        let request = TestRequest::default().insert_header(("accept-language", header));
+        negotiate_language(&request.to_http_request())
+    }
 
     #[test]
     fn negotiation_picks_the_supported_language_of_highest_quality() {
@@ -75,7 +83,7 @@ mod tests {
             ("es;q=0", None),
             ("fr,*;q=0.1", None),
         ] {
-            assert_eq!(negotiate_language(header), expected, "{header}");
+            assert_eq!(negotiate_header(header), expected, "{header}");
         }
     }
 
@@ -84,7 +92,7 @@ mod tests {
 
         #[test]
         fn negotiation_ignores_malformed_qualities(header in "(fr(;q=(NaN|inf|-1|0\\.[0-9]|=|))?,){0,40}") {
-            prop_assert_eq!(negotiate_language(&header), None);
+            prop_assert_eq!(negotiate_header(&header), None);
         }
     }
 }
