@@ -34,7 +34,7 @@ struct UploadForm {
     /// Replaces the name in the header of `file`, which React Native percent-encodes.
     file_name: Option<String>,
     /// JPEG, PNG, WebP or PDF.
-    #[schema(inline)]
+    #[schema(value_type = String, format = Binary)]
     file: Binary,
 }
 

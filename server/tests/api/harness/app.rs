@@ -1,5 +1,7 @@
 use std::io;
 use std::net::TcpListener;
+use std::path::Path;
+use std::process::Command;
 use std::sync::Arc;
 
 use actix_web::web;
@@ -51,6 +53,19 @@ impl TestApp {
             drafting_service,
         )
         .await
+    }
+
+    /// Starts on a copy of the data directory `source`.
+    pub async fn start_on_copy(source: &Path) -> Self {
+        let data_directory = TempDir::new().unwrap();
+        let mut copy_command = Command::new("cp");
+        copy_command
+            .arg("-R")
+            .arg(source.join("."))
+            .arg(data_directory.path());
+        assert!(copy_command.status().unwrap().success());
+        let clock = Arc::new(FakeClock::new(START_TIME.parse().unwrap()));
+        Self::serve(data_directory, Arc::default(), clock, |_| {}, None).await
     }
 
     /// Stops the server, and starts another on a new port with the same data, mailer and clock.

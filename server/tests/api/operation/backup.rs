@@ -5,11 +5,8 @@ use std::process::Output;
 use serde_json::json;
 use sha2::{Digest, Sha256};
 
-use super::crash::build_upload;
 use super::installation::Installation;
-use crate::harness::{AUTHOR_EMAIL, Client, TestAgreement, build_content, send_request};
-
-const FILE_CONTENT: &[u8] = b"%PDF-1.7 garage quote";
+use crate::harness::{AUTHOR_EMAIL, Client, SAMPLE_PDF, TestAgreement, build_content};
 
 async fn run_backup(installation: &Installation, output_directory: &Path) -> Output {
     installation
@@ -32,8 +29,7 @@ fn expect_failure(output: Output, expected_message: &str) {
 
 async fn create_agreement_with_file(author: &Client) -> TestAgreement {
     let mut agreement = TestAgreement::create(author, build_content(&["Ana"])).await;
-    let upload = build_upload(author, agreement.id, FILE_CONTENT.to_vec());
-    let attachment = send_request(upload).await.expect_json();
+    let attachment = agreement.upload("quote.pdf", SAMPLE_PDF).await;
     agreement
         .revise(json!({ "attachmentIds": [attachment["id"]] }))
         .await;
@@ -72,7 +68,7 @@ async fn backup_of_a_running_server_restores_the_record_its_files_and_its_keys()
     );
     assert_eq!(
         restored_server.anonymous.get(&file_path).await.body,
-        FILE_CONTENT
+        SAMPLE_PDF
     );
     assert_eq!(
         restored_server

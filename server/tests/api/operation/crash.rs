@@ -7,7 +7,6 @@ use std::{env, fs};
 use futures_util::future::join_all;
 use rand::rngs::StdRng;
 use rand::{RngExt, SeedableRng};
-use reqwest::multipart::{Form, Part};
 use reqwest::{Method, RequestBuilder};
 use serde_json::{Value, json};
 use sha2::{Digest, Sha256};
@@ -15,8 +14,8 @@ use uuid::Uuid;
 
 use super::installation::Installation;
 use crate::harness::{
-    AUTHOR_EMAIL, Client, build_loan_content, build_save_request, collect_field, merge_json,
-    wait_until,
+    AUTHOR_EMAIL, Client, build_loan_content, build_save_request, build_upload_form, collect_field,
+    merge_json, wait_until,
 };
 
 const PARTICIPANT_EMAIL: &str = "ana@example.com";
@@ -85,18 +84,6 @@ async fn acknowledged_writes_and_their_emails_survive_sigkill() {
     check_storage(&installation).await;
 }
 
-pub fn build_upload(author: &Client, agreement_id: Uuid, content: Vec<u8>) -> RequestBuilder {
-    let form = Form::new()
-        .text("id", Uuid::new_v4().to_string())
-        .part("file", Part::bytes(content).file_name("quote.pdf"));
-    author
-        .build_request(
-            Method::POST,
-            &format!("/agreements/{agreement_id}/attachments"),
-        )
-        .multipart(form)
-}
-
 /// Fails when the connection does. Any refusal fails the test.
 async fn try_send(request: RequestBuilder) -> reqwest::Result<Value> {
     let response = request.send().await?;
@@ -132,7 +119,9 @@ async fn write_agreement(
     let mut file = format!("%PDF-1.7 {id}").into_bytes();
     file.resize(FILE_SIZE_BYTES, b' ');
     let content_hash = hex::encode(Sha256::digest(&file));
-    let attachment_id = try_send(build_upload(author, id, file)).await?["id"].take();
+    let upload = author.build_request(Method::POST, &format!("{path}/attachments"));
+    let form = build_upload_form(Uuid::new_v4(), "quote.pdf", &file);
+    let attachment_id = try_send(upload.multipart(form)).await?["id"].take();
     let attachment_path = format!("{path}/attachments/{}", attachment_id.as_str().unwrap());
     record_write(Write::Upload {
         path: attachment_path,
