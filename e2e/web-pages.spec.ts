@@ -178,7 +178,8 @@ test("a new code can be asked for once the countdown ends", async ({ page, serve
 
 test("attachments show without loading a full-size file", async ({ page, server }) => {
   const agreement = await createLoanWithFiles(server, await server.createSession());
-  const [image, pdf] = agreement.attachments;
+  const link = await server.request<Schemas["Agreement"]>("GET", `/links/${agreement.shareToken}`);
+  const [image, pdf] = link.attachments;
   const requestedUrls: string[] = [];
   await page.route("**/attachments/**", (route) => {
     requestedUrls.push(route.request().url());
