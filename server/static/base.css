@@ -115,7 +115,7 @@ a {
 }
 code {
   font:
-    0.8125rem/1.5 ui-monospace,
+    0.75rem/1.5 ui-monospace,
     Menlo,
     Consolas,
     monospace;

@@ -148,6 +148,7 @@ main {
   margin-top: 0.16em;
 }
 .banner a {
+  display: inline-block;
   color: inherit;
 }
 

@@ -172,17 +172,19 @@
 }
 
 .card > .fingerprint {
+  gap: 6px;
   flex-wrap: nowrap;
   margin-bottom: -4px;
   padding: 0;
 }
 .fingerprint > .caption {
+  flex: 1;
+  min-width: min-content;
+  overflow-wrap: normal;
   padding: 12px 0;
 }
 .fingerprint button {
   display: flex;
-  flex: 0 0 auto;
-  max-width: 72%;
   align-items: center;
   gap: 6px;
   min-height: 44px;
