@@ -3,7 +3,7 @@
 use std::sync::LazyLock;
 
 use typst::foundations::Bytes;
-use typst::text::{Font, FontBook, FontInfo};
+use typst::text::{Font, FontBook, FontInfo, is_default_ignorable};
 use typst::utils::LazyHash;
 use typst_kit::fonts::{self, FontPath, FontSource};
 
@@ -12,6 +12,8 @@ pub static SYSTEM_FONTS: LazyLock<FontIndex> = LazyLock::new(|| FontIndex::new(f
 pub struct FontIndex {
     pub book: LazyHash<FontBook>,
     sources: Vec<Box<dyn FontSource>>,
+    /// Whether some font has each code point. Asking `book` scans every font's ranges.
+    coverage: Vec<bool>,
 }
 
 impl FontIndex {
@@ -33,10 +35,24 @@ impl FontIndex {
             book.push(info);
             sources.push(Box::new(path));
         }
+        let mut coverage = vec![false; char::MAX as usize + 1];
+        for info in (0..sources.len()).filter_map(|index| book.info(index)) {
+            for character in info.coverage.iter().filter_map(char::from_u32) {
+                coverage[character as usize] = true;
+            }
+        }
         Self {
             book: LazyHash::new(book),
             sources,
+            coverage,
         }
+    }
+
+    /// Whether `character` has a glyph in some font, or needs none.
+    pub fn can_display(&self, character: char) -> bool {
+        self.coverage[character as usize]
+            || character.is_whitespace()
+            || is_default_ignorable(character)
     }
 
     pub fn load_font(&self, index: usize) -> Option<Font> {

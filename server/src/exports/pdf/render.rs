@@ -11,7 +11,7 @@ use typst_pdf::PdfOptions;
 
 use super::Document;
 use super::fonts::{FontIndex, SYSTEM_FONTS};
-use super::text::{allow_breaks_at_spaces, spell_code_points};
+use super::text::{allow_breaks_at_spaces, spell_characters, spell_clusters};
 use super::world::TemplateWorld;
 
 /// Spelling out a character can separate it from a combining mark, which then needs another pass.
@@ -34,7 +34,12 @@ fn render_with_fonts(
     files: &[EmbeddedFile],
 ) -> anyhow::Result<Vec<u8>> {
     let mut data = serde_json::to_value(document)?;
-    map_strings(&mut data, &allow_breaks_at_spaces);
+    // Typst searches every font for each character that none has, which can take many seconds.
+    map_strings(&mut data, &|text| {
+        spell_characters(&allow_breaks_at_spaces(text), |character| {
+            !fonts.can_display(character)
+        })
+    });
 
     let mut layout_count = 0;
     loop {
@@ -49,9 +54,7 @@ fn render_with_fonts(
         if missing_clusters.is_empty() || layout_count == MAX_LAYOUT_COUNT {
             return typst_pdf::pdf(&layout, &PdfOptions::default()).map_err(convert_diagnostics);
         }
-        map_strings(&mut data, &|text| {
-            spell_code_points(text, &missing_clusters)
-        });
+        map_strings(&mut data, &|text| spell_clusters(text, &missing_clusters));
     }
 }
 
@@ -70,7 +73,7 @@ fn build_inputs(data: &Value, files: &[EmbeddedFile]) -> Dict {
     }
 }
 
-/// Finds the text that no font covers, which was set as glyph 0, the empty box.
+/// Finds the clusters that no single font covers, which were set as glyph 0, the empty box.
 fn collect_missing_clusters(frame: &Frame, clusters: &mut BTreeSet<String>) {
     for (_, item) in frame.items() {
         match item {

@@ -46,12 +46,21 @@ pub fn allow_breaks_at_spaces(text: &str) -> String {
     result
 }
 
-/// Replaces each of `clusters` in `text` with its code points, as in `[U+5F35]`.
-pub fn spell_code_points(text: &str, clusters: &BTreeSet<String>) -> String {
-    let spell_character = |character: char| match character {
-        ' '..='~' => character.to_string(),
-        _ => format!("[U+{:04X}]", u32::from(character)),
-    };
+/// Replaces each character for which `is_missing` holds with its code point, as in `[U+5F35]`.
+pub fn spell_characters(text: &str, is_missing: impl Fn(char) -> bool) -> String {
+    let mut result = String::with_capacity(text.len());
+    for character in text.chars() {
+        if is_missing(character) {
+            result += &format!("[U+{:04X}]", u32::from(character));
+        } else {
+            result.push(character);
+        }
+    }
+    result
+}
+
+/// Spells out the non-ASCII characters of each of `clusters` in `text`.
+pub fn spell_clusters(text: &str, clusters: &BTreeSet<String>) -> String {
     // In reverse order, a cluster comes before any shorter one that it starts with.
     clusters
         .iter()
@@ -60,7 +69,7 @@ pub fn spell_code_points(text: &str, clusters: &BTreeSet<String>) -> String {
         .fold(text.to_owned(), |text, cluster| {
             text.replace(
                 cluster,
-                &cluster.chars().map(spell_character).collect::<String>(),
+                &spell_characters(cluster, |character| !character.is_ascii()),
             )
         })
 }
