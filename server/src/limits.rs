@@ -20,6 +20,8 @@ pub const MAX_PARTICIPANT_COUNT: usize = 20;
 pub const MAX_AMOUNT_MAJOR: i64 = 1_000_000;
 
 pub const MAX_ATTACHMENT_COUNT: usize = 10;
+/// Per agreement, whether or not a version names them. Every read of the record loads their rows.
+pub const MAX_UPLOAD_COUNT: i64 = 1_000;
 pub const MAX_ATTACHMENT_BYTES: u64 = 15 * 1024 * 1024;
 pub const MAX_ACCOUNT_STORAGE_BYTES: u64 = 2 * 1024 * 1024 * 1024;
 pub const MIN_FREE_DISK_BYTES: u64 = 1024 * 1024 * 1024;

@@ -4,7 +4,7 @@ use uuid::Uuid;
 
 use super::{EmailAddress, upsert_user};
 use crate::agreements::refresh_listings;
-use crate::attachments::delete_agreement_files;
+use crate::attachments::delete_orphaned_files;
 use crate::auth::codes::{CodeScope, verify_code};
 use crate::auth::delete_credentials;
 use crate::database::WriteTransaction;
@@ -30,22 +30,23 @@ pub async fn delete_account_with_code(
 }
 
 pub async fn delete_account(state: &AppState, user_id: Uuid, email: String) -> Result<()> {
-    let deleted_agreement_ids = state
+    let agreement_ids = state
         .database
         .run_write_transaction(async move |transaction| {
             delete_credentials(transaction, user_id, &email).await?;
             clear_profile(transaction, user_id).await?;
-            let deleted_agreement_ids = delete_unshared_agreements(transaction, user_id).await?;
+            let mut agreement_ids = delete_unshared_agreements(transaction, user_id).await?;
+            agreement_ids.extend(delete_unshared_uploads(transaction, user_id).await?);
             clear_slots(transaction, user_id, &email).await?;
             clear_drafts_of_others(transaction, &email).await?;
             leave_agreements(transaction, user_id).await?;
-            Ok(deleted_agreement_ids)
+            Ok(agreement_ids)
         })
         .await?;
 
     state.live_updates.revalidate_sessions(user_id);
-    for agreement_id in deleted_agreement_ids {
-        delete_agreement_files(state, agreement_id).await?;
+    for agreement_id in agreement_ids {
+        delete_orphaned_files(state, agreement_id).await?;
     }
     Ok(())
 }
@@ -81,6 +82,25 @@ async fn delete_unshared_agreements(
               AND NOT EXISTS (SELECT 1 FROM listings WHERE agreement_id = own.agreement_id AND user_id != ?1)
         )
         RETURNING id AS "id!: Uuid"
+        "#,
+        user_id,
+    )
+    .fetch_all(&mut transaction.connection)
+    .await?)
+}
+
+/// Deletes the rows of the user's uploads that no version names, and returns the agreement id of each.
+async fn delete_unshared_uploads(
+    transaction: &mut WriteTransaction,
+    user_id: Uuid,
+) -> Result<Vec<Uuid>> {
+    Ok(sqlx::query_scalar!(
+        r#"
+        DELETE FROM attachments WHERE author_id = ? AND id NOT IN (
+            SELECT unhex(item.value ->> 'id', '-') FROM versions, json_each(versions.attachments) AS item
+            WHERE versions.agreement_id = attachments.agreement_id
+        )
+        RETURNING agreement_id AS "agreement_id!: Uuid"
         "#,
         user_id,
     )

@@ -7,7 +7,7 @@ use super::access::{Access, Credential, Viewer};
 use super::content::AgreementContent;
 use super::lists::build_search_text;
 use super::record::{Record, RecordKey, load_record};
-use crate::attachments::delete_agreement_files;
+use crate::attachments::delete_orphaned_files;
 use crate::auth::AuthenticatedUser;
 use crate::database::WriteTransaction;
 use crate::error::{ErrorCode, Result};
@@ -172,7 +172,7 @@ pub async fn delete(state: &AppState, author_id: Uuid, agreement_id: Uuid) -> Re
             Ok(())
         })
         .await?;
-    delete_agreement_files(state, agreement_id).await
+    delete_orphaned_files(state, agreement_id).await
 }
 
 /// Unlike `authorize`, this also returns a deleted draft.

@@ -21,14 +21,6 @@ const MAX_TEMPORARY_FILE_AGE: Duration = Duration::from_secs(60 * 60);
 /// Keeps each transaction short, since other writes wait for it.
 const BATCH_ROW_COUNT: i64 = 500;
 
-/// Deletes the files of a deleted agreement. Call it after the deletion of its rows has committed.
-pub async fn delete_agreement_files(state: &AppState, agreement_id: Uuid) -> Result<()> {
-    let directory = state.attachment_store.get_directory(agreement_id);
-    Ok(ignore_not_found(
-        tokio::fs::remove_dir_all(directory).await,
-    )?)
-}
-
 /// Deletes attachments that nothing has named for a week, and files that a crash left behind.
 pub async fn delete_unreferenced_files(state: &AppState) -> Result<()> {
     let last_row_id = sqlx::query_scalar!("SELECT ifnull(max(rowid), 0) FROM attachments")
@@ -49,7 +41,7 @@ pub async fn delete_unreferenced_files(state: &AppState) -> Result<()> {
         && let Some(entry) = directories.next_entry().await?
     {
         if let Some(agreement_id) = parse_id(&entry.path()) {
-            delete_orphans(state, agreement_id).await?;
+            delete_orphaned_files(state, agreement_id).await?;
         }
     }
 
@@ -88,9 +80,10 @@ async fn expire_rows(transaction: &mut WriteTransaction, first_row_id: i64) -> R
     Ok(())
 }
 
-async fn delete_orphans(state: &AppState, agreement_id: Uuid) -> Result<()> {
+/// Deletes the agreement's files that have no row. Call it after a deletion of rows has committed.
+pub async fn delete_orphaned_files(state: &AppState, agreement_id: Uuid) -> Result<()> {
     let directory = state.attachment_store.get_directory(agreement_id);
-    if find_orphans(&state.database.readers, agreement_id, &directory)
+    if find_orphaned_files(&state.database.readers, agreement_id, &directory)
         .await?
         .is_empty()
     {
@@ -98,7 +91,9 @@ async fn delete_orphans(state: &AppState, agreement_id: Uuid) -> Result<()> {
     }
     // Checked again as the writer, because an upload's file appears before its row commits.
     let delete_files = async move |transaction: &mut WriteTransaction| {
-        for path in find_orphans(&mut transaction.connection, agreement_id, &directory).await? {
+        for path in
+            find_orphaned_files(&mut transaction.connection, agreement_id, &directory).await?
+        {
             ignore_not_found(fs::remove_file(path))?;
         }
         // Fails, as intended, while the directory holds a file.
@@ -109,7 +104,7 @@ async fn delete_orphans(state: &AppState, agreement_id: Uuid) -> Result<()> {
 }
 
 /// Lists the originals and thumbnails in `directory` that have no row.
-async fn find_orphans(
+async fn find_orphaned_files(
     executor: impl SqliteExecutor<'_>,
     agreement_id: Uuid,
     directory: &Path,

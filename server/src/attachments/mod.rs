@@ -10,7 +10,7 @@ mod routes;
 mod store;
 mod thumbnail;
 
-pub use cleanup::{CLEANUP_INTERVAL, delete_agreement_files, delete_unreferenced_files};
+pub use cleanup::{CLEANUP_INTERVAL, delete_orphaned_files, delete_unreferenced_files};
 pub use file_type::ensure_extension;
 pub use model::{Attachment, AttachmentKind, StoredAttachment};
 pub use routes::configure;

@@ -8,7 +8,7 @@ use super::receive::Upload;
 use super::store::persist_file;
 use crate::database::WriteTransaction;
 use crate::error::{ErrorCode, Result};
-use crate::limits::MAX_ACCOUNT_STORAGE_BYTES;
+use crate::limits::{MAX_ACCOUNT_STORAGE_BYTES, MAX_UPLOAD_COUNT};
 
 /// Every file uploaded to the agreement, which only its author may read.
 pub async fn load_attachments(
@@ -60,12 +60,13 @@ pub async fn save_upload(
         return Ok(existing);
     }
 
-    // The agreement may have been deleted or cancelled while the file was arriving.
+    // While the file was arriving, the agreement may have been cancelled, or it or its author deleted.
     let agreement = sqlx::query!(
-        r#"SELECT author_id, cancelled_at,
-                  (SELECT ifnull(sum(size_bytes), 0) FROM attachments
-                   WHERE attachments.author_id = agreements.author_id) AS "used_bytes!: i64"
-           FROM agreements WHERE id = ? AND (version > 0 OR draft_content IS NOT NULL)"#,
+        r#"SELECT a.author_id, a.cancelled_at,
+                  (SELECT count(*) FROM attachments WHERE agreement_id = a.id) AS "upload_count!: i64",
+                  (SELECT ifnull(sum(size_bytes), 0) FROM attachments WHERE author_id = a.author_id) AS "used_bytes!: i64"
+           FROM agreements a JOIN users author ON author.id = a.author_id
+           WHERE a.id = ? AND (a.version > 0 OR a.draft_content IS NOT NULL) AND author.email IS NOT NULL"#,
         agreement_id,
     )
     .fetch_optional(&mut *connection)
@@ -74,7 +75,8 @@ pub async fn save_upload(
     if agreement.cancelled_at.is_some() {
         return Err(ErrorCode::AgreementCancelled.into());
     }
-    if (agreement.used_bytes + attachment.size_bytes) as u64 > MAX_ACCOUNT_STORAGE_BYTES {
+    let total_bytes = (agreement.used_bytes + attachment.size_bytes) as u64;
+    if total_bytes > MAX_ACCOUNT_STORAGE_BYTES || agreement.upload_count >= MAX_UPLOAD_COUNT {
         return Err(ErrorCode::StorageLimitReached.into());
     }
 

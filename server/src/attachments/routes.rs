@@ -1,6 +1,6 @@
 use actix_multipart::Multipart;
 use actix_web::web::{Data, Json, Query};
-use actix_web::{HttpRequest, HttpResponse, get, post};
+use actix_web::{HttpRequest, HttpResponse, post, route};
 use utoipa::ToSchema;
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
@@ -74,12 +74,17 @@ async fn upload_attachment(
 }
 
 #[utoipa::path(
+    get,
     tag = "attachments",
     params(("id" = Uuid, Path), ("attachmentId" = Uuid, Path), DownloadQuery),
     responses((status = OK, description = "The file", body = Binary, content_type = "*/*")),
     security(("session" = []), ("receipt" = []))
 )]
-#[get("/agreements/{id}/attachments/{attachmentId}")]
+#[route(
+    "/agreements/{id}/attachments/{attachmentId}",
+    method = "GET",
+    method = "HEAD"
+)]
 async fn download_attachment(
     state: Data<AppState>,
     request: HttpRequest,
@@ -90,12 +95,17 @@ async fn download_attachment(
 }
 
 #[utoipa::path(
+    get,
     tag = "attachments",
     params(("shareToken" = String, Path), ("attachmentId" = Uuid, Path), DownloadQuery),
     responses((status = OK, description = "The file", body = Binary, content_type = "*/*")),
     security((), ("session" = []))
 )]
-#[get("/links/{shareToken}/attachments/{attachmentId}")]
+#[route(
+    "/links/{shareToken}/attachments/{attachmentId}",
+    method = "GET",
+    method = "HEAD"
+)]
 async fn download_link_attachment(
     state: Data<AppState>,
     request: HttpRequest,
@@ -106,11 +116,16 @@ async fn download_link_attachment(
 }
 
 #[utoipa::path(
+    get,
     tag = "attachments",
     params(("receiptToken" = String, Path), ("attachmentId" = Uuid, Path), DownloadQuery),
     responses((status = OK, description = "The file", body = Binary, content_type = "*/*"))
 )]
-#[get("/receipts/{receiptToken}/attachments/{attachmentId}")]
+#[route(
+    "/receipts/{receiptToken}/attachments/{attachmentId}",
+    method = "GET",
+    method = "HEAD"
+)]
 async fn download_receipt_attachment(
     state: Data<AppState>,
     request: HttpRequest,

@@ -1,6 +1,6 @@
 use actix_web::http::header::DispositionType;
 use actix_web::web::{Data, Query};
-use actix_web::{HttpResponse, get};
+use actix_web::{HttpResponse, route};
 use serde::Deserialize;
 use utoipa::IntoParams;
 use utoipa_actix_web::service_config::ServiceConfig;
@@ -52,12 +52,13 @@ impl LocaleQuery {
 
 /// Issues the sealed PDF of a finalized agreement, with the signed record inside it.
 #[utoipa::path(
+    get,
     tag = "exports",
     params(("id" = Uuid, Path), LocaleQuery),
     responses((status = OK, description = "The PDF", body = Binary, content_type = "application/pdf")),
     security(("session" = []), ("receipt" = []))
 )]
-#[get("/agreements/{id}/record.pdf")]
+#[route("/agreements/{id}/record.pdf", method = "GET", method = "HEAD")]
 async fn download_record_pdf(
     state: Data<AppState>,
     credential: Credential,
@@ -67,11 +68,12 @@ async fn download_record_pdf(
 }
 
 #[utoipa::path(
+    get,
     tag = "exports",
     params(("receiptToken" = String, Path), LocaleQuery),
     responses((status = OK, description = "The PDF", body = Binary, content_type = "application/pdf"))
 )]
-#[get("/receipts/{receiptToken}/record.pdf")]
+#[route("/receipts/{receiptToken}/record.pdf", method = "GET", method = "HEAD")]
 async fn download_receipt_pdf(
     state: Data<AppState>,
     credential: Credential,
@@ -82,12 +84,13 @@ async fn download_receipt_pdf(
 
 /// Streams the PDF, the signed record with its signature and key, the snapshots and the attachments.
 #[utoipa::path(
+    get,
     tag = "exports",
     params(("id" = Uuid, Path), LocaleQuery),
     responses((status = OK, description = "The archive", body = Binary, content_type = "application/zip")),
     security(("session" = []), ("receipt" = []))
 )]
-#[get("/agreements/{id}/record.zip")]
+#[route("/agreements/{id}/record.zip", method = "GET", method = "HEAD")]
 async fn download_record_archive(
     state: Data<AppState>,
     credential: Credential,
@@ -97,11 +100,12 @@ async fn download_record_archive(
 }
 
 #[utoipa::path(
+    get,
     tag = "exports",
     params(("receiptToken" = String, Path), LocaleQuery),
     responses((status = OK, description = "The archive", body = Binary, content_type = "application/zip"))
 )]
-#[get("/receipts/{receiptToken}/record.zip")]
+#[route("/receipts/{receiptToken}/record.zip", method = "GET", method = "HEAD")]
 async fn download_receipt_archive(
     state: Data<AppState>,
     credential: Credential,
@@ -112,12 +116,13 @@ async fn download_receipt_archive(
 
 /// Streams the profile, every draft, and every record that the user is a party to.
 #[utoipa::path(
+    get,
     tag = "exports",
     params(LocaleQuery),
     responses((status = OK, description = "The archive", body = Binary, content_type = "application/zip")),
     security(("session" = []))
 )]
-#[get("/me/export")]
+#[route("/me/export", method = "GET", method = "HEAD")]
 async fn export_account(
     state: Data<AppState>,
     user: AuthenticatedUser,
@@ -137,10 +142,11 @@ async fn export_account(
 
 /// The Ed25519 public key that checks this server's records.
 #[utoipa::path(
+    get,
     tag = "exports",
     responses((status = OK, description = "The key", body = String, content_type = "application/x-pem-file"))
 )]
-#[get("/.well-known/consta-signing-key.pem")]
+#[route("/.well-known/consta-signing-key.pem", method = "GET", method = "HEAD")]
 async fn get_signing_key(state: Data<AppState>) -> HttpResponse {
     HttpResponse::Ok()
         .content_type(PUBLIC_KEY_CONTENT_TYPE)

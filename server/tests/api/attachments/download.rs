@@ -192,3 +192,43 @@ async fn file_without_a_thumbnail_is_sent_whole() {
         assert_eq!(response.expect_status(200).body, content);
     }
 }
+
+#[actix_web::test]
+async fn head_on_a_download_answers_like_get_without_the_body() {
+    let app = TestApp::start().await;
+    let (agreement, attachment) = app
+        .create_agreement_with_file(build_content(&["Diego"]))
+        .await;
+    let receipt = agreement
+        .confirm_with_code(&app, 0, "diego@example.com")
+        .await;
+    let receipt_path = format!("/receipts/{}", receipt["receiptToken"].as_str().unwrap());
+    let suffix = build_suffix(&attachment);
+
+    for (path, expected_type) in [
+        (agreement.build_path(&suffix), "application/pdf"),
+        (agreement.build_link_path(&suffix), "application/pdf"),
+        (format!("{receipt_path}{suffix}"), "application/pdf"),
+        (agreement.build_path("/record.pdf"), "application/pdf"),
+        (format!("{receipt_path}/record.pdf"), "application/pdf"),
+        (agreement.build_path("/record.zip"), "application/zip"),
+        (format!("{receipt_path}/record.zip"), "application/zip"),
+        ("/me/export".to_owned(), "application/zip"),
+        (
+            "/.well-known/consta-signing-key.pem".to_owned(),
+            "application/x-pem-file",
+        ),
+    ] {
+        let response = send_request(agreement.author.build_request(Method::HEAD, &path)).await;
+
+        assert_eq!(
+            (
+                response.status,
+                response.get_header("content-type"),
+                response.body.len()
+            ),
+            (200, expected_type, 0),
+            "{path}"
+        );
+    }
+}

@@ -1,3 +1,5 @@
 mod cleanup;
+mod deletion;
 mod download;
+mod limits;
 mod upload;
