@@ -2,6 +2,7 @@
 
 use crate::accounts::EmailAddress;
 use crate::error::FieldErrorCode;
+use crate::limits::MAX_CONTACT_LENGTH;
 use crate::validation::normalize_line;
 
 /// Returns the canonical form of an email address, other text trimmed, and `None` for blank text.
@@ -23,7 +24,9 @@ pub fn validate_contact(
     author_email: &str,
     taken_emails: &[&str],
 ) -> Result<(), FieldErrorCode> {
-    if is_phone_number(contact) {
+    if contact.chars().count() > MAX_CONTACT_LENGTH {
+        Err(FieldErrorCode::TooLong)
+    } else if is_phone_number(contact) {
         Ok(())
     } else if EmailAddress::parse(contact).is_none() {
         Err(FieldErrorCode::ContactInvalid)

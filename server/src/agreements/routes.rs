@@ -1,3 +1,5 @@
+use std::collections::BTreeSet;
+
 use actix_web::web::{Data, Json, Path, Query};
 use actix_web::{HttpResponse, delete, get, post, put};
 use serde::Deserialize;
@@ -9,7 +11,7 @@ use super::change::{Effects, change_agreement, is_repeated_mutation};
 use super::content::AgreementContent;
 use super::drafts::{self, DraftSave};
 use super::notifications::Notification;
-use super::record::Slot;
+use super::record::{Record, Slot};
 use super::share_token::replace_share_token;
 use super::versions::{self, Revision};
 use super::view::{Agreement, AgreementVersion};
@@ -159,13 +161,27 @@ pub async fn cancel_agreement(
         .await?;
         let mut effects = Effects::from_event(NewEvent::by_viewer(EventType::Cancelled, access)?);
         effects.notify(
-            record.current_slots().filter_map(Slot::party_id),
+            list_affected_participant_ids(record),
             &Notification::Cancelled,
         );
         Ok(Some(effects))
     })
     .await?;
     Ok(Json(access.build_view(&state)?))
+}
+
+/// A removed participant is affected for as long as the last confirmed version names them.
+fn list_affected_participant_ids(record: &Record) -> BTreeSet<Uuid> {
+    let confirmed = record.find_last_confirmed_version();
+    record
+        .slots
+        .iter()
+        .filter(|slot| {
+            !slot.is_removed()
+                || confirmed.is_some_and(|version| slot.is_in_version(version.number))
+        })
+        .filter_map(Slot::party_id)
+        .collect()
 }
 
 /// Replaces the shared link. Receipt links keep working.

@@ -96,7 +96,7 @@ pub async fn submit_response(
         build_visitor_credential(share_token),
         async move |transaction, access| {
             if let Responder::Verified(_, code) = &responder {
-                code.consume(transaction, &request.describe_for_code())
+                code.consume(transaction, &request.describe_for_code(&access.record))
                     .await?;
             }
             record_response(transaction, access, &responder, &request).await
@@ -131,12 +131,15 @@ impl ResponseRequest {
         Ok(self)
     }
 
-    /// Identifies the response, so that a used code is accepted again only for the same one.
-    fn describe_for_code(&self) -> String {
+    /// Identifies the response, so that a used code is accepted again only for the same one, and
+    /// not after its slot was reset.
+    fn describe_for_code(&self, record: &Record) -> String {
+        let slot = record.find_current_slot(self.participant_id);
         format!(
             "{:?}",
             (
                 self.participant_id,
+                slot.map(|slot| slot.binding_number),
                 self.decision,
                 &self.content_hash,
                 &self.name,

@@ -56,6 +56,15 @@ impl Viewer {
         }
     }
 
+    /// Someone who was removed and added again keeps the versions and payments of their earlier slot.
+    fn list_slots(self, record: &Record) -> impl Iterator<Item = &Slot> {
+        let user_id = self.find_slot(record).and_then(|slot| slot.user_id);
+        record
+            .slots
+            .iter()
+            .filter(move |slot| user_id.is_some() && slot.user_id == user_id)
+    }
+
     pub fn find_user_id(self, record: &Record) -> Option<Uuid> {
         match self {
             Self::Author => Some(record.author_id),
@@ -74,13 +83,11 @@ impl Viewer {
     pub fn can_read_version(self, record: &Record, number: i64) -> bool {
         match (self, self.find_slot(record)) {
             (Self::Author, _) => true,
-            // Someone who was removed and added again keeps the versions of their earlier slot.
             (_, Some(own_slot)) => {
                 number <= own_slot.last_version.unwrap_or(i64::MAX)
-                    && record
-                        .slots
-                        .iter()
-                        .any(|slot| slot.user_id == own_slot.user_id && slot.is_in_version(number))
+                    && self
+                        .list_slots(record)
+                        .any(|slot| slot.is_in_version(number))
             }
             (_, None) => record
                 .versions
@@ -130,8 +137,8 @@ impl Viewer {
     pub fn is_payment_party(self, record: &Record, participant_id: Uuid) -> bool {
         self == Self::Author
             || self
-                .find_slot(record)
-                .is_some_and(|slot| slot.participant_id == participant_id)
+                .list_slots(record)
+                .any(|slot| slot.participant_id == participant_id)
     }
 }
 

@@ -88,10 +88,9 @@ impl Access {
                 .as_deref()
                 .map(|token| build_share_url(&state.config, token)),
             share_token,
-            confirmed_version: versions
-                .iter()
-                .rfind(|summary| summary.confirmed_at.is_some())
-                .cloned(),
+            confirmed_version: self
+                .find_confirmed_version(version)
+                .map(|confirmed| self.summarize_version(confirmed)),
             versions,
             differences: self
                 .find_comparison_base(version)
@@ -169,6 +168,19 @@ impl Access {
             status: self.record.derive_version_status(version),
             confirmed_at: self.record.find_confirmed_at(version),
         }
+    }
+
+    /// Returns the last version up to `newest` that everyone confirmed, if the viewer may read it.
+    /// An earlier one that they may read has been superseded, and is not named in its stead.
+    fn find_confirmed_version(&self, newest: &Version) -> Option<&Version> {
+        let record = &self.record;
+        record
+            .versions
+            .iter()
+            .rfind(|version| {
+                version.number <= newest.number && record.find_confirmed_at(version).is_some()
+            })
+            .filter(|version| self.viewer.can_read_version(record, version.number))
     }
 
     /// Picks the version that `newest` is shown against: the last that the viewer responded to, or

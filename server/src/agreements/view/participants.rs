@@ -38,6 +38,8 @@ impl Access {
         slot: &Slot,
     ) -> Participant {
         let response = self.record.find_response(slot, &version.content_hash);
+        // A removed participant does not learn who took a slot after they left.
+        let can_identify = response.is_some() || !self.viewer.is_removed(&self.record);
         let mut participant = Participant {
             id: terms.id,
             name: terms.name.clone(),
@@ -49,7 +51,10 @@ impl Access {
                 .map(|response| response.content_hash.clone()),
             bound: slot.user_id.is_some(),
             deleted: slot.user_id.is_some() && slot.verified_email.is_none(),
-            email_hint: slot.reserved_email().and_then(mask_email),
+            email_hint: slot
+                .reserved_email()
+                .filter(|_| can_identify)
+                .and_then(mask_email),
             ..Participant::default()
         };
 
@@ -59,11 +64,7 @@ impl Access {
                 .filter(|name| *name != terms.name);
             participant.decline_reason =
                 response.and_then(|response| response.decline_reason.clone());
-            // A removed participant does not learn who took a slot after they left.
-            participant.verified_email = slot
-                .verified_email
-                .clone()
-                .filter(|_| response.is_some() || !self.viewer.is_removed(&self.record));
+            participant.verified_email = slot.verified_email.clone().filter(|_| can_identify);
         }
         if self.viewer.find_balance_version(&self.record).is_some() {
             let claim = self.record.payments.iter().rfind(|payment| {

@@ -56,11 +56,11 @@ impl DocumentBuilder<'_> {
     }
 
     fn find_earlier_confirmed_version(&self) -> Option<&IssuedVersion> {
-        let versions = &self.record.versions;
-        let confirmed = versions
+        let number = self.record.agreement.confirmed_version.as_ref()?.version;
+        self.record
+            .versions
             .iter()
-            .rfind(|version| version.summary.confirmed_at.is_some());
-        confirmed.filter(|version| !self.is_current(version))
+            .find(|version| version.summary.version == number && !self.is_current(version))
     }
 
     fn describe_version(&self, version: &IssuedVersion) -> String {

@@ -229,3 +229,19 @@ async fn each_step_of_a_payment_reaches_the_other_side() {
         );
     }
 }
+
+#[actix_web::test]
+async fn cancellation_reaches_a_removed_participant_whose_version_still_stands() {
+    let app = TestApp::start().await;
+    let mut agreement = app.create_agreement(build_content(&["Ana", "Jo"])).await;
+    agreement.confirm(&app, 0).await;
+    agreement.confirm(&app, 1).await;
+    agreement.remove_participant(0).await;
+
+    agreement.cancel().await.expect_status(200);
+
+    assert_contains(
+        &get_last_email(&app, ANA_EMAIL).await,
+        &["Maya Chen cancelled"],
+    );
+}

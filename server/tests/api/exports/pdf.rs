@@ -249,3 +249,37 @@ async fn stranger_gets_no_record() {
             .expect_problem(404, "not_found");
     }
 }
+
+#[actix_web::test]
+async fn superseded_version_is_not_named_the_last_confirmed_for_a_reader_who_missed_that_one() {
+    let app = TestApp::start().await;
+    let mut agreement = app.create_agreement(build_content(&["Diego", "Ana"])).await;
+    let diego = agreement.confirm(&app, 0).await;
+    agreement.confirm(&app, 1).await;
+    agreement.remove_participant(0).await;
+    agreement.confirm(&app, 0).await;
+    agreement.add_participant("Diego").await;
+    agreement.confirm(&app, 1).await;
+
+    let text = download_text(&diego, &agreement.build_path("/record.pdf")).await;
+
+    assert_contains(&text, &["Version 1", "Version 3"]);
+    assert!(!text.contains("last one that everyone confirmed"), "{text}");
+    assert_eq!(
+        agreement.read_as(&diego).await["confirmedVersion"],
+        json!(null)
+    );
+}
+
+#[actix_web::test]
+async fn longest_body_that_no_font_covers_is_printed_as_code_points() {
+    let app = TestApp::start().await;
+    // Plane 4 is unassigned.
+    let body: String = ('\u{40000}'..).take(5000).collect();
+    let content = merge_json(build_content(&["Diego"]), json!({ "body": body }));
+    let agreement = app.create_agreement(content).await;
+
+    let text = download_text(&agreement.author, &agreement.build_path("/record.pdf")).await;
+
+    assert_eq!(text.replace(' ', "").matches("[U+4").count(), 5000);
+}

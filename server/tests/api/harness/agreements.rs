@@ -179,6 +179,12 @@ impl TestAgreement {
         self.revise(json!({ "participants": participants })).await;
     }
 
+    pub async fn add_participant(&mut self, name: &str) {
+        let mut participants = self.content["participants"].as_array().unwrap().clone();
+        participants.push(build_participant(name));
+        self.revise(json!({ "participants": participants })).await;
+    }
+
     pub async fn cancel(&self) -> TestResponse {
         self.author
             .post(&self.build_path("/cancel"), json!({}))

@@ -282,3 +282,20 @@ async fn record_shows_a_typed_name_that_differs() {
         (&json!("Jo"), &json!("Joanna Walker"))
     );
 }
+
+#[actix_web::test]
+async fn typed_name_is_limited_to_80_code_points() {
+    let app = TestApp::start().await;
+    let agreement = app.create_agreement(build_content(&["Jo"])).await;
+    let jo = app.sign_in_as("Jo").await;
+    let confirm_with_name = async |length| {
+        let name = json!({ "name": "張".repeat(length) });
+        let body = merge_json(agreement.build_response(0, "confirm"), name);
+        jo.post(&agreement.build_link_path("/response"), body).await
+    };
+
+    confirm_with_name(81)
+        .await
+        .expect_field_error("name", "too_long");
+    confirm_with_name(80).await.expect_status(200);
+}

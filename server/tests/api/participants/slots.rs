@@ -181,3 +181,36 @@ async fn slot_cannot_be_reset_once_a_version_is_fully_confirmed() {
         .await
         .expect_problem(409, "slot_reset_unavailable");
 }
+
+#[actix_web::test]
+async fn corrected_contact_is_limited_to_254_code_points() {
+    let app = TestApp::start().await;
+    let agreement = app.create_agreement(build_content(&["Jo"])).await;
+    let build_phone_number = |length: usize| format!("{:-<length$}", "5550100199");
+
+    update_contact(&agreement, 0, &build_phone_number(254))
+        .await
+        .expect_status(200);
+    update_contact(&agreement, 0, &build_phone_number(255))
+        .await
+        .expect_field_error("contact", "too_long");
+}
+
+#[actix_web::test]
+async fn late_retry_does_not_take_a_reset_slot_again() {
+    let app = TestApp::start().await;
+    let agreement = app.create_agreement(build_content(&["Jo", "Sam"])).await;
+    let path = agreement.build_link_path("/response");
+    let body = agreement
+        .build_verified_response(&app, 0, "eve@example.com", "confirm")
+        .await;
+    app.anonymous
+        .post(&path, body.clone())
+        .await
+        .expect_status(200);
+    agreement.reset_slot(0).await.expect_status(200);
+
+    let response = app.anonymous.post(&path, body).await;
+
+    response.expect_problem(422, "code_expired");
+}

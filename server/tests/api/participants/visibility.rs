@@ -108,7 +108,7 @@ async fn removed_participant_keeps_their_version_and_nothing_later() {
 async fn participant_added_later_cannot_read_earlier_versions() {
     let app = TestApp::start().await;
     let mut agreement = app.create_agreement(build_content(&["Jo"])).await;
-    agreement.revise(json!({ "participants": [agreement.content["participants"][0], build_participant("Sam")] })).await;
+    agreement.add_participant("Sam").await;
 
     let sam = agreement.confirm(&app, 1).await;
 
@@ -130,5 +130,21 @@ async fn replacement_link_does_not_reveal_earlier_terms() {
             .await
             .expect_json()["differences"],
         json!(null)
+    );
+}
+
+#[actix_web::test]
+async fn removed_participant_gets_no_hint_of_who_took_a_slot_later() {
+    let app = TestApp::start().await;
+    let mut agreement = app.create_agreement(build_content(&["Jo", "Sam"])).await;
+    let jo = agreement.confirm(&app, 0).await;
+    agreement.remove_participant(0).await;
+
+    agreement.confirm(&app, 0).await;
+
+    let sam = &agreement.read_as(&jo).await["participants"][1];
+    assert_eq!(
+        (&sam["verifiedEmail"], &sam["emailHint"]),
+        (&json!(null), &json!(null))
     );
 }

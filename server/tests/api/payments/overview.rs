@@ -84,3 +84,20 @@ async fn next_due_is_the_earliest_date_with_something_outstanding() {
         "2027-02-01"
     );
 }
+
+#[actix_web::test]
+async fn participant_who_was_removed_and_added_again_still_owes_under_the_confirmed_version() {
+    let app = TestApp::start().await;
+    let mut agreement = app
+        .create_agreement(build_loan_content(&["Jo", "Sam"], 5000))
+        .await;
+    let jo = agreement.confirm(&app, 0).await;
+    agreement.confirm(&app, 1).await;
+    agreement.remove_participant(0).await;
+    agreement.add_participant("Jo").await;
+
+    agreement.confirm(&app, 1).await;
+
+    let overview = jo.get("/overview").await.expect_json();
+    assert_eq!(overview["totals"][0]["payableMinor"], 2500);
+}
