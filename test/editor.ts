@@ -9,15 +9,19 @@ import { renderApp, server, type RenderedApp } from "./render-app";
 
 type Agreement = Schemas["Agreement"];
 
-/** Starts the app in the Editor. `query` is the route's query string, such as `?id=…`. */
+/** Starts the app and opens the Editor. `query` is the route's query string, such as `?id=…`. */
 export async function renderEditor(session: Session, query = ""): Promise<RenderedApp> {
-  const app = await renderApp({ session, route: `/editor${query}` });
-  await screen.findByLabelText("Title");
+  const app = await renderApp({ session });
+  await openEditor(query);
   return app;
 }
 
-export async function openEditor(query = ""): Promise<void> {
+export async function navigateToEditor(query: string): Promise<void> {
   await act(async () => router.push(`/editor${query}`));
+}
+
+export async function openEditor(query = ""): Promise<void> {
+  await navigateToEditor(query);
   await screen.findByLabelText("Title");
 }
 

@@ -59,7 +59,8 @@ function OpenSheet({
   function handleChange(index: number): void {
     if (index < 0 || hasOpened.current) return;
     hasOpened.current = true;
-    onOpened?.();
+    // With reduced motion, the sheet reaches its position only in the next frame.
+    requestAnimationFrame(() => onOpened?.());
   }
 
   const header = (

@@ -91,9 +91,8 @@ describe("split", () => {
     const [app, session] = await renderDraft({ amountMinor: 9000, participants: ["Ana", "Jo"] });
 
     await pressControl("Shared bill", "radio");
-    await pressControl(/^Split/);
 
-    expect(screen.getByLabelText("Include me in the split")).toBeChecked();
+    expect(screen.getByText("Your own part is $30.00")).toBeOnTheScreen();
     expect(await readAllocations(app, session)).toEqual([3000, 3000]);
   });
 

@@ -8,6 +8,7 @@ import {
   fillField,
   listServerAgreements,
   listStoredDraftKeys,
+  navigateToEditor,
   openEditor,
   pressControl,
   renderEditor,
@@ -23,7 +24,8 @@ test("a draft shows a skeleton while it loads", async () => {
   const session = await server.createSession();
   const { id } = await saveDraft(server, session);
   const resumeRequest = interceptRequests("GET", `/agreements/${id}`, "hang");
-  await renderApp({ session, route: `/editor?id=${id}` });
+  await renderApp({ session });
+  await navigateToEditor(`?id=${id}`);
   expect(await screen.findAllByRole("progressbar", { name: "Loading" })).not.toHaveLength(0);
 
   resumeRequest();
@@ -35,7 +37,8 @@ test("a draft that failed to load can be tried again", async () => {
   const session = await server.createSession();
   const { id } = await saveDraft(server, session);
   const restoreNetwork = interceptRequests("GET", `/agreements/${id}`, "unreachable");
-  await renderApp({ session, route: `/editor?id=${id}` });
+  await renderApp({ session });
+  await navigateToEditor(`?id=${id}`);
   await screen.findByText("No connection");
   restoreNetwork();
 
@@ -45,7 +48,8 @@ test("a draft that failed to load can be tried again", async () => {
 });
 
 test("an unknown draft says that it is gone", async () => {
-  await renderApp({ session: await server.createSession(), route: `/editor?id=${randomUUID()}` });
+  await renderApp({ session: await server.createSession() });
+  await navigateToEditor(`?id=${randomUUID()}`);
 
   expect(await screen.findByText("This draft is gone")).toBeOnTheScreen();
 });
@@ -54,7 +58,8 @@ test("a draft that was finalized elsewhere opens as its agreement", async () => 
   const session = await server.createSession();
   const { id } = await createAgreement(server, session);
 
-  const app = await renderApp({ session, route: `/editor?id=${id}` });
+  const app = await renderApp({ session });
+  await navigateToEditor(`?id=${id}`);
 
   await waitFor(() => expect(app.getPathname()).toBe(`/agreements/${id}`));
 });

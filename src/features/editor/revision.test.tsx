@@ -13,6 +13,7 @@ import {
   attachPdf,
   fillField,
   listStoredDraftKeys,
+  openEditor,
   pressControl,
   renderEditor,
   waitForDetail,
@@ -77,7 +78,8 @@ test("a revision stays private and survives a restart, with its file", async () 
   await fillField(BODY_LABEL, NEW_BODY);
   await attachPdf(app, "Plan.pdf");
 
-  const restarted = await app.restart(`/editor?id=${agreement.id}&revise=1`);
+  const restarted = await app.restart();
+  await openEditor(`?id=${agreement.id}&revise=1`);
 
   expect(await screen.findByLabelText(BODY_LABEL)).toHaveDisplayValue(NEW_BODY);
   expect(await getAgreement(server, author, agreement.id)).toEqual(agreement);
