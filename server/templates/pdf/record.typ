@@ -29,12 +29,18 @@
 // another search for a fallback font.
 #let break-word(word, width) = {
   if not may-overflow(word) { return word }
+  if word.contains("\u{200B}") {
+    return word.split("\u{200B}").map(piece => break-word(piece, width)).join("\u{200B}")
+  }
   // Joiners can make one grapheme cluster of any length.
   let units = word.clusters().map(cluster => if cluster.len() > 64 { cluster.codepoints() } else { cluster }).flatten()
-  let line-count = measure(word).width / width
-  if line-count <= 1 or units.len() == 1 { return word }
+  // The time to measure grows with the square of the length.
+  let sample = units.slice(0, calc.min(units.len(), 200))
+  let line-count = calc.max(1, measure(sample.join()).width / width)
+  let piece-length = calc.max(1, calc.floor(sample.len() / line-count))
+  if piece-length == units.len() { return word }
   units
-    .chunks(calc.max(1, calc.floor(units.len() / line-count)))
+    .chunks(piece-length)
     .map(piece => break-word(piece.join(), width))
     .join("\u{200B}")
 }

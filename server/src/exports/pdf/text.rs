@@ -46,12 +46,13 @@ pub fn allow_breaks_at_spaces(text: &str) -> String {
     result
 }
 
-/// Replaces each character for which `is_missing` holds with its code point, as in `[U+5F35]`.
+/// Replaces each character for which `is_missing` holds with its code point, as in `[U+5F35]`,
+/// and a break opportunity that spares the template from measuring it.
 pub fn spell_characters(text: &str, is_missing: impl Fn(char) -> bool) -> String {
     let mut result = String::with_capacity(text.len());
     for character in text.chars() {
         if is_missing(character) {
-            result += &format!("[U+{:04X}]", u32::from(character));
+            result += &format!("[U+{:04X}]{ZERO_WIDTH_SPACE}", u32::from(character));
         } else {
             result.push(character);
         }
