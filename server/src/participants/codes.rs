@@ -48,7 +48,11 @@ pub async fn request_link_code(
         let slot = record
             .find_current_slot(participant_id)
             .ok_or(ErrorCode::ContentHashMismatch)?;
-        require_eligible_email(record, slot, email.as_str())?;
+        if let Err(refusal) = require_eligible_email(record, slot, email.as_str()) {
+            // A refusal tells whose email this is, so unlimited ones would let a link holder guess it.
+            state.code_guards.count_request(client_address)?;
+            return Err(refusal);
+        }
     }
     send_code(
         state,

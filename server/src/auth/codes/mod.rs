@@ -65,6 +65,11 @@ impl CodeGuards {
         }
     }
 
+    /// Counts one code request of `client_address`, or fails with `rate_limited`.
+    pub fn count_request(&self, client_address: ClientAddress) -> Result<()> {
+        self.request_limiter.check(&client_address)
+    }
+
     pub(super) fn remove_idle_keys(&self) {
         self.request_limiter.remove_idle_keys();
         self.check_limiter.remove_idle_keys();

@@ -31,7 +31,7 @@ pub async fn send_code(
     language: Language,
     client_address: ClientAddress,
 ) -> Result<()> {
-    state.code_guards.request_limiter.check(&client_address)?;
+    state.code_guards.count_request(client_address)?;
     let request = CodeRequest {
         email: email.as_str().to_owned(),
         scope: scope.to_string(),

@@ -214,3 +214,23 @@ async fn late_retry_does_not_take_a_reset_slot_again() {
 
     response.expect_problem(422, "code_expired");
 }
+
+#[actix_web::test]
+async fn guesses_at_a_reserved_email_count_as_code_requests() {
+    let app = TestApp::start_with_config(|config| {
+        config.max_code_requests_per_address = 1.try_into().unwrap();
+    })
+    .await;
+    let agreement = create_reserved_agreement(&app).await;
+    agreement
+        .request_code(&app, 0, "abe@example.com")
+        .await
+        .expect_problem(403, "slot_email_mismatch");
+
+    for email in ["amy@example.com", "ana@example.com"] {
+        agreement
+            .request_code(&app, 0, email)
+            .await
+            .expect_problem(429, "rate_limited");
+    }
+}
