@@ -6,7 +6,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::{Access, Credential, Viewer};
-use crate::agreements::{Decision, Payer, Record, Slot, Version};
+use crate::agreements::{AgreementStatus, Decision, Payer, Record, Slot, Version};
 use crate::attachments::StoredAttachment;
 use crate::error::{ErrorCode, Result};
 use crate::payments::PaymentRole;
@@ -185,6 +185,21 @@ impl Access {
         self.require_action(Action::ManageSlots).is_ok()
             && slot.party_id().is_some()
             && self.record.find_last_confirmed_version().is_none()
+    }
+
+    /// Whether the viewer pays under open terms that they confirmed and nobody declined.
+    pub fn is_confirmed_payer(&self) -> bool {
+        let (record, viewer) = (&self.record, self.viewer);
+        let Some(version) = viewer.find_balance_version(record) else {
+            return false;
+        };
+        let has_responded = viewer == Viewer::Author
+            || viewer
+                .list_slots(record)
+                .any(|slot| record.find_response(slot, &version.content_hash).is_some());
+        has_responded
+            && record.derive_version_status(version) != AgreementStatus::Declined
+            && self.require_action(Action::ReportPayment).is_ok()
     }
 
     pub fn get_readable_version(&self, number: i64) -> Result<&Version> {

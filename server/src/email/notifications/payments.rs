@@ -78,7 +78,7 @@ impl Recipient<'_> {
             .date_naive();
         let is_current = balance.due_date == Some(due_date) && today <= due_date;
         if !(self.reminders_enabled && is_current && unreported_minor > 0)
-            || self.access.require_open().is_err()
+            || !self.access.is_confirmed_payer()
         {
             return None;
         }

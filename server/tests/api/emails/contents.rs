@@ -245,3 +245,28 @@ async fn cancellation_reaches_a_removed_participant_whose_version_still_stands()
         &["Maya Chen cancelled"],
     );
 }
+
+#[actix_web::test]
+async fn confirmation_stands_and_its_email_goes_out_when_the_pdf_fails() {
+    let app = TestApp::start().await;
+    let agreement = app.create_agreement(build_content(&["Ana"])).await;
+    // A PDF cannot embed two snapshots with the same version number.
+    app.execute_sql(
+        "INSERT INTO versions (agreement_id, version, created_at, content_hash, title, attachments, search_text, snapshot)
+         SELECT agreement_id, 0, created_at, content_hash, title, attachments, search_text, snapshot FROM versions",
+    )
+    .await;
+
+    agreement.confirm(&app, 0).await;
+
+    let email = get_last_email(&app, ANA_EMAIL).await;
+    assert!(email.pdf.is_none());
+    assert_contains(
+        &email,
+        &[
+            "the new clutch",
+            agreement.view["contentHash"].as_str().unwrap(),
+        ],
+    );
+    assert_eq!(agreement.read().await["status"], "confirmed");
+}

@@ -240,3 +240,48 @@ async fn unsubscribe_link_is_not_found_when_altered_or_after_account_deletion() 
     ana.delete("/me").await.expect_status(204);
     post_one_click(&app, &url).await.expect_status(404);
 }
+
+/// Ana confirms her half of a bill that is due on February 1. Jo has not responded.
+async fn confirm_half_of_bill(app: &TestApp) -> TestAgreement {
+    let content = merge_json(
+        build_loan_content(&["Ana", "Jo"], 5000),
+        json!({ "dueDate": "2027-02-01" }),
+    );
+    let agreement = app.create_agreement(content).await;
+    agreement.confirm(app, 0).await;
+    agreement
+}
+
+#[actix_web::test]
+async fn payer_who_confirmed_is_reminded_while_another_has_not_responded() {
+    let app = TestApp::start().await;
+    confirm_half_of_bill(&app).await;
+
+    let reminders = run_job_at(&app, DUE_MORNING, ANA_EMAIL).await;
+
+    assert_eq!(reminders.len(), 1);
+    assert_contains(&reminders[0], &["$25.00 USD"]);
+}
+
+#[actix_web::test]
+async fn payer_is_not_reminded_of_revised_terms_that_they_have_not_confirmed() {
+    let app = TestApp::start().await;
+    let mut agreement = confirm_half_of_bill(&app).await;
+
+    agreement.revise(json!({ "amountMinor": 9000 })).await;
+
+    assert!(run_job_at(&app, DUE_MORNING, ANA_EMAIL).await.is_empty());
+}
+
+#[actix_web::test]
+async fn payer_is_not_reminded_of_terms_that_another_declined() {
+    let app = TestApp::start().await;
+    let agreement = confirm_half_of_bill(&app).await;
+
+    agreement
+        .respond(&app.sign_in_as("Jo").await, 1, "decline")
+        .await
+        .expect_status(200);
+
+    assert!(run_job_at(&app, DUE_MORNING, ANA_EMAIL).await.is_empty());
+}
