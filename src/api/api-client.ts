@@ -31,17 +31,27 @@ export function createApiClient(
     return config;
   });
 
-  client.interceptors.response.use(undefined, async (error: unknown) => {
-    if (isCancel(error)) throw error;
-    if (isAxiosError(error) && error.response?.status === 401) {
-      // A late answer to a previous session's request must not end the current session.
-      const authorization = getAuthorization();
-      if (authorization && error.config?.headers.Authorization === authorization) {
-        await sessionStore.getState().endSession("expired");
+  client.interceptors.response.use(
+    (response) => {
+      // The caller would put the previous account's data into the current account's cache.
+      const authorization = response.config.headers.Authorization;
+      if (authorization && authorization !== getAuthorization()) {
+        throw new ApiError({ code: "session_invalid" });
       }
-    }
-    throw toApiError(error);
-  });
+      return response;
+    },
+    async (error: unknown) => {
+      if (isCancel(error)) throw error;
+      if (isAxiosError(error) && error.response?.status === 401) {
+        // A late response to a previous session's request must not end the current session.
+        const authorization = getAuthorization();
+        if (authorization && error.config?.headers.Authorization === authorization) {
+          await sessionStore.getState().endSession("expired");
+        }
+      }
+      throw toApiError(error);
+    },
+  );
 
   return client;
 }

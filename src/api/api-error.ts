@@ -28,6 +28,12 @@ export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): boolean {
   return error instanceof ApiError && codes.includes(error.code);
 }
 
+/** Whether the server decided against a request, so that repeating it would change nothing. */
+export function isRefusal(error: unknown): boolean {
+  if (!(error instanceof ApiError) || error.status === undefined) return false;
+  return error.status < 500 && ![401, 408, 429].includes(error.status);
+}
+
 export function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   if (!isAxiosError<Partial<Problem> | undefined>(error)) return new ApiError({ code: "unknown" });

@@ -1,5 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
+import { listStorageKeys } from "@/lib/storage-keys";
+
 export type CappedStorage = {
   entries(): Promise<[key: string, value: string][]>;
   getItem(key: string): Promise<string | null>;
@@ -39,8 +41,7 @@ export function createCappedStorage(keyPrefix: string, limits: StorageLimits): C
     removeItem,
 
     async entries() {
-      const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
-      const pairs = await AsyncStorage.multiGet(keys);
+      const pairs = await AsyncStorage.multiGet(await listStorageKeys(keyPrefix));
       return pairs.flatMap(([key, value]): [string, string][] => {
         if (value === null) return [];
         lengthsByKey.set(key, value.length);

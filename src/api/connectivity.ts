@@ -18,6 +18,14 @@ export function watchConnectivity(): void {
   });
 }
 
+/** Calls `listener` on each reconnection and return to the foreground, until unsubscribed. */
+export function subscribeToResume(listener: () => void): () => void {
+  const subscriptions = [onlineManager, focusManager].map((manager) =>
+    manager.subscribe((isAvailable) => isAvailable && listener()),
+  );
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}
+
 export function useIsOnline(): boolean {
   return useSyncExternalStore(subscribeToOnlineState, () => onlineManager.isOnline());
 }

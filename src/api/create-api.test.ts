@@ -59,6 +59,19 @@ describe("client", () => {
     await expect(request).rejects.toMatchObject({ status: 401 });
     expect(sessionStore.getState().session).not.toBeNull();
   });
+
+  test("a response that arrives after its session has ended is not delivered", async () => {
+    const { client, sessionStore } = await startSignedIn();
+    const resumeRequest = interceptRequests("GET", "/me", "hang");
+    const isSent = Promise.withResolvers<void>();
+    const request = client.get("/me", { transformRequest: () => isSent.resolve() });
+    await isSent.promise;
+
+    await sessionStore.getState().endSession("signed-out");
+    resumeRequest();
+
+    await expect(request).rejects.toMatchObject({ code: "session_invalid" });
+  });
 });
 
 describe("query cache", () => {

@@ -4,8 +4,10 @@ import type { AxiosInstance } from "axios";
 import type { SecureStorage } from "@/services";
 
 import { createApiClient } from "./api-client";
+import { subscribeToResume } from "./connectivity";
 import { persistQueries, type QueryPersistence } from "./query-persistence";
 import { createReceiptTokens, type ReceiptTokens } from "./receipt-tokens";
+import { createSessionRevocation } from "./session-revocation";
 import { createSessionStore, type SessionStore } from "./session-store";
 
 /** What a feature keeps on the device for the signed-in account. */
@@ -22,6 +24,8 @@ export type Api = {
   sessionStore: SessionStore;
   receiptTokens: ReceiptTokens;
   accountData: Set<AccountData>;
+  /** Never rejects: a request that fails is repeated on reconnection and at the next start. */
+  revokeSession(sessionToken: string): Promise<void>;
   /** Restores the session and its cached queries, and follows later account changes. */
   start(): Promise<void>;
   stop(): void;
@@ -30,9 +34,11 @@ export type Api = {
 export function createApi(secureStorage: SecureStorage): Api {
   const sessionStore = createSessionStore(secureStorage);
   const receiptTokens = createReceiptTokens(secureStorage, sessionStore);
+  const client = createApiClient(sessionStore, receiptTokens);
+  const revocation = createSessionRevocation(client, secureStorage);
   const queryClient = createQueryClient();
   let persistence: QueryPersistence | undefined;
-  let unsubscribe: (() => void) | undefined;
+  let subscriptions: (() => void)[] = [];
 
   function switchAccount(accountId: string | undefined): void {
     void persistence?.erase();
@@ -41,22 +47,27 @@ export function createApi(secureStorage: SecureStorage): Api {
   }
 
   return {
-    client: createApiClient(sessionStore, receiptTokens),
+    client,
     queryClient,
     sessionStore,
     receiptTokens,
-    accountData: new Set(),
+    accountData: new Set([receiptTokens]),
+    revokeSession: revocation.revoke,
 
     async start() {
-      unsubscribe = sessionStore.subscribe(({ session }, previous) => {
-        if (session?.user.id !== previous.session?.user.id) switchAccount(session?.user.id);
-      });
+      subscriptions = [
+        sessionStore.subscribe(({ session }, previous) => {
+          if (session?.user.id !== previous.session?.user.id) switchAccount(session?.user.id);
+        }),
+        subscribeToResume(revocation.revokePending),
+      ];
+      void revocation.revokePending();
       await sessionStore.getState().restoreSession();
       await persistence?.restored;
     },
 
     stop() {
-      unsubscribe?.();
+      subscriptions.forEach((unsubscribe) => unsubscribe());
       persistence?.stop();
       queryClient.clear();
     },

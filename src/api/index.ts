@@ -8,9 +8,9 @@ export {
   useOptionalUser,
   useSession,
 } from "./api-context";
-export { ApiError, hasErrorCode, toApiError, type FieldError } from "./api-error";
+export { ApiError, hasErrorCode, isRefusal, toApiError, type FieldError } from "./api-error";
 export { getApiUrl } from "./api-url";
-export { useIsOnline, watchConnectivity } from "./connectivity";
+export { subscribeToResume, useIsOnline, watchConnectivity } from "./connectivity";
 export { createApi, type AccountData, type Api } from "./create-api";
 export { getErrorMessage, getFieldErrorMessage } from "./error-messages";
 export { useLiveUpdates } from "./live-updates/use-live-updates";

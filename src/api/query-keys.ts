@@ -21,6 +21,7 @@ export const queryKeys = {
   links: ["link"],
   link: (shareToken: string) => ["link", shareToken],
 
+  editorDraft: (editorId: string) => ["editor-draft", editorId],
   deviceCopy: (localName: string | undefined) => ["device-copy", localName],
   attachmentFile: (attachmentId: string) => ["attachment-file", attachmentId],
 } as const;

@@ -1,6 +1,11 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
+import { listStorageKeys } from "@/lib/storage-keys";
 import type { SecureStorage } from "@/services";
 
 import type { SessionStore } from "./session-store";
+
+const KEY_PREFIX = "receipt-token.";
 
 /**
  * The credentials of participants who responded with an emailed code instead of a session.
@@ -11,6 +16,8 @@ export type ReceiptTokens = {
   /** Reads the stored token into memory. Resolves to false when there is none. */
   restore(agreementId: string): Promise<boolean>;
   remove(agreementId: string): Promise<void>;
+  /** Removes every token on the device, including those saved while signed out. */
+  clear(): Promise<void>;
   /** Returns the header for a request to `path`, if it names an agreement with a token in memory. */
   getHeaders(path: string): Record<string, string>;
 };
@@ -23,13 +30,21 @@ export function createReceiptTokens(
 
   function buildKey(agreementId: string): string {
     const accountId = sessionStore.getState().session?.user.id ?? "signed-out";
-    return `receipt-token.${accountId}.${agreementId}`;
+    return `${KEY_PREFIX}${accountId}.${agreementId}`;
+  }
+
+  async function removeToken(key: string): Promise<void> {
+    tokensByKey.delete(key);
+    await secureStorage.removeItem(key);
+    await AsyncStorage.removeItem(key);
   }
 
   return {
     async save(agreementId, receiptToken) {
       const key = buildKey(agreementId);
       tokensByKey.set(key, receiptToken);
+      // The keychain cannot list its keys, so `clear` finds them through these empty entries.
+      await AsyncStorage.setItem(key, "");
       await secureStorage.setItem(key, receiptToken);
     },
 
@@ -40,10 +55,10 @@ export function createReceiptTokens(
       return Boolean(receiptToken);
     },
 
-    async remove(agreementId) {
-      const key = buildKey(agreementId);
-      tokensByKey.delete(key);
-      await secureStorage.removeItem(key);
+    remove: (agreementId) => removeToken(buildKey(agreementId)),
+
+    async clear() {
+      await Promise.all((await listStorageKeys(KEY_PREFIX)).map(removeToken));
     },
 
     getHeaders(path): Record<string, string> {

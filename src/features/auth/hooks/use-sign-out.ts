@@ -4,7 +4,7 @@ import { useServices } from "@/services";
 
 /** Returns a function that asks first, then revokes the session and clears the account's data. */
 export function useSignOut(): () => Promise<void> {
-  const { client, sessionStore, accountData } = useApi();
+  const { sessionStore, accountData, revokeSession } = useApi();
   const { dialogs } = useServices();
   const { t } = useTranslation();
   const leaveAccount = useLeaveAccount();
@@ -22,10 +22,8 @@ export function useSignOut(): () => Promise<void> {
     const { session } = sessionStore.getState();
     if (!isConfirmed || !session) return;
 
-    // Signing out must work offline. The token is then deleted unrevoked, and expires unused.
-    const headers = { Authorization: `Bearer ${session.sessionToken}` };
     await leaveAccount([...accountData]);
-    await client.post("/auth/sign-out", undefined, { headers }).catch(() => undefined);
+    await revokeSession(session.sessionToken);
   };
 }
 
