@@ -1,8 +1,10 @@
-import { z } from "zod";
+const ATOM = String.raw`[^\s@"<>()[\],;:\\.]+`;
+const EMAIL_PATTERN = new RegExp(
+  String.raw`^${ATOM}(\.${ATOM})*@(${ATOM}\.)+(?=\p{L})${ATOM}$`,
+  "u",
+);
 
-const emailSchema = z.email({ pattern: z.regexes.unicodeEmail }).regex(/@[^@.]+(\.[^@.]+)+$/);
-
-/** A loose check for offline use. The server has the last word. */
+/** A check for offline use, which accepts every address that the server does. */
 export function isEmailAddress(text: string): boolean {
-  return emailSchema.safeParse(text).success;
+  return EMAIL_PATTERN.test(text);
 }

@@ -10,6 +10,11 @@ export function getInitials(name: string): string {
   return initials.join("").toUpperCase();
 }
 
+/** Trims `text` and replaces each run of whitespace with one space, as the server does. */
+export function normalizeLine(text: string): string {
+  return text.trim().replace(/\s+/g, " ");
+}
+
 export function truncateCodePoints(text: string, maxLength: number): string {
   return text.length <= maxLength ? text : Array.from(text).slice(0, maxLength).join("");
 }

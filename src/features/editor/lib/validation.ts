@@ -4,10 +4,12 @@ import {
   getHandlesFieldName,
   isBlankParticipant,
   type DraftValues,
+  type ParticipantValues,
 } from "@/features/drafts/lib/draft-values";
 import { calculateSplit, type SplitValues } from "@/features/drafts/lib/split";
 import { listInvalidProviders } from "@/features/payment-methods";
 import type { Translate } from "@/i18n";
+import { canonicalizeContact } from "@/lib/contact";
 import { isEmailAddress } from "@/lib/email-address";
 import { parseAmount } from "@/lib/money";
 import { countCodePoints } from "@/lib/text";
@@ -15,9 +17,6 @@ import { countCodePoints } from "@/lib/text";
 import { hasSubject, isBodyGenerated, needsAmount } from "./templates";
 
 const { maxBodyLength, maxContactLength, maxNameLength, maxTitleLength } = constants.limits;
-
-// Address books wrap a copied phone number in invisible direction marks.
-const PHONE_PATTERN = /^[\d +.()\u2011\u2013\u200e\u200f\u202a-\u202e-]+$/;
 
 /** `message` is undefined when the field is valid. */
 type FieldCheck = { path: (string | number)[]; message: string | undefined };
@@ -98,7 +97,6 @@ function checkParticipants(
     return [{ path: ["participants"], message: t("errors.fields.participants_required") }];
   }
 
-  const contacts = participants.map(({ contact }) => contact.trim().toLowerCase());
   return participants.flatMap((participant, index) => {
     if (isBlankParticipant(participant)) return [];
     const { id, name } = participant;
@@ -113,27 +111,26 @@ function checkParticipants(
         path: ["participants", index, "contact"],
         message: context.boundParticipantIds.includes(id)
           ? undefined
-          : getContactError(contacts[index] ?? "", contacts.slice(0, index), context),
+          : getContactError(participant, participants.slice(0, index), context),
       },
     ];
   });
 }
 
 function getContactError(
-  contact: string,
-  earlierContacts: string[],
+  { contact: text }: ParticipantValues,
+  earlierParticipants: ParticipantValues[],
   { t, authorEmail }: ValidationContext,
 ): string | undefined {
-  if (contact === "" || isPhoneNumber(contact)) return undefined;
-  if (!isEmailAddress(contact)) return t("errors.fields.contact_invalid");
+  if (text.trim() === "") return undefined;
+  const contact = canonicalizeContact(text);
+  if (contact === null) return t("errors.fields.contact_invalid");
   if (contact === authorEmail) return t("errors.fields.contact_is_author");
-  if (earlierContacts.includes(contact)) return t("errors.fields.duplicate");
-  return getLengthError(contact, maxContactLength, t);
-}
-
-function isPhoneNumber(text: string): boolean {
-  const digitCount = text.replace(/\D/g, "").length;
-  return digitCount >= 7 && digitCount <= 15 && PHONE_PATTERN.test(text);
+  // People may share a phone number, but an email address reserves one slot.
+  const isDuplicate =
+    isEmailAddress(contact) &&
+    earlierParticipants.some((other) => canonicalizeContact(other.contact) === contact);
+  return isDuplicate ? t("errors.fields.duplicate") : getLengthError(text, maxContactLength, t);
 }
 
 function checkPayment(values: DraftValues, t: Translate): FieldCheck[] {

@@ -1,6 +1,6 @@
 import constants from "@/api/constants.json";
 import { isEmailAddress } from "@/lib/email-address";
-import { countCodePoints } from "@/lib/text";
+import { countCodePoints, normalizeLine } from "@/lib/text";
 
 import type { PaymentProvider } from "./providers";
 
@@ -22,7 +22,7 @@ const PARSERS: Record<PaymentProvider, (text: string) => string | null> = {
 
 /** Returns the canonical form of `text`, or null if `provider` has no such handle. */
 export function canonicalizeHandle(provider: PaymentProvider, text: string): string | null {
-  const handle = PARSERS[provider](text.trim());
+  const handle = PARSERS[provider](normalizeLine(text));
   return handle && countCodePoints(handle) <= constants.limits.maxHandleLength ? handle : null;
 }
 
