@@ -1,8 +1,8 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen, userEvent, waitFor, within } from "@testing-library/react-native";
 import { router } from "expo-router";
 
 import type { Schemas, Session } from "@/api";
+import { listStorageKeys } from "@/lib/storage-keys";
 
 import { getAgreement } from "./agreements";
 import { renderApp, server, type RenderedApp } from "./render-app";
@@ -104,6 +104,6 @@ export async function waitForServerDrafts(
   });
 }
 
-export async function listStoredDraftKeys(): Promise<string[]> {
-  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith("draft:"));
+export function listStoredDraftKeys(): Promise<string[]> {
+  return listStorageKeys("draft:");
 }

@@ -145,7 +145,7 @@ test("returning to the foreground syncs a draft that could not reach the server"
 
 describe("offline edits become a new draft, with their files, when the draft was", () => {
   /** Leaves a draft with one file on the server and, offline, a new title and a second file. */
-  async function editOffline(session: Session): Promise<string> {
+  async function editOffline(session: Session): Promise<{ id: string; app: RenderedApp }> {
     const { id } = await saveDraft(server, session, { title: "A original" });
     const app = await renderEditor(session, `?id=${id}`);
     await attachPdf(app, "Synced.pdf");
@@ -154,7 +154,7 @@ describe("offline edits become a new draft, with their files, when the draft was
     await fillField("Title", "B offline");
     await attachPdf(app, "Offline.pdf");
     await saveAndClose();
-    return id;
+    return { id, app };
   }
 
   const COPY = {
@@ -164,7 +164,7 @@ describe("offline edits become a new draft, with their files, when the draft was
 
   test("changed elsewhere", async () => {
     const session = await server.createSession();
-    const id = await editOffline(session);
+    const { id } = await editOffline(session);
     const { lockVersion } = await getAgreement(server, session, id);
     const body = { title: "A changed", lockVersion, mutationId: randomUUID() };
     await server.request("PUT", `/agreements/${id}`, { session, body });
@@ -177,7 +177,7 @@ describe("offline edits become a new draft, with their files, when the draft was
 
   test("finalized elsewhere", async () => {
     const session = await server.createSession();
-    const id = await editOffline(session);
+    const { id } = await editOffline(session);
     await finalizeDraft(server, session, await getAgreement(server, session, id));
 
     await setOnline(true);
@@ -186,9 +186,20 @@ describe("offline edits become a new draft, with their files, when the draft was
     expect((await getAgreement(server, session, id)).title).toBe("A original");
   });
 
+  test("finalized elsewhere, even if downloading a file fails at first", async () => {
+    const session = await server.createSession();
+    const { id, app } = await editOffline(session);
+    await finalizeDraft(server, session, await getAgreement(server, session, id));
+    app.services.files.downloadFile.mockRejectedValueOnce(new Error("Connection reset"));
+
+    await setOnline(true);
+
+    await waitForServerDrafts(session, [COPY]);
+  });
+
   test("deleted elsewhere, which took its uploaded file along", async () => {
     const session = await server.createSession();
-    const id = await editOffline(session);
+    const { id } = await editOffline(session);
     await server.request("DELETE", `/agreements/${id}`, { session });
 
     await setOnline(true);

@@ -2,9 +2,12 @@ import { randomUUID } from "node:crypto";
 
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+import type { Session } from "@/api";
 import { saveDraft } from "@test/agreements";
 import {
+  addPerson,
   attachPdf,
+  closeSheet,
   fillField,
   fillValidAgreement,
   finalizeAndRead,
@@ -16,7 +19,7 @@ import {
   waitForServerDrafts,
 } from "@test/editor";
 import { interceptRequests, setOnline } from "@test/network";
-import { server } from "@test/render-app";
+import { server, type RenderedApp } from "@test/render-app";
 
 const OFFLINE_MESSAGE = "You're offline — try again when connected.";
 
@@ -45,6 +48,20 @@ test("finalizing a valid draft makes it pending and opens the share sheet with i
     subject: "Car repair loan",
     message: expect.stringContaining(agreement.shareUrl ?? "no link"),
   });
+  expect(await listStoredDraftKeys()).toEqual([]);
+});
+
+test("an invalid allocation that is no longer used leaves no draft behind", async () => {
+  const session = await server.createSession();
+  const content = { amountMinor: 9000, participants: ["Ana", "Jo"] };
+  const app = await renderEditor(session, `?id=${(await saveDraft(server, session, content)).id}`);
+  await pressControl(/^Split/);
+  await fillField("Share for Ana", "ten");
+  await closeSheet();
+  await fillField(/^Amount/, "");
+
+  await finalizeAndRead(app, session);
+
   expect(await listStoredDraftKeys()).toEqual([]);
 });
 
@@ -166,4 +183,38 @@ test("the agreement opens even when the share sheet fails", async () => {
 
   expect(await screen.findByText(/^Your agreement is ready/)).toBeOnTheScreen();
   expect((await waitForDetail(app, session)).status).toBe("pending");
+});
+
+describe("after the amount changes under edited template text", () => {
+  async function finalizeOutdatedText(session: Session): Promise<RenderedApp> {
+    const app = await renderEditor(session);
+    await pressControl("Loan", "radio");
+    await addPerson("Diego");
+    await fillField(/^Amount/, "500");
+    await fillField("What was agreed", "I lend Diego $500.00 USD, in cash.");
+    await fillField(/^Amount/, "600");
+    await pressControl("Finalize & share");
+    return app;
+  }
+
+  test("finalizing asks first, and declining shares nothing", async () => {
+    const session = await server.createSession();
+    const { services } = await finalizeOutdatedText(session);
+
+    const { message } = await services.dialogs.findOpen();
+    await services.dialogs.press("Keep editing");
+
+    expect(message).toBe("The text still mentions an earlier amount.");
+    await screen.findByRole("button", { name: "Save draft", disabled: false });
+    expect(await listServerAgreements(session, "mine")).toEqual([]);
+  });
+
+  test("the author can share it as it is", async () => {
+    const session = await server.createSession();
+    const app = await finalizeOutdatedText(session);
+
+    await app.services.dialogs.press("Share anyway");
+
+    expect((await waitForDetail(app, session)).amountMinor).toBe(60_000);
+  });
 });

@@ -88,6 +88,16 @@ test("a revision stays private and survives a restart, with its file", async () 
   expect(attachments).toMatchObject([{ fileName: "Plan.pdf" }]);
 });
 
+test("a revision warns when its text still has the previous amount", async () => {
+  const { app } = await renderRevision({ body: "I lend Diego $500.", amountMinor: 50_000 });
+  await fillField(/^Amount/, "600");
+
+  await pressControl("Share new version");
+
+  const { message } = await app.services.dialogs.findOpen();
+  expect(message).toMatch(/^The text still mentions an earlier amount/);
+});
+
 test("a revision must change something", async () => {
   await renderRevision();
 

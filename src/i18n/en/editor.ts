@@ -111,6 +111,14 @@ export const editor = {
       other: "%{count} files didn't upload. Open Photos and PDFs to try again or remove them.",
     },
   },
+  outdatedText: {
+    title: "Does the text still match?",
+    amount: "The text still mentions an earlier amount.",
+    dueDate: "The text still mentions the earlier due date.",
+    people: "The text doesn't name the same people as your list.",
+    payer: "You switched sides after the text was written. Check who pays whom.",
+    confirm: "Share anyway",
+  },
   revision: {
     intro:
       "Only you see these changes until you share them. Then everyone is asked to confirm again.",

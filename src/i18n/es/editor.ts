@@ -110,6 +110,14 @@ export const editor: typeof english = {
       other: "%{count} archivos no se subieron. Abre Fotos y PDF para reintentar o quitarlos.",
     },
   },
+  outdatedText: {
+    title: "¿El texto todavía coincide?",
+    amount: "El texto aún menciona un monto anterior.",
+    dueDate: "El texto aún menciona la fecha límite anterior.",
+    people: "El texto no nombra a las mismas personas que tu lista.",
+    payer: "Cambiaste los papeles después de escribir el texto. Revisa quién le paga a quién.",
+    confirm: "Compartir así",
+  },
   revision: {
     intro:
       "Solo tú ves estos cambios hasta que los compartas. Después, todos tendrán que confirmar de nuevo.",

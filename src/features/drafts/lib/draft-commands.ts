@@ -1,5 +1,6 @@
 import { ApiError, hasErrorCode, invalidateAgreement, queryKeys } from "@/api";
 
+import { detachDraft } from "./detach-draft";
 import {
   removeLocalDraft,
   requireDraft,
@@ -7,47 +8,65 @@ import {
   type Agreement,
   type DraftContext,
 } from "./draft-context";
-import { isSynced, mayExistOnServer, serializeContent } from "./local-draft";
-import { detachDraft, pushDraft } from "./push-draft";
+import {
+  isPendingWriteCurrent,
+  isPushed,
+  isRevision,
+  mayExistOnServer,
+  type LocalDraft,
+} from "./local-draft";
+import { pushDraft } from "./push-draft";
 import { sendContent } from "./send-content";
 
 /**
- * Saves and finalizes. Repeating it after a lost response returns the same agreement. After a
- * conflict it rejects with `draft_conflict`, so that the author sees the copy before sharing it.
+ * Finalizes a draft or submits a revision, and can be repeated after a lost response. `signal`
+ * aborts when the Editor closes, after which the draft may be reopened and edited. Rejects with
+ * `draft_conflict` if the draft became a conflict copy, so that the author is told before sharing.
  */
-export async function finalizeDraft(context: DraftContext, localId: string): Promise<Agreement> {
-  const { api, store } = context;
-  const { agreementId } = requireDraft(context, localId);
+export async function submitDraft(
+  context: DraftContext,
+  { localId, agreementId }: LocalDraft,
+  signal: AbortSignal,
+): Promise<Agreement> {
   await pushDraft(context, localId);
+  if (signal.aborted) throw new Error(`Submission of draft ${localId} was aborted`);
   const draft = requireDraft(context, localId);
   if (draft.agreementId !== agreementId) throw new ApiError({ code: "draft_conflict" });
 
-  const { data: agreement } = await runAsAccount(context, () =>
-    api.client.post<Agreement>(`/agreements/${agreementId}/finalize`, {
-      lockVersion: draft.lockVersion,
-    }),
-  ).catch(async (error: unknown) => {
-    if (!hasErrorCode(error, "draft_conflict", "not_found")) throw error;
-    await detachDraft(context, localId);
-    store.update(localId, () => ({ isConflictCopy: true }));
-    throw new ApiError({ code: "draft_conflict" });
-  });
+  const agreement = await (isRevision(draft) ? sendRevision : sendFinalization)(context, draft);
 
-  api.queryClient.setQueryData(queryKeys.agreement(agreementId), agreement);
-  await finishEditing(context, localId, agreementId);
+  // The device copy stays if it was edited during the request, or if another Editor may show it.
+  const latestDraft = context.store.get(localId);
+  if (latestDraft && isPushed(latestDraft) && !signal.aborted) {
+    await removeLocalDraft(context, localId);
+  }
+  void invalidateAgreement(context.api.queryClient, agreementId);
   return agreement;
 }
 
-export async function submitRevision(context: DraftContext, localId: string): Promise<Agreement> {
-  await pushDraft(context, localId);
+async function sendFinalization(context: DraftContext, draft: LocalDraft): Promise<Agreement> {
+  const { client, queryClient } = context.api;
+  const { localId, agreementId, lockVersion } = draft;
+  try {
+    const { data: agreement } = await runAsAccount(context, () =>
+      client.post<Agreement>(`/agreements/${agreementId}/finalize`, { lockVersion }),
+    );
+    queryClient.setQueryData(queryKeys.agreement(agreementId), agreement);
+    return agreement;
+  } catch (error) {
+    if (!hasErrorCode(error, "draft_conflict", "not_found")) throw error;
+    await detachDraft(context, localId, { isConflictCopy: true });
+    throw new ApiError({ code: "draft_conflict" });
+  }
+}
+
+function sendRevision(context: DraftContext, revision: LocalDraft): Promise<Agreement> {
   // Repeating an earlier write would publish text that the author has since changed. If that
   // write was applied, the new one is refused with `version_conflict`.
-  context.store.update(localId, (draft) =>
-    draft.pendingWrite?.contentJson === serializeContent(draft) ? {} : { pendingWrite: null },
-  );
-  const agreement = await sendContent(context, localId);
-  await finishEditing(context, localId, agreement.id);
-  return agreement;
+  if (!isPendingWriteCurrent(revision)) {
+    context.store.update(revision.localId, () => ({ pendingWrite: null }));
+  }
+  return sendContent(context, revision.localId);
 }
 
 /** Needs a connection unless the draft has never left the device. */
@@ -65,15 +84,4 @@ export async function deleteDraft(context: DraftContext, agreementId: string): P
     await api.queryClient.invalidateQueries({ queryKey: queryKeys.collections });
   }
   if (draft) await removeLocalDraft(context, draft.localId);
-}
-
-// Edits made while the request was in flight stay on the device.
-async function finishEditing(
-  context: DraftContext,
-  localId: string,
-  agreementId: string,
-): Promise<void> {
-  const draft = context.store.get(localId);
-  if (draft && isSynced(draft)) await removeLocalDraft(context, localId);
-  void invalidateAgreement(context.api.queryClient, agreementId);
 }

@@ -1,5 +1,8 @@
 import { ApiError, type Api, type Schemas } from "@/api";
-import { deleteDeviceCopies } from "@/features/attachments/lib/draft-attachment";
+import {
+  deleteDeviceCopies,
+  type DraftAttachment,
+} from "@/features/attachments/lib/draft-attachment";
 import type { FileStorage } from "@/services";
 
 import type { DraftStore } from "./draft-store";
@@ -38,17 +41,25 @@ export function requireDraft({ store }: DraftContext, localId: string): LocalDra
   return draft;
 }
 
+/** Merges by id, because the author may have added or removed files during a transfer. */
+export function updateAttachment(
+  { store }: DraftContext,
+  localId: string,
+  attachmentId: string,
+  changes: Partial<DraftAttachment>,
+): void {
+  store.update(localId, ({ attachments }) => ({
+    attachments: attachments.map((file) =>
+      file.id === attachmentId ? { ...file, ...changes } : file,
+    ),
+  }));
+}
+
 export async function removeLocalDraft(context: DraftContext, localId: string): Promise<void> {
   const attachments = context.store.get(localId)?.attachments ?? [];
   context.store.remove(localId);
   // A stored draft must never name a deleted file.
   if (await context.store.flush()) await deleteDeviceCopies(context.files, attachments);
-}
-
-/** Whether the server decided against a request, so that repeating it would change nothing. */
-export function isRefusal(error: unknown): boolean {
-  if (!(error instanceof ApiError) || error.status === undefined) return false;
-  return error.status < 500 && ![401, 408, 429].includes(error.status);
 }
 
 function requireActive(context: DraftContext): void {

@@ -1,14 +1,15 @@
-import { focusManager, onlineManager } from "@tanstack/react-query";
+import { onlineManager } from "@tanstack/react-query";
 
-import type { AccountData, Api } from "@/api";
+import { isRefusal, subscribeToResume, type AccountData, type Api } from "@/api";
 import { deleteDeviceCopies } from "@/features/attachments/lib/draft-attachment";
 import type { FileStorage } from "@/services";
 
-import { deleteDraft, finalizeDraft, submitRevision } from "./draft-commands";
-import { isRefusal, removeLocalDraft, type Agreement, type DraftContext } from "./draft-context";
+import { detachDraft } from "./detach-draft";
+import { deleteDraft, submitDraft } from "./draft-commands";
+import { removeLocalDraft, type Agreement, type DraftContext } from "./draft-context";
 import { createDraftStore, type DraftStore } from "./draft-store";
-import { isSynced } from "./local-draft";
-import { detachDraft, pushDraft } from "./push-draft";
+import { isSynced, type LocalDraft } from "./local-draft";
+import { pushDraft } from "./push-draft";
 
 const FIRST_RETRY_DELAY_MS = 5_000;
 const MAX_RETRY_DELAY_MS = 300_000;
@@ -22,8 +23,7 @@ export type DraftManager = Required<AccountData> & {
   sync(localId: string): Promise<void>;
   /** A failure leaves the draft marked as not synced, and is retried unless it is a refusal. */
   syncInBackground(localId: string): void;
-  finalize(localId: string): Promise<Agreement>;
-  submitRevision(localId: string): Promise<Agreement>;
+  submit(draft: LocalDraft, signal: AbortSignal): Promise<Agreement>;
   convertToNewDraft(localId: string): Promise<void>;
   discard(localId: string): Promise<void>;
   deleteDraft(agreementId: string): Promise<void>;
@@ -44,12 +44,8 @@ export function createDraftManager(api: Api, files: FileStorage, accountId: stri
   };
 
   /** Operations on one draft run in order, since each builds on the previous lock version. */
-  function enqueue<Result>(
-    localId: string,
-    operation: (context: DraftContext, localId: string) => Promise<Result>,
-  ): Promise<Result> {
-    const run = (): Promise<Result> => operation(context, localId);
-    const result = (queuesById.get(localId) ?? Promise.resolve()).then(run, run);
+  function enqueue<Result>(localId: string, operation: () => Promise<Result>): Promise<Result> {
+    const result = (queuesById.get(localId) ?? Promise.resolve()).then(operation, operation);
     queuesById.set(localId, result);
     return result;
   }
@@ -99,9 +95,9 @@ export function createDraftManager(api: Api, files: FileStorage, accountId: stri
     store,
     sync,
     syncInBackground,
-    finalize: (localId) => enqueue(localId, finalizeDraft),
-    submitRevision: (localId) => enqueue(localId, submitRevision),
-    convertToNewDraft: (localId) => enqueue(localId, detachDraft),
+    submit: (draft, signal) => enqueue(draft.localId, () => submitDraft(context, draft, signal)),
+    convertToNewDraft: (localId) =>
+      enqueue(localId, () => detachDraft(context, localId, { isConflictCopy: false })),
     discard: (localId) => removeLocalDraft(context, localId),
 
     async deleteDraft(agreementId) {
@@ -116,14 +112,12 @@ export function createDraftManager(api: Api, files: FileStorage, accountId: stri
     start() {
       isStarted = true;
       syncAll();
-      const subscriptions = [onlineManager, focusManager].map((manager) =>
-        manager.subscribe((isAvailable) => isAvailable && syncAll()),
-      );
+      const unsubscribe = subscribeToResume(syncAll);
       return () => {
         isStarted = false;
         clearTimeout(retryTimer);
         retryTimer = undefined;
-        for (const unsubscribe of subscriptions) unsubscribe();
+        unsubscribe();
       };
     },
 

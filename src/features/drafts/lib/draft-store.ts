@@ -1,6 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createStore, type StoreApi } from "zustand";
 
+import { listStorageKeys } from "@/lib/storage-keys";
+
 import { isRevision, localDraftSchema, type LocalDraft } from "./local-draft";
 
 export type DraftState = {
@@ -43,12 +45,8 @@ export function createDraftStore(accountId: string): DraftStore {
   const list = (): LocalDraft[] => Object.values(state.getState().drafts);
   const get = (localId: string): LocalDraft | undefined => state.getState().drafts[localId];
 
-  async function listKeys(): Promise<string[]> {
-    return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
-  }
-
   async function readDrafts(): Promise<void> {
-    const entries = await AsyncStorage.multiGet(await listKeys());
+    const entries = await AsyncStorage.multiGet(await listStorageKeys(keyPrefix));
     const drafts = entries.flatMap(([key, json]) => parseDraft(key, json) ?? []);
     const stored = Object.fromEntries(drafts.map((draft) => [draft.localId, draft]));
     state.setState((current) => ({ drafts: { ...stored, ...current.drafts } }));
@@ -120,7 +118,7 @@ export function createDraftStore(accountId: string): DraftStore {
     async clear() {
       state.setState({ drafts: {} });
       await flush();
-      await AsyncStorage.multiRemove(await listKeys());
+      await AsyncStorage.multiRemove(await listStorageKeys(keyPrefix));
     },
   };
 }

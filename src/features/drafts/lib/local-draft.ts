@@ -6,6 +6,7 @@ import { isUploadPending } from "@/features/attachments/lib/draft-attachment";
 
 import { hasUnsendableText, toContent, toValues } from "./draft-content";
 import { draftValuesSchema, hasAuthoredValues, type DraftValues } from "./draft-values";
+import { getTermsDetails, termsDetailsSchema } from "./terms-details";
 
 const attachmentSchema = z.object({
   id: z.string(),
@@ -26,6 +27,8 @@ export const localDraftSchema = z.object({
   /** Set for a revision, which stays on the device until it is submitted. */
   baseVersion: z.number().nullable(),
   values: draftValuesSchema,
+  /** The field values that the body was generated from or arrived with; null if typed freely. */
+  textBasis: termsDetailsSchema.nullable().default(null),
   attachments: z.array(attachmentSchema),
   editedAt: z.string(),
   /** The server's lock version that the edits build on; 0 before the first save. */
@@ -48,6 +51,7 @@ export function createLocalDraft(values: DraftValues): LocalDraft {
     agreementId: randomUUID(),
     baseVersion: null,
     values,
+    textBasis: values.body ? getTermsDetails(values) : null,
     attachments: [],
     editedAt: new Date().toISOString(),
     lockVersion: 0,
@@ -86,13 +90,19 @@ export function hasUnsavedContent(draft: LocalDraft): boolean {
   return draft.pendingWrite !== null || serializeContent(draft) !== draft.syncedContentJson;
 }
 
+/** Whether a write is awaiting its response and nothing has been edited since. */
+export function isPendingWriteCurrent(draft: LocalDraft): boolean {
+  return draft.pendingWrite?.contentJson === serializeContent(draft);
+}
+
+/** Whether the server holds the content and every file. */
+export function isPushed(draft: LocalDraft): boolean {
+  return !hasUnsavedContent(draft) && !draft.attachments.some(isUploadPending);
+}
+
 /** Whether deleting the device's copy would lose nothing. */
 export function isSynced(draft: LocalDraft): boolean {
-  return (
-    !hasUnsavedContent(draft) &&
-    !draft.attachments.some(isUploadPending) &&
-    !hasUnsendableText(draft.values)
-  );
+  return isPushed(draft) && !hasUnsendableText(draft.values);
 }
 
 export function mayExistOnServer(draft: LocalDraft): boolean {

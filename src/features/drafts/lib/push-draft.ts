@@ -1,11 +1,9 @@
-import { randomUUID } from "expo-crypto";
-
 import { hasErrorCode } from "@/api";
-import { copyAttachment } from "@/features/attachments/lib/attachment-file";
-import { isUploadPending, type DraftAttachment } from "@/features/attachments/lib/draft-attachment";
+import { isUploadPending } from "@/features/attachments/lib/draft-attachment";
 import { uploadAttachment } from "@/features/attachments/lib/upload-attachment";
 
-import { requireDraft, runAsAccount, type DraftContext } from "./draft-context";
+import { detachDraft } from "./detach-draft";
+import { requireDraft, runAsAccount, updateAttachment, type DraftContext } from "./draft-context";
 import { hasUnsavedContent, isRevision } from "./local-draft";
 import { sendContent } from "./send-content";
 
@@ -19,37 +17,9 @@ export async function pushDraft(context: DraftContext, localId: string): Promise
     await saveWithFiles(context, localId);
   } catch (error) {
     if (!hasErrorCode(error, "draft_conflict", "agreement_finalized", "not_found")) throw error;
-    await detachDraft(context, localId);
-    context.store.update(localId, () => ({ isConflictCopy: true }));
+    await detachDraft(context, localId, { isConflictCopy: true });
     await saveWithFiles(context, localId);
   }
-}
-
-/** Turns a draft or revision into a new draft that the server has not seen, with its files. */
-export async function detachDraft(context: DraftContext, localId: string): Promise<void> {
-  const downloadsById = new Map<string, DraftAttachment>();
-  for (const attachment of requireDraft(context, localId).attachments) {
-    if (attachment.localName) continue;
-    try {
-      const copy = await runAsAccount(context, () => copyAttachment(context, attachment));
-      downloadsById.set(attachment.id, copy);
-    } catch (error) {
-      // A file that the server no longer has stays listed, and its upload asks to add it again.
-      if (hasErrorCode(error, "offline", "session_invalid")) throw error;
-    }
-  }
-
-  // A single update, so that an interruption cannot leave both the draft and its copy.
-  context.store.update(localId, ({ attachments }) => ({
-    agreementId: randomUUID(),
-    baseVersion: null,
-    lockVersion: 0,
-    syncedContentJson: null,
-    pendingWrite: null,
-    attachments: attachments.map(
-      (file) => downloadsById.get(file.id) ?? { ...file, url: undefined },
-    ),
-  }));
 }
 
 // Uploads need the agreement to exist, and the content can name only uploaded files.
@@ -81,12 +51,10 @@ async function uploadPendingFiles(context: DraftContext, localId: string): Promi
       return;
     }
     try {
-      const uploaded = await runAsAccount(context, () =>
+      const { url } = await runAsAccount(context, () =>
         uploadAttachment(context, agreementId, file),
       );
-      context.store.update(localId, (draft) => ({
-        attachments: draft.attachments.map((other) => (other.id === file.id ? uploaded : other)),
-      }));
+      updateAttachment(context, localId, file.id, { url });
     } catch (error) {
       errorsById.set(file.id, error);
     }

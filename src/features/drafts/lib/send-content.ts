@@ -1,14 +1,14 @@
 import { onlineManager } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 
-import { ApiError, queryKeys, toApiError } from "@/api";
+import { ApiError, isRefusal, queryKeys, toApiError } from "@/api";
 import { deleteDeviceCopies } from "@/features/attachments/lib/draft-attachment";
 
 import type { AgreementContent } from "./draft-content";
 import {
-  isRefusal,
   requireDraft,
   runAsAccount,
+  updateAttachment,
   type Agreement,
   type DraftContext,
 } from "./draft-context";
@@ -73,18 +73,15 @@ function withdrawWrite({ attachments }: LocalDraft, error: unknown): Partial<Loc
 }
 
 async function releaseDeviceCopies(
-  { files, store }: DraftContext,
+  context: DraftContext,
   localId: string,
   attachmentIds: string[],
 ): Promise<void> {
+  const { files, store } = context;
   const savedFiles = (store.get(localId)?.attachments ?? []).filter(
     ({ id, localName }) => localName && attachmentIds.includes(id),
   );
   if (savedFiles.length === 0) return;
-  store.update(localId, ({ attachments }) => ({
-    attachments: attachments.map((file) =>
-      savedFiles.includes(file) ? { ...file, localName: undefined } : file,
-    ),
-  }));
+  for (const { id } of savedFiles) updateAttachment(context, localId, id, { localName: undefined });
   if (await store.flush()) await deleteDeviceCopies(files, savedFiles);
 }

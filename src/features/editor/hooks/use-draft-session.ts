@@ -1,11 +1,13 @@
 import { useEffect, useEffectEvent, useMemo, useRef } from "react";
 
-import { getErrorMessage, useCurrentUser, useIsOnline } from "@/api";
+import { getErrorMessage, isRefusal, useCurrentUser, useIsOnline } from "@/api";
 import { showToast } from "@/components";
 import { useDraftManager } from "@/features/drafts/hooks/use-draft-manager";
-import { isRefusal } from "@/features/drafts/lib/draft-context";
 import { isRevision, isWorthKeeping, type LocalDraft } from "@/features/drafts/lib/local-draft";
+import { getTermsDetails } from "@/features/drafts/lib/terms-details";
 import { useTranslation } from "@/i18n";
+
+import { isBodyGenerated } from "../lib/templates";
 
 /** The Editor's hold on one draft, which reaches the store only once it is worth keeping. */
 export type DraftSession = {
@@ -63,6 +65,7 @@ export function useDraftSession(initialDraft: LocalDraft): DraftSession {
         const storedDraft = store.get(localId);
         const editedAt = new Date().toISOString();
         const draft = { ...(storedDraft ?? progress.current.draft), ...changes, editedAt };
+        if (isBodyGenerated(draft.values)) draft.textBasis = getTermsDetails(draft.values);
         progress.current = { ...progress.current, draft, isEdited: true };
         if (storedDraft || isWorthKeeping(draft, author)) putDraft(draft);
       },

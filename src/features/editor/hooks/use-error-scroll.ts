@@ -42,8 +42,9 @@ export function useErrorScroll(): ErrorScroll {
 
     scrollToFirstError(fieldNames) {
       const [sectionName] =
-        Object.entries(SECTIONS).find(([, names]) => names.some((n) => fieldNames.includes(n))) ??
-        [];
+        Object.entries(SECTIONS).find(([, names]) =>
+          names.some((name) => fieldNames.includes(name)),
+        ) ?? [];
       // The next frame has the error messages, which add to the height that can be scrolled.
       requestAnimationFrame(() => {
         if (!sectionName || !contentRef.current) return;

@@ -3,26 +3,19 @@ import { router } from "expo-router";
 import { useEffect, useRef } from "react";
 import { Keyboard } from "react-native";
 
-import { ApiError, toApiError, useApi } from "@/api";
+import { toApiError } from "@/api";
 import { showToast } from "@/components";
 import { buildShareMessage } from "@/features/detail/lib/share-messages";
 import { useDraftManager } from "@/features/drafts/hooks/use-draft-manager";
 import { toContent } from "@/features/drafts/lib/draft-content";
 import type { Agreement } from "@/features/drafts/lib/draft-context";
-import {
-  isRevision,
-  isSynced,
-  serializeContent,
-  type LocalDraft,
-} from "@/features/drafts/lib/local-draft";
 import { useTranslation } from "@/i18n";
 import { playHaptic } from "@/lib/haptics";
 import { useServices } from "@/services";
 
 import type { DraftSession } from "./use-draft-session";
+import { useSubmissionConfirmation } from "./use-submission-confirmation";
 import { showServerErrors, type EditorForm } from "../lib/editor-form";
-import { fetchAgreement } from "../lib/load-draft";
-import { describeRevisionEffects } from "../lib/revision-warning";
 
 export type Submission = {
   submit(): Promise<void>;
@@ -39,16 +32,17 @@ export function useSubmission(
   onFieldErrors: (fieldNames: string[]) => void,
 ): Submission {
   const { t } = useTranslation();
-  const api = useApi();
-  const { dialogs, shareSheet } = useServices();
+  const { shareSheet } = useServices();
   const manager = useDraftManager();
-  // A second press can arrive before the button is rendered as busy.
-  const isAttemptRunning = useRef(false);
+  const confirmSubmission = useSubmissionConfirmation();
+  // Not state, because a second press can arrive before the button is rendered as busy.
+  const runningAttempt = useRef<AbortController | null>(null);
+  useEffect(() => () => runningAttempt.current?.abort(), []);
 
   const { mutate, reset, isPending, data, error } = useMutation({
-    mutationFn() {
+    async mutationFn(signal: AbortSignal) {
       const draft = session.storeDraft();
-      return isRevision(draft) ? confirmRevision(draft) : manager.finalize(draft.localId);
+      return (await confirmSubmission(draft)) ? manager.submit(draft, signal) : null;
     },
   });
 
@@ -67,25 +61,6 @@ export function useSubmission(
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }, [error, form, reset]);
 
-  /** Resolves to null when the author cancels. */
-  async function confirmRevision(draft: LocalDraft): Promise<Agreement | null> {
-    if (isSynced(draft)) throw new ApiError({ code: "revision_unchanged" });
-    const isRetry = draft.pendingWrite?.contentJson === serializeContent(draft);
-    if (!isRetry) {
-      const latest = await fetchAgreement(api, draft.agreementId);
-      if (latest.status === "cancelled") throw new ApiError({ code: "agreement_cancelled" });
-      const isConfirmed = await dialogs.confirm({
-        title: t("editor.revision.confirmTitle", { version: latest.version + 1 }),
-        message: describeRevisionEffects(draft, latest, t),
-        confirmLabel: t("editor.revision.confirm"),
-        cancelLabel: t("editor.revision.keepEditing"),
-      });
-      if (!isConfirmed) return null;
-      manager.store.update(draft.localId, () => ({ baseVersion: latest.version }));
-    }
-    return manager.submitRevision(draft.localId);
-  }
-
   async function shareAgreement(agreement: Agreement): Promise<void> {
     playHaptic("success");
     // On iOS, dismissing the Editor first would dismiss the share sheet with it.
@@ -96,23 +71,24 @@ export function useSubmission(
   }
 
   function reportFailure(fieldNames: string[]): void {
-    isAttemptRunning.current = false;
+    runningAttempt.current = null;
     playHaptic("error");
     onFieldErrors(fieldNames);
   }
 
   async function submit(): Promise<void> {
-    if (isAttemptRunning.current) return;
-    isAttemptRunning.current = true;
+    if (runningAttempt.current) return;
+    runningAttempt.current = new AbortController();
+    const { signal } = runningAttempt.current;
     Keyboard.dismiss();
     reset();
     await form.handleSubmit(
       // These callbacks are skipped if the Editor was closed in the meantime.
       () =>
-        mutate(undefined, {
+        mutate(signal, {
           onSuccess(agreement) {
             if (agreement) void shareAgreement(agreement);
-            else isAttemptRunning.current = false;
+            else runningAttempt.current = null;
           },
           onError: (cause) =>
             reportFailure(showServerErrors(form, toApiError(cause).fieldErrors, t)),

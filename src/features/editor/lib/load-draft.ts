@@ -25,7 +25,7 @@ export async function loadDraft(
 
   const cached = api.queryClient.getQueryData<Agreement>(queryKeys.agreement(agreementId));
   const request = fetchAgreement(api, agreementId);
-  const agreement = await (localDraft || cached ? limitWait(request) : request).catch(
+  const agreement = await (localDraft || cached ? withRefreshTimeout(request) : request).catch(
     (error: unknown) => {
       const isDeleted = hasErrorCode(error, "not_found");
       if (isDeleted && localDraft) store.remove(localDraft.localId);
@@ -50,7 +50,7 @@ export function fetchAgreement(api: Api, agreementId: string): Promise<Agreement
 }
 
 /** The request itself goes on, since other screens share it. */
-function limitWait(request: Promise<Agreement>): Promise<Agreement> {
+function withRefreshTimeout(request: Promise<Agreement>): Promise<Agreement> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(() => reject(new ApiError({ code: "timeout" })), REFRESH_TIMEOUT_MS);
     request.then(resolve, reject).finally(() => clearTimeout(timer));

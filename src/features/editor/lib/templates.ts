@@ -5,7 +5,7 @@ import { es } from "date-fns/locale/es";
 import constants from "@/api/constants.json";
 import type { DraftValues, TemplateId } from "@/features/drafts/lib/draft-values";
 import { calculateSplit, readAmountMinor } from "@/features/drafts/lib/split";
-import type { Translation } from "@/i18n/translation";
+import type { Language, Translation } from "@/i18n/translation";
 import { parseCalendarDate } from "@/lib/calendar-date";
 import { formatMoneyWithCode } from "@/lib/money";
 import { truncateCodePoints } from "@/lib/text";
@@ -47,8 +47,7 @@ export function generateTemplateText(values: DraftValues, translation: Translati
   const names = participants.map(({ name }) => name.trim());
   const subject = values.subject.trim().replace(/\.+$/, "");
   const amountMinor = readAmountMinor(values);
-  const { pattern, ...dateOptions } = DATE_FORMATS[language];
-  const dueText = dueDate && format(parseCalendarDate(dueDate), pattern, dateOptions);
+  const dueText = dueDate && formatTermsDate(dueDate, language);
   const details = {
     names: joinNames(names, translation) || t("templates.unnamedPerson"),
     subject: subject || (hasSubject(templateId) ? t(`templates.${templateId}.anySubject`) : ""),
@@ -74,6 +73,11 @@ export function generateTemplateText(values: DraftValues, translation: Translati
     title: truncateCodePoints(title, constants.limits.maxTitleLength),
     body: paragraphs.filter(Boolean).join("\n\n"),
   };
+}
+
+export function formatTermsDate(calendarDate: string, language: Language): string {
+  const { pattern, locale } = DATE_FORMATS[language];
+  return format(parseCalendarDate(calendarDate), pattern, { locale });
 }
 
 /** Returns "" when a single participant pays the whole amount. */

@@ -2,7 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { Redirect, useLocalSearchParams } from "expo-router";
 import { useId, useState, type ReactElement } from "react";
 
-import { hasErrorCode, useApi, useCurrentUser } from "@/api";
+import { hasErrorCode, queryKeys, useApi, useCurrentUser } from "@/api";
 import { Button, EmptyState, ErrorState, Screen, ScreenHeader } from "@/components";
 import { useAgreement } from "@/features/detail/hooks/use-agreement";
 import { useDraftManager } from "@/features/drafts/hooks/use-draft-manager";
@@ -46,7 +46,7 @@ function EditorLoader(target: DraftTarget): ReactElement {
     refetch,
     isFetching,
   } = useQuery({
-    queryKey: ["editor", useId()],
+    queryKey: queryKeys.editorDraft(useId()),
     queryFn: () => loadDraft({ api, store, author, locale }, target),
     staleTime: "static",
     gcTime: 0,

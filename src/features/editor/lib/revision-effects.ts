@@ -3,11 +3,11 @@ import type { LocalDraft } from "@/features/drafts/lib/local-draft";
 import type { Translate } from "@/i18n";
 
 /** Lists what submitting `revision` on top of `latest` does to the people involved. */
-export function describeRevisionEffects(
+export function listRevisionEffects(
   revision: LocalDraft,
   latest: Agreement,
   t: Translate,
-): string {
+): string[] {
   const keptIds = revision.values.participants.map(({ id }) => id);
   const removedNames = latest.participants
     .filter(({ id, bound }) => bound && !keptIds.includes(id))
@@ -20,5 +20,5 @@ export function describeRevisionEffects(
   if (removedNames.length > 0) {
     paragraphs.push(t("editor.revision.replacesLink", { names: removedNames.join(", ") }));
   }
-  return paragraphs.join("\n\n");
+  return paragraphs;
 }
