@@ -52,3 +52,26 @@ fn is_phone_number(text: &str) -> bool {
     };
     (7..=15).contains(&digit_count) && text.chars().all(is_allowed)
 }
+
+#[cfg(test)]
+mod tests {
+    use serde::Deserialize;
+
+    use super::*;
+
+    #[derive(Deserialize)]
+    struct ContactCase {
+        text: String,
+        expected: Option<String>,
+    }
+
+    #[test]
+    fn contacts_are_read_as_in_the_app() {
+        let table = include_str!("../../../test/fixtures/input-rules/contacts.json");
+        for case in serde_json::from_str::<Vec<ContactCase>>(table).unwrap() {
+            let contact = normalize_contact(&case.text)
+                .filter(|contact| validate_contact(contact, "author@example.com", &[]).is_ok());
+            assert_eq!(contact, case.expected, "{:?}", case.text);
+        }
+    }
+}
