@@ -10,8 +10,8 @@ link-code-hint = We send a 6-digit code. Then you confirm or decline.
 link-code-requested = We sent a code to { $email }.
 link-enter-code = Enter the code
 link-code-lost = Enter your details again to continue. If you end up back here, allow cookies for this site.
-link-already-responded = Already responded? Get your receipt
-link-open-receipt = Open your receipt
+link-already-responded = Already responded? Open your record
+link-open-receipt = Open your record
 link-forget = Not { $name }?
 
 response-terms = From { $author }
@@ -24,7 +24,7 @@ response-revised-title = The terms just changed
 response-revised-text = { $author } changed them while you had this page open, so nothing is recorded yet. Read the changes, then respond with the code we emailed you.
 
 recovery-back = Back to the agreement
-recovery-receipt-title = Get your receipt
+recovery-receipt-title = Open your record
 recovery-receipt-text = Enter the email you responded with.
 recovery-payment-title = First, who paid?
 recovery-payment-text = Enter the email you responded with, so the payment goes under your name.
@@ -38,7 +38,7 @@ terms-author-pays = { $author } pays you
 terms-total = Total
 terms-share-of = Your share of { $total }
 terms-due = Due
-terms-attachments = Attachments
+terms-attachments = Photos and PDFs
 
 parties-confirmed = Confirmed
 parties-declined = Declined
@@ -65,7 +65,7 @@ changes-allocation = { $name }’s share
 changes-attachment-added = File added
 changes-attachment-removed = File removed
 
-receipt-title = Your receipt
+receipt-title = Your record
 receipt-confirmed-title = It’s on record
 receipt-confirmed-text = You confirmed on { $time }.
 receipt-copy-sent = A copy is on its way to your email.
@@ -95,7 +95,7 @@ calendar-description = Your agreement with { $author } on Consta.
 pay-heading = Ways to pay
 pay-heading-amount = Pay { $amount }
 pay-heading-due = Pay { $amount } by { $date }
-pay-awaiting-review = You reported { $amount }. It counts once { $author } marks it as received.
+pay-awaiting-review = You reported { $amount }. It counts once { $author } marks it received.
 pay-amount = Paying now
 pay-update-amount = Use this amount
 pay-with = Pay with { $provider }

@@ -15,7 +15,7 @@ page-confirmed-then-cancelled = Confirmed by everyone on { $confirmed }; cancell
 page-author-deleted = { $author } deleted their account. This record stays as it is and can’t change.
 
 page-dead-link-title = This link doesn’t work anymore
-page-dead-link-text = It may be incomplete, or it was replaced. Ask the person who sent it for a new one. If you already responded, the receipt link in your email still works.
+page-dead-link-text = It may be incomplete, or it was replaced. Ask the person who sent it for a new one. If you already responded, the link to your record in your email still works.
 page-not-found-title = There’s nothing here
 page-not-found-text = The link may be incomplete or no longer in use. Check that you copied all of it, or ask the person who sent it.
 page-refused-title = That didn’t go through
@@ -50,14 +50,14 @@ privacy-services-mail = Codes, copies and reminders go out through an email serv
 privacy-services-drafting = Draft from photo reads the photo on your phone. Only the text goes to an AI service, and only after you agree.
 privacy-services-payments = Pay buttons open the provider’s own site or app. Consta never handles money.
 privacy-cookies-title = Cookies
-privacy-cookies-text = These pages remember your language, the step you’re on while you wait for a code, and your receipt. Nothing else.
+privacy-cookies-text = These pages remember your language, the step you’re on while you wait for a code, and the link to your record. Nothing else.
 privacy-deletion-title = Exporting and deleting
 privacy-export-text = You can export your data from Settings in the app, and delete your account there or here.
 
 deletion-title = Delete your account
 deletion-text = This also works if you only ever responded to a link. It can’t be undone, so first download any record you want to keep.
 deletion-removed-title = What goes
-deletion-removed-text = Deleting your account removes your profile, your drafts and their files, your email from every record, and agreements that nobody else holds. Your receipt links stop working.
+deletion-removed-text = Deleting your account removes your profile, your drafts and their files, your email from every record, and agreements that nobody else holds. The links to your records stop working.
 deletion-kept-title = What stays
 deletion-kept-text = The others keep the records you share with them: the terms, payment methods and files, with your name and the times.
 deletion-email-hint = We send a 6-digit code. Nothing is deleted until you enter it.

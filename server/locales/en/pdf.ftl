@@ -35,7 +35,7 @@ pdf-typed-name = Responded as { $name }
 pdf-allocation = Share: { $amount }
 pdf-decline-reason = Reason: { $reason }
 
-pdf-attachments-heading = Attachments
+pdf-attachments-heading = Photos and PDFs
 pdf-attachments-note = The files are kept apart from this PDF. Each one is identified by its SHA-256 fingerprint.
 
 pdf-payments-heading = Payments
@@ -43,12 +43,12 @@ pdf-payments-note = Payments are what people reported, not proof of payment. Con
 pdf-payment-direction = From { $payer } to { $payee }
 pdf-payment-reported = Reported on { $time }
 pdf-payment-claimed = Says paid
-pdf-payment-received = Marked paid
+pdf-payment-received = Received
 pdf-payment-not-received = Not received
 pdf-payment-voided = Voided
 pdf-balance-outstanding = { $amount } to go
 pdf-balance-settled = Nothing left to pay
-pdf-balance-paid = { $paid } of { $total } marked paid, under version { $version }
+pdf-balance-paid = { $paid } of { $total } received, under version { $version }
 pdf-balance-overpaid = Overpaid by { $amount }
 
 pdf-history-heading = Version history

@@ -35,7 +35,7 @@ pdf-typed-name = Respondió como { $name }
 pdf-allocation = Su parte: { $amount }
 pdf-decline-reason = Motivo: { $reason }
 
-pdf-attachments-heading = Adjuntos
+pdf-attachments-heading = Fotos y PDF
 pdf-attachments-note = Los archivos se guardan aparte de este PDF. Cada uno se identifica por su huella SHA-256.
 
 pdf-payments-heading = Pagos
@@ -43,12 +43,12 @@ pdf-payments-note = Los pagos son lo que cada persona informó, no un comprobant
 pdf-payment-direction = De { $payer } a { $payee }
 pdf-payment-reported = Informado el { $time }
 pdf-payment-claimed = Dice que pagó
-pdf-payment-received = Marcado como pagado
+pdf-payment-received = Recibido
 pdf-payment-not-received = No recibido
 pdf-payment-voided = Anulado
-pdf-balance-outstanding = Por pagar: { $amount }
+pdf-balance-outstanding = Falta: { $amount }
 pdf-balance-settled = No queda nada por pagar
-pdf-balance-paid = Marcado como pagado: { $paid } de { $total }, según la versión { $version }
+pdf-balance-paid = Recibido: { $paid } de { $total }, según la versión { $version }
 pdf-balance-overpaid = Pagado de más: { $amount }
 
 pdf-history-heading = Historial de versiones

@@ -87,7 +87,7 @@ describe("the record", () => {
 
     const time = dateFormat.formatDateTime(receipt.respondedAt);
     expect(await screen.findByText(`Confirmed ${time}`)).toBeOnTheScreen();
-    expect(screen.getByText("Answered as Dieguito")).toBeOnTheScreen();
+    expect(screen.getByText("Responded as Dieguito")).toBeOnTheScreen();
     expect(screen.getByText(responder.email)).toBeOnTheScreen();
   });
 
@@ -235,7 +235,7 @@ describe("a revision", () => {
     await reviseAgreement(server, author, agreement, { body: "New terms." });
     const app = await openDetail(participants[0]!, agreement);
 
-    await app.user.press(await screen.findByRole("button", { name: "Review and answer" }));
+    await app.user.press(await screen.findByRole("button", { name: "Review and respond" }));
     await app.user.press(await screen.findByRole("button", { name: "Confirm as Diego Ramos" }));
 
     expect(await screen.findByRole("heading", { name: "It's on record" })).toBeOnTheScreen();

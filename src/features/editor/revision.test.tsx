@@ -111,7 +111,7 @@ test("the contact of someone who responded cannot be edited", async () => {
 
   await pressControl("Edit Diego Ramos");
 
-  expect(screen.getByText(/already answered, so their email stays/)).toBeOnTheScreen();
+  expect(screen.getByText(/already responded, so their email stays/)).toBeOnTheScreen();
   expect(screen.queryByLabelText(/^Email or phone/)).toBeNull();
 });
 

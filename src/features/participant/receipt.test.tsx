@@ -228,6 +228,8 @@ describe("a visitor who responded elsewhere", () => {
     await enterCode(app, await enterEmail(app));
     await pressButton(app, "Open my record");
 
-    expect(await screen.findByText(/^This email hasn't answered this agreement/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/^This email hasn't responded to this agreement/),
+    ).toBeOnTheScreen();
   });
 });

@@ -130,7 +130,7 @@ describe("with a code", () => {
     const { app } = await openNewLink({
       participants: [{ name: "Diego Ramos", contact: createUniqueEmail() }],
     });
-    expect(screen.getByText(/^Use your email that looks like/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Use your email /)).toBeOnTheScreen();
 
     await enterEmail(app);
 
@@ -240,7 +240,7 @@ describe("in a group", () => {
 
     await pressButton(app, "Confirm as Jo Walker");
 
-    expect(await screen.findByText(/^Someone already answered under this name/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Someone already responded under this name/)).toBeOnTheScreen();
     expect(await screen.findByRole("radio", { name: /Sam Kim/, checked: false })).toBeOnTheScreen();
   });
 });

@@ -18,7 +18,7 @@ export const activity = {
     paid: "You marked %{payment} as received",
     payment_not_received: "You marked %{payment} as not received",
     payment_voided: "You voided a payment of %{payment}",
-    slot_reset: "You cleared the answer given for %{participant}",
+    slot_reset: "You reset the response given for %{participant}",
     link_replaced: "You replaced the link",
   },
   byOther: {
@@ -32,7 +32,7 @@ export const activity = {
     paid: "%{actor} marked %{payment} as received",
     payment_not_received: "%{actor} marked %{payment} as not received",
     payment_voided: "%{actor} voided a payment of %{payment}",
-    slot_reset: "%{actor} cleared the answer given for %{participant}",
+    slot_reset: "%{actor} reset the response given for %{participant}",
     link_replaced: "%{actor} replaced the link",
   },
   paymentFrom: "%{amount} from %{participant}",

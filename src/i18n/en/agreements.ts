@@ -3,8 +3,8 @@ export const agreements = {
   draftFromPhoto: "Draft from photo",
   scopes: { label: "Lists", mine: "Mine", shared: "Shared with me", drafts: "Drafts" },
   awaitingCount: {
-    one: "Shared with me, %{count} awaits your answer",
-    other: "Shared with me, %{count} await your answer",
+    one: "Shared with me, %{count} awaits your response",
+    other: "Shared with me, %{count} await your response",
   },
   overview: {
     waitingOnOthers: "Waiting on others",
@@ -18,7 +18,7 @@ export const agreements = {
     confirmations: "%{confirmed} of %{total} confirmed",
     delete: "Delete %{title}",
     notSynced: "Not synced yet",
-    awaitsViewer: "Waiting for your answer",
+    awaitsViewer: "Waiting for your response",
     claimed: "Says paid, not reviewed yet",
     paid: "Paid",
     overdue: "Overdue since %{date}",
@@ -32,10 +32,14 @@ export const agreements = {
     },
     shared: {
       title: "Nothing shared with you yet",
-      message: "Agreements that you answer with %{email} will show up here.",
+      message: "Agreements that you respond to with %{email} will show up here.",
     },
-    drafts: { title: "No drafts", message: "What you start and don't share yet waits here." },
+    drafts: {
+      title: "No drafts",
+      message: "What you start writing stays here until you share it.",
+    },
     create: "New",
+    showDrafts: { one: "See your draft", other: "See your drafts" },
   },
   search: {
     title: "Search",

@@ -5,7 +5,7 @@ export const detail = {
   terms: "What was agreed",
   paymentTerms: { title: "Payment details", allocation: "%{payer} pays %{payee}" },
   shareAgain: "Share link again",
-  respond: "Review and answer",
+  respond: "Review and respond",
   share: {
     invitation: "I wrote down what we agreed: “%{title}”. Can you read it and confirm?",
     revision: "I updated “%{title}”. Can you check what changed and confirm?",
@@ -39,7 +39,7 @@ export const detail = {
     confirmed: "Confirmed %{time}",
     declined: "Declined %{time}",
     paid: "Paid",
-    typedName: "Answered as %{name}",
+    typedName: "Responded as %{name}",
     deleted: "Account deleted",
     remind: "Remind",
     remindPerson: "Remind %{name}",
@@ -49,17 +49,17 @@ export const detail = {
   },
   contact: {
     label: "Email or phone",
-    hint: "With an email here, only that address can answer as %{name}.",
+    hint: "With an email here, only that address can respond as %{name}.",
     saved: "Contact saved",
   },
   reset: {
-    explanation: "%{email} answered as %{name}. If that's the wrong person, free up the name.",
+    explanation: "%{email} responded as %{name}. If that's the wrong person, reset the name.",
     action: "Reset this name",
     title: "Reset %{name}?",
     message:
-      "The answer from %{email} stops counting and they lose access to the record. The timeline keeps both steps.",
+      "The response from %{email} stops counting and they lose access to the record. The timeline keeps both steps.",
     confirm: "Reset",
-    done: "%{name} can answer again",
+    done: "%{name} can respond again",
   },
   record: {
     title: "Record",
@@ -110,13 +110,13 @@ export const detail = {
   replaceLink: {
     title: "Replace the link?",
     message:
-      "The current link stops working. People who already answered keep their record, and the others need the new link.",
+      "The current link stops working. People who already responded keep their record, and the others need the new link.",
     done: "Link replaced. Share the new one.",
   },
   cancel: {
     title: "Cancel this agreement?",
     message:
-      "This can't be undone. Everyone keeps the record, marked as cancelled, and it takes no more answers or payments.",
+      "This can't be undone. Everyone keeps the record, marked as cancelled, and it takes no more responses or payments.",
     keep: "Keep it",
     done: "Agreement cancelled",
   },

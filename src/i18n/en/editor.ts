@@ -50,7 +50,7 @@ export const editor = {
     contact: "Email or phone (optional)",
     contactHint:
       "With an email, only that address can confirm as this person. We don't message them: you send the link.",
-    bound: "This person already answered, so their email stays the same.",
+    bound: "This person already responded, so their email stays the same.",
     recent: "Recent",
     limit: "An agreement can have up to %{count} people.",
   },
@@ -73,7 +73,7 @@ export const editor = {
     equal: "Equally",
     custom: "Custom",
     includeMe: "Include me in the split",
-    ownPart: "Your own part is %{amount}",
+    ownPart: "Your own share is %{amount}",
     personLabel: "Share for %{name}",
     hint: "Type a share to change it. The rest is split equally.",
     incomplete: "Add the amount and the people to see each share.",
@@ -127,6 +127,7 @@ export const editor = {
     confirm: "Share",
     keepEditing: "Keep editing",
     resetsConfirmations: "Everyone will need to confirm again. Earlier versions stay on record.",
+    outdatedTerms: "You changed the amount or due date, but the text still says %{value}.",
     replacesLink:
       "Removing %{names} replaces the link, so you'll need to send the new one to everyone else.",
     replacesNewer:

@@ -37,20 +37,20 @@ export const errors = {
     payee_required: "The person being paid needs to respond first.",
 
     content_hash_mismatch:
-      "The terms changed since you opened them. Read them again before you answer.",
+      "The terms changed since you opened them. Read them again before you respond.",
     already_confirmed: "You already confirmed this version.",
     already_declined: "You already declined this version. You can still confirm it.",
     author_cannot_respond:
       "You wrote this agreement, so you've already confirmed it. Send the link to the others.",
     slot_taken:
-      "Someone already answered under this name. Pick another, or ask the author to reset it.",
+      "Someone already responded under this name. Pick another, or ask the author to reset it.",
     slot_email_mismatch:
       "This name is reserved for another email. Use that one, or ask the author to correct it.",
     email_holds_other_slot:
       "This email belongs to another name on this agreement. Pick that name, or use another email.",
     slot_reset_unavailable: "This can't be reset anymore. Use Revise to change who takes part.",
     not_a_participant:
-      "This email hasn't answered this agreement. Confirm it first, or try another email.",
+      "This email hasn't responded to this agreement. Confirm it first, or try another email.",
 
     payment_unavailable: "Payments can't be recorded on this agreement right now.",
     payment_conflict: "This payment has changed. Review it and try again.",

@@ -14,7 +14,7 @@ export const participant = {
   email: {
     label: "Your email",
     hint: "We send a 6-digit code. Then you confirm or decline.",
-    reservedHint: "Use your email that looks like %{emailHint}. We send it a 6-digit code.",
+    reservedHint: "Use your email %{emailHint}. We send it a 6-digit code.",
     signedIn: "You're signed in as %{email}, so you don't need a code.",
     useAccount: "Use my account instead",
   },
@@ -23,30 +23,33 @@ export const participant = {
     title: "Decline or ask for a change",
     reason: "Reason (optional)",
     placeholder: "What would you change?",
-    hint: "%{name} and anyone else who answers can read it. You can still confirm later.",
+    hint: "%{name} and anyone else who responds can read it. You can still confirm later.",
     submit: "Decline as %{name}",
   },
   receipt: {
     confirmed: { title: "It's on record", message: "You confirmed on %{date} at %{time}." },
-    declined: { title: "Your answer is on record", message: "You declined on %{date} at %{time}." },
+    declined: {
+      title: "Your response is on record",
+      message: "You declined on %{date} at %{time}.",
+    },
     copySent: "A copy is on its way to your email.",
     reconsider: "Changed your mind? Confirm it",
   },
   recovery: {
     responded: {
       title: "Already responded?",
-      message: "Enter the email you answered with, and we'll bring your record to this phone.",
+      message: "Enter the email you responded with, and we'll bring your record to this phone.",
     },
     paid: {
       title: "I've paid",
       message:
-        "First, enter the email you answered with, so we know whose payment it is. If you haven't answered yet, do that first.",
+        "First, enter the email you responded with, so we know whose payment it is. If you haven't responded yet, do that first.",
     },
     submit: "Open my record",
   },
   deadLink: {
     title: "This link no longer works",
     message:
-      "Ask the person who sent it for a new one. If you already answered, your record is in your email.",
+      "Ask the person who sent it for a new one. If you already responded, your record is in your email.",
   },
 };

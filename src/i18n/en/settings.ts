@@ -37,11 +37,11 @@ export const settings = {
     },
     stored: {
       title: "What is stored",
-      text: "Your email, name, language, time zone and payment methods. Your agreements, with their files, answers and payments, and the contacts you type. There are no ads and no tracking.",
+      text: "Your email, name, language, time zone and payment methods. Your agreements, with their files, responses and payments, and the contacts you type. There are no ads and no tracking.",
     },
     visibility: {
       title: "Who sees it",
-      text: "Only you see your drafts and the contacts you type. Anyone with a link sees its terms, payment methods, files, names and who confirmed. People who answered also see each other's verified emails.",
+      text: "Only you see your drafts and the contacts you type. Anyone with a link sees its terms, payment methods, files, names and who confirmed. People who responded also see each other's verified emails.",
     },
     drafting: {
       title: "Draft from photo",

@@ -4,7 +4,7 @@ export const templates = {
   unnamedPerson: "the other person",
   anyAmount: "the agreed amount",
   due: "by %{date}",
-  ownPart: "My own part",
+  ownPart: "My own share",
   list: "%{others} and %{last}",
   listBeforeI: "%{others} and %{last}",
   loan: {

@@ -33,7 +33,7 @@ export const agreements: typeof english = {
       message: "Escribe lo que acordaron y envía un enlace.",
     },
     shared: {
-      title: "Aún no te comparten nada",
+      title: "Aún no hay acuerdos compartidos",
       message: "Aquí verás los acuerdos que respondas con %{email}.",
     },
     drafts: {
@@ -41,6 +41,7 @@ export const agreements: typeof english = {
       message: "Lo que empieces y aún no compartas te espera aquí.",
     },
     create: "Nuevo",
+    showDrafts: { one: "Ver tu borrador", other: "Ver tus borradores" },
   },
   search: {
     title: "Buscar",

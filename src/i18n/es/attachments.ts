@@ -39,7 +39,7 @@ export const attachments: typeof english = {
     position: "%{position} de %{total}",
     pdfFailed: {
       title: "No se puede mostrar este PDF aquí",
-      message: "Puede que necesite contraseña. Prueba abrirlo en otra app.",
+      message: "Puede que necesite contraseña. Intenta abrirlo en otra app.",
     },
   },
 };

@@ -18,7 +18,7 @@ export const auth: typeof english = {
   code: {
     title: "Revisa tu correo",
     message: "Enviamos un código a %{email}.",
-    hint: "Sirve durante 10 minutos. ¿No lo ves? Busca en spam.",
+    hint: "Sirve por 10 minutos. ¿No lo ves? Busca en spam.",
     incomplete: "Escribe los 6 dígitos.",
     resend: "Enviar un código nuevo",
     resendIn: "Puedes pedir otro código en %{seconds} s",

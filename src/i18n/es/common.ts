@@ -19,7 +19,7 @@ export const common: typeof english = {
   showMore: "Ver más",
   you: "Tú",
   legalFooter: "Un registro de lo acordado, no asesoría legal.",
-  offlineBanner: "Sin conexión. Ves lo guardado en este teléfono.",
+  offlineBanner: "No tienes conexión. Esto es lo guardado en tu teléfono.",
   verificationCode: "Código de 6 dígitos",
   tabs: { agreements: "Acuerdos", activity: "Actividad", settings: "Ajustes" },
   status: {

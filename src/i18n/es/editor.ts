@@ -5,14 +5,14 @@ export const editor: typeof english = {
   saveDraft: "Guardar",
   finalize: "Finalizar y compartir",
   aiDraft: "Borrador de IA: revísalo antes de compartir",
-  offline: "Estás sin conexión. Lo que escribas se guarda en este teléfono.",
+  offline: "No tienes conexión. Lo que escribas se guarda en este teléfono.",
   saved: "Borrador guardado",
   savedOffline: "Se guardó en este teléfono. Se sincronizará cuando tengas conexión.",
   nothingToSave: "Todavía no hay nada que guardar.",
   saveFailed: "No se pudo guardar el borrador. Libera espacio o conéctate e inténtalo de nuevo.",
   storageFailed:
     "Este teléfono no pudo guardar tus últimos cambios. Libera espacio antes de cerrar la app.",
-  shareFailed: "Tu acuerdo está listo. Vuelve a compartir el enlace para enviarlo.",
+  shareFailed: "Tu acuerdo está listo. Toca “Volver a compartir” para enviarlo.",
   conflictStoppedFinalize:
     "Este borrador cambió en otro lugar, así que no se compartió nada. Tus cambios quedaron en un borrador aparte: revísalo e inténtalo de nuevo.",
   notFound: {
@@ -25,7 +25,7 @@ export const editor: typeof english = {
   },
   title: { label: "Título", placeholder: "¿De qué se trata?", required: "Agrega un título." },
   body: {
-    label: "Lo que acordaron",
+    label: "Lo acordado",
     placeholder: "Quién hace qué y para cuándo, con tus propias palabras.",
     required: "Escribe lo que acordaron.",
     writtenBy: {
@@ -127,6 +127,7 @@ export const editor: typeof english = {
     keepEditing: "Seguir editando",
     resetsConfirmations:
       "Todos tendrán que confirmar de nuevo. Las versiones anteriores quedan en el registro.",
+    outdatedTerms: "Cambiaste el monto o la fecha límite, pero el texto aún dice %{value}.",
     replacesLink:
       "Al quitar a %{names} se reemplaza el enlace, así que tendrás que enviar el nuevo a los demás.",
     replacesNewer:

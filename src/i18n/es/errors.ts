@@ -27,7 +27,7 @@ export const errors: typeof english = {
     display_name_required: "Primero agrega tu nombre en Ajustes.",
     draft_conflict: "Este borrador cambió en otro dispositivo. Revísalo e inténtalo de nuevo.",
     draft_limit_reached: "Llegaste al límite de borradores. Elimina algunos para guardar más.",
-    agreement_finalized: "Este acuerdo ya está finalizado. Crea una nueva versión para cambiarlo.",
+    agreement_finalized: "Este acuerdo ya está finalizado. Usa Modificar para cambiarlo.",
     agreement_not_finalized: "Todavía es un borrador. Finalízalo primero.",
     agreement_cancelled: "Este acuerdo se canceló y ya no puede cambiar.",
     author_deleted: "Quien creó el acuerdo eliminó su cuenta, así que ya no puede cambiar.",
@@ -43,13 +43,13 @@ export const errors: typeof english = {
     author_cannot_respond:
       "Tú creaste este acuerdo, así que ya lo confirmaste. Envía el enlace a los demás.",
     slot_taken:
-      "Alguien ya respondió con este nombre. Elige otro o pide a quien creó el acuerdo que lo restablezca.",
+      "Alguien ya respondió con este nombre. Elige otro o pide a quien creó el acuerdo que lo libere.",
     slot_email_mismatch:
       "Este nombre está reservado para otro correo. Usa ese o pide a quien creó el acuerdo que lo corrija.",
     email_holds_other_slot:
       "Este correo corresponde a otro nombre del acuerdo. Elige ese nombre o usa otro correo.",
     slot_reset_unavailable:
-      "Ya no se puede restablecer. Crea una nueva versión para cambiar quién participa.",
+      "Este nombre ya no se puede liberar. Usa Modificar para cambiar quién participa.",
     not_a_participant:
       "Este correo no ha respondido a este acuerdo. Confírmalo primero o prueba con otro correo.",
 

@@ -3,7 +3,7 @@ import type { participant as english } from "../en/participant";
 export const participant: typeof english = {
   otherLanguage: "English",
   invitation: "%{name} te pide confirmar",
-  writtenBy: "Escrito por %{name}",
+  writtenBy: "Un acuerdo de %{name}",
   allConfirmed: "Todos confirmaron este acuerdo.",
   amount: { total: "Total", participants: "Le pagas a %{name}", author: "%{name} te paga" },
   due: "Vence",
@@ -11,14 +11,14 @@ export const participant: typeof english = {
   confirmAs: "Confirmar como %{name}",
   acknowledgeRevision: "Ya leí los cambios",
   snapshotMismatch:
-    "Este texto no coincide con su huella, así que no se confirmó nada. Abre el enlace de nuevo y, si vuelve a pasar, avísale a quien lo escribió.",
+    "Este texto no coincide con su huella, así que no se confirmó nada. Abre el enlace de nuevo y, si vuelve a pasar, avísale a quien creó el acuerdo.",
   slots: { title: "¿Quién eres?", required: "Primero elige tu nombre." },
   email: {
     label: "Tu correo",
     hint: "Te enviamos un código de 6 dígitos. Luego confirmas o rechazas.",
-    reservedHint: "Usa tu correo parecido a %{emailHint}. Ahí te enviamos un código de 6 dígitos.",
+    reservedHint: "Usa tu correo %{emailHint}. Ahí te enviamos un código de 6 dígitos.",
     signedIn: "Iniciaste sesión como %{email}, así que no necesitas código.",
-    useAccount: "Mejor usar mi cuenta",
+    useAccount: "Usar mi cuenta",
   },
   code: { sent: "Lo enviamos a %{email}. Sirve por 10 minutos." },
   decline: {
@@ -29,12 +29,12 @@ export const participant: typeof english = {
     submit: "Rechazar como %{name}",
   },
   receipt: {
-    confirmed: { title: "Quedó registrado", message: "Confirmaste el %{date}, %{time}." },
+    confirmed: { title: "Ya consta", message: "Confirmaste el %{date}, %{time}." },
     declined: {
-      title: "Tu respuesta quedó registrada",
+      title: "Tu respuesta ya consta",
       message: "Lo rechazaste el %{date}, %{time}.",
     },
-    copySent: "Una copia va en camino a tu correo.",
+    copySent: "Te estamos enviando una copia por correo.",
     reconsider: "¿Cambiaste de idea? Confírmalo",
   },
   recovery: {

@@ -35,7 +35,7 @@ export const settings: typeof english = {
     version: "Versión %{version}",
     purpose: {
       title: "Qué es Consta",
-      text: "Un registro sencillo de quién acordó qué, y cuándo. No es asesoría legal y nunca mueve dinero.",
+      text: "Un registro claro de quién acordó qué, y cuándo. No es asesoría legal y nunca mueve dinero.",
     },
     stored: {
       title: "Qué se guarda",

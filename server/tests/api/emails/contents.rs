@@ -31,7 +31,7 @@ async fn copy_holds_the_terms_parties_times_hash_receipt_link_and_pdf() {
             AUTHOR_EMAIL,
             "Finalized Jan 10, 2027 at 12:00 PM UTC",
             "Confirmed Jan 10, 2027 at 12:02 PM UTC",
-            "No answer yet",
+            "No response yet",
             agreement.view["contentHash"].as_str().unwrap(),
             receipt["receiptUrl"].as_str().unwrap(),
             "A record of agreement, not legal advice.",
@@ -215,7 +215,7 @@ async fn each_step_of_a_payment_reaches_the_other_side() {
 
     for (status, heading, outstanding) in [
         ("not_received", "Maya Chen hasn’t received it", "$50.00"),
-        ("received", "Maya Chen marked it as paid", "$30.00"),
+        ("received", "Maya Chen marked it as received", "$30.00"),
         ("voided", "Maya Chen voided a payment", "$50.00"),
     ] {
         agreement

@@ -9,7 +9,7 @@ async fn browser_that_responded_opens_the_receipt_from_the_link() {
 
     let link = receipt.browser.open(get_share_url(&agreement)).await;
 
-    assert_eq!(link.follow("Open your receipt").await.url, receipt.url);
+    assert_eq!(link.follow("Open your record").await.url, receipt.url);
 }
 
 #[actix_web::test]
@@ -31,7 +31,7 @@ async fn another_browser_reaches_the_receipt_through_the_email_and_remembers_it(
         .browser
         .open(get_share_url(&agreement))
         .await
-        .expect_text("Open your receipt");
+        .expect_text("Open your record");
 }
 
 #[actix_web::test]

@@ -231,7 +231,7 @@ async fn receipt_cookie_of_another_agreement_is_ignored() {
         .await;
 
     link.expect_text("Send me a code")
-        .expect_no_text("Open your receipt");
+        .expect_no_text("Open your record");
 }
 
 #[actix_web::test]

@@ -26,7 +26,7 @@ test.each<[Partial<Schemas["Event"]>, string]>([
   [{ type: "paid" }, "Maya marked $50.00 USD from Diego as received"],
   [{ type: "paid", actor: "Diego" }, "Diego marked $50.00 USD as received"],
   [{ type: "paid_claim" }, "Maya says they paid $50.00 USD"],
-  [{ type: "slot_reset" }, "Maya cleared the answer given for Diego"],
+  [{ type: "slot_reset" }, "Maya reset the response given for Diego"],
 ])("%j reads %p", (overrides, expected) => {
   expect(describeEvent(createTranslation("en", []), { ...EVENT, ...overrides })).toBe(expected);
 });

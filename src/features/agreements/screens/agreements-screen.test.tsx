@@ -237,10 +237,10 @@ describe("Shared with me", () => {
     const app = await renderApp({ session: participants[0]! });
 
     await app.user.press(
-      await screen.findByRole("tab", { name: "Shared with me, 1 awaits your answer" }),
+      await screen.findByRole("tab", { name: "Shared with me, 1 awaits your response" }),
     );
 
-    expect(await findRow("Car repair loan")).toHaveTextContent(/Waiting for your answer/);
+    expect(await findRow("Car repair loan")).toHaveTextContent(/Waiting for your response/);
   });
 
   test("names the email that fills it while it is empty", async () => {
@@ -249,7 +249,7 @@ describe("Shared with me", () => {
 
     await app.user.press(await screen.findByRole("tab", { name: "Shared with me" }));
 
-    expect(await screen.findByText(/^Agreements that you answer with/)).toHaveTextContent(
+    expect(await screen.findByText(/^Agreements that you respond to with/)).toHaveTextContent(
       session.user.email,
       { exact: false },
     );

@@ -53,7 +53,7 @@ test("a shared bill lists every part, the author's included", () => {
     isAuthorInSplit: true,
   });
 
-  expect(body).toMatch(/\n\nAna: \$33\.34 USD\nJo: \$33\.33 USD\nMy own part: \$33\.33 USD$/);
+  expect(body).toMatch(/\n\nAna: \$33\.34 USD\nJo: \$33\.33 USD\nMy own share: \$33\.33 USD$/);
 });
 
 test("Spanish joins names with e before the sound i", () => {
