@@ -18,12 +18,16 @@ const VARIANTS: Record<ButtonVariant, { color: ColorName; fill?: ColorName }> = 
   text: { color: "primary" },
 };
 
+/** A native header has a fixed height. */
+const HEADER_MAX_FONT_SCALE = 1.3;
+
 type ButtonProps = Omit<PressableScaleProps, "children"> & {
   label: string;
   variant?: ButtonVariant;
   size?: "regular" | "small";
   icon?: IconName;
   trailingIcon?: IconName;
+  isInHeader?: boolean;
   /** Shows a spinner and ignores presses. */
   isLoading?: boolean;
 };
@@ -34,6 +38,7 @@ export function Button({
   size = "regular",
   icon,
   trailingIcon,
+  isInHeader = false,
   isLoading = false,
   disabled,
   style,
@@ -58,6 +63,7 @@ export function Button({
         variant={isSmall ? "control" : "rowTitle"}
         color={color}
         align="center"
+        maxFontSizeMultiplier={isInHeader ? HEADER_MAX_FONT_SCALE : undefined}
         style={styles.label}
       >
         {label}

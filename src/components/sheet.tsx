@@ -4,8 +4,8 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from "@gorhom/bottom-sheet";
-import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
-import { Keyboard, View } from "react-native";
+import { useEffect, useRef, type ComponentRef, type ReactElement, type ReactNode } from "react";
+import { AccessibilityInfo, Keyboard, View, type Text as NativeText } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 
@@ -48,6 +48,7 @@ function OpenSheet({
   const { theme } = useUnistyles();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  const titleRef = useRef<ComponentRef<typeof NativeText>>(null);
   const hasOpened = useRef(false);
   useAndroidBack(onClose);
 
@@ -59,13 +60,15 @@ function OpenSheet({
   function handleChange(index: number): void {
     if (index < 0 || hasOpened.current) return;
     hasOpened.current = true;
+    // A screen reader would keep its focus on the control behind the sheet.
+    if (titleRef.current) AccessibilityInfo.sendAccessibilityEvent?.(titleRef.current, "focus");
     // With reduced motion, the sheet reaches its position only in the next frame.
     requestAnimationFrame(() => onOpened?.());
   }
 
   const header = (
     <View style={styles.header}>
-      <Text role="heading" variant="subheading" style={styles.title}>
+      <Text ref={titleRef} role="heading" variant="subheading" style={styles.title}>
         {title}
       </Text>
       <IconButton icon="x" label={t("common.close")} onPress={() => onClose()} />
@@ -98,13 +101,19 @@ function OpenSheet({
       accessibilityLabel={title}
     >
       {layout === "list" ? (
-        <View aria-modal role="dialog" aria-label={title} style={styles.list}>
+        <View
+          aria-modal
+          role="dialog"
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={styles.list}
+        >
           {header}
           {children}
         </View>
       ) : (
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View aria-modal role="dialog" aria-label={title}>
+          <View aria-modal role="dialog" aria-label={title} onAccessibilityEscape={onClose}>
             {header}
             <SheetContent>{children}</SheetContent>
           </View>

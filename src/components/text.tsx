@@ -1,11 +1,11 @@
-import type { ReactElement } from "react";
-import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import type { ComponentPropsWithRef, ReactElement } from "react";
+import { Text as NativeText } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import type { ColorName } from "@/styles/colors";
 import type { TextVariant } from "@/styles/typography";
 
-export type TextProps = NativeTextProps & {
+export type TextProps = ComponentPropsWithRef<typeof NativeText> & {
   variant?: TextVariant;
   color?: ColorName;
   align?: "center" | "right";

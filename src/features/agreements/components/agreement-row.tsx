@@ -133,8 +133,8 @@ function DeleteDraftButton({
 /** Many currencies share "$", so any but the device's own also shows its code. */
 function formatRowAmount({ amountMinor, currency }: ListItem, locale: string): string | undefined {
   if (!amountMinor || !currency) return undefined;
-  const format = currency === getDefaultCurrencyCode() ? formatMoney : formatMoneyWithCode;
-  return format(amountMinor, currency, locale);
+  const formatValue = currency === getDefaultCurrencyCode() ? formatMoney : formatMoneyWithCode;
+  return formatValue(amountMinor, currency, locale);
 }
 
 function getAvatarIcon(item: ListItem): "users" | "file-text" | undefined {

@@ -11,7 +11,9 @@ import type { Scope } from "../lib/list-item";
 
 const ICONS = { mine: "file-text", shared: "inbox", drafts: "edit-3" } as const;
 
-export function EmptyList({ scope }: { scope: Scope }): ReactElement {
+type EmptyListProps = { scope: Scope; draftCount: number; onShowDrafts(): void };
+
+export function EmptyList({ scope, draftCount, onShowDrafts }: EmptyListProps): ReactElement {
   const { t } = useTranslation();
   const { email } = useCurrentUser();
 
@@ -35,6 +37,14 @@ export function EmptyList({ scope }: { scope: Scope }): ReactElement {
             style={styles.action}
           />
         </View>
+      )}
+      {/* A first draft would otherwise seem lost after it is saved. */}
+      {scope === "mine" && draftCount > 0 && (
+        <Button
+          variant="text"
+          label={t("agreements.empty.showDrafts", { count: draftCount })}
+          onPress={() => onShowDrafts()}
+        />
       )}
     </EmptyState>
   );

@@ -36,7 +36,7 @@ export function SearchResults({ searchQuery }: { searchQuery: string }): ReactEl
   const rows = lists.flatMap(listResultRows);
   const error = lists.find(({ query }) => query.error && !query.isFetchNextPageError)?.query.error;
 
-  function retry(): void {
+  function retrySearch(): void {
     for (const { query } of lists) void query.refetch();
   }
 
@@ -51,7 +51,7 @@ export function SearchResults({ searchQuery }: { searchQuery: string }): ReactEl
   }
 
   function renderPlaceholder(): ReactElement {
-    if (error) return <ErrorState error={error} onRetry={retry} />;
+    if (error) return <ErrorState error={error} onRetry={retrySearch} />;
     if (lists.some(({ query }) => query.isPending || query.isPlaceholderData)) {
       return <SkeletonRows count={3} />;
     }
@@ -72,7 +72,7 @@ export function SearchResults({ searchQuery }: { searchQuery: string }): ReactEl
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}
       ItemSeparatorComponent={ResultSeparator}
-      ListHeaderComponent={<ErrorBanner error={rows.length > 0 && error} onRetry={retry} />}
+      ListHeaderComponent={<ErrorBanner error={rows.length > 0 && error} onRetry={retrySearch} />}
       ListEmptyComponent={renderPlaceholder()}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

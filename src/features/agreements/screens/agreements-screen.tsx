@@ -34,7 +34,7 @@ export function AgreementsScreen(): ReactElement {
   const overview = useOverview();
   const { query, items } = lists[scope];
   const hasAgreements = lists.mine.items.length > 0 || lists.shared.items.length > 0;
-  const showsOverview = hasAgreements || lists.mine.query.isLoading;
+  const hasOverview = hasAgreements || lists.mine.query.isLoading;
   const awaitingCount = overview.data?.awaitingResponseCount ?? 0;
 
   const segments = SCOPES.map((value) => ({
@@ -47,7 +47,7 @@ export function AgreementsScreen(): ReactElement {
       }),
   }));
 
-  function refresh(): Promise<unknown> {
+  function refreshList(): Promise<unknown> {
     return Promise.all([overview.refetch(), ...SCOPES.map((key) => lists[key].query.refetch())]);
   }
 
@@ -76,13 +76,19 @@ export function AgreementsScreen(): ReactElement {
         renderItem={({ item }) => <AgreementRow item={item} now={now} />}
         keyExtractor={({ id }) => id}
         ItemSeparatorComponent={AgreementRowDivider}
-        onRefresh={refresh}
+        onRefresh={refreshList}
         bottomPadding={FAB_CLEARANCE}
-        emptyState={<EmptyList scope={scope} />}
+        emptyState={
+          <EmptyList
+            scope={scope}
+            draftCount={lists.drafts.items.length}
+            onShowDrafts={() => setScope("drafts")}
+          />
+        }
         header={
           <>
-            {showsOverview && overview.data && <OverviewCard overview={overview.data} now={now} />}
-            {showsOverview && overview.isLoading && (
+            {hasOverview && overview.data && <OverviewCard overview={overview.data} now={now} />}
+            {hasOverview && overview.isLoading && (
               <Skeleton>
                 <SkeletonBlock height={116} radius={16} />
               </Skeleton>

@@ -17,7 +17,8 @@ export function SummaryCard({
   dueDate,
   finalizedAt,
   children,
-  ...chipProps
+  status,
+  participants,
 }: SummaryCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatCalendarDate, formatDate } = useDateFormat();
@@ -25,11 +26,11 @@ export function SummaryCard({
     <Card>
       <SplitRow>
         <Text variant="bodySmall" color="textMuted">
-          {dueDate
+          {dueDate && status !== "cancelled"
             ? t("detail.due", { date: formatCalendarDate(dueDate, { withWeekday: true }) })
             : t("detail.finalized", { time: formatDate(finalizedAt) })}
         </Text>
-        <AgreementStatusChip {...chipProps} />
+        <AgreementStatusChip status={status} participants={participants} />
       </SplitRow>
       {children}
     </Card>

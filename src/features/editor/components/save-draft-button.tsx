@@ -33,6 +33,7 @@ export function SaveDraftButton({ session, disabled }: SaveDraftButtonProps): Re
   return (
     <Button
       variant="text"
+      isInHeader
       size="small"
       label={t("editor.saveDraft")}
       disabled={disabled}

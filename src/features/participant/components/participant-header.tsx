@@ -11,6 +11,7 @@ export function ParticipantHeader(): ReactElement {
   const languageSwitch = (
     <Button
       variant="text"
+      isInHeader
       size="small"
       label={t("participant.otherLanguage")}
       onPress={() => setPreferences({ language: language === "en" ? "es" : "en" })}

@@ -16,7 +16,7 @@ export function VisitorActions({ agreement }: { agreement: FinalizedAgreement })
     <>
       <PayButtons agreement={agreement}>
         <Button
-          variant="secondary"
+          variant="text"
           label={t("participant.recovery.paid.title")}
           onPress={() => setRecoveryReason("paid")}
         />

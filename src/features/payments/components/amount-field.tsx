@@ -20,7 +20,7 @@ export function AmountField({ label, input, hint, isLabelInline }: AmountFieldPr
       label={label}
       value={input.text}
       onChangeText={input.setText}
-      onBlur={input.normalize}
+      onBlur={input.normalizeText}
       error={input.error}
       hint={hint}
       isLabelHidden={isLabelInline}

@@ -22,10 +22,10 @@ export function MoneyText({
   codeColor = "textMuted",
 }: MoneyTextProps): ReactElement {
   const { locale } = useTranslation();
-  const format = getCurrency(currency).symbol ? formatMoney : formatAmount;
+  const formatValue = getCurrency(currency).symbol ? formatMoney : formatAmount;
   return (
     <Text variant={variant} color={color}>
-      {format(amountMinor, currency, locale)}{" "}
+      {formatValue(amountMinor, currency, locale)}{" "}
       <Text variant="badge" color={codeColor}>
         {currency}
       </Text>

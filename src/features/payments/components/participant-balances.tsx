@@ -42,15 +42,15 @@ type BalanceRowProps = {
 function BalanceRow({ name, participant, currency }: BalanceRowProps): ReactElement {
   const { t, locale } = useTranslation();
   const { allocationMinor, paidMinor, outstandingMinor, overpaidMinor } = participant;
-  const format = (amountMinor: number): string => formatMoney(amountMinor, currency, locale);
+  const formatBalance = (amountMinor: number): string => formatMoney(amountMinor, currency, locale);
 
   function describeState(): { text: string; color: "text" | "textMuted" | "success" | "pending" } {
     if (outstandingMinor > 0) {
-      const amount = format(outstandingMinor);
+      const amount = formatBalance(outstandingMinor);
       return { text: t("payments.balance.outstanding", { amount }), color: "text" };
     }
     if (overpaidMinor > 0) {
-      const amount = format(overpaidMinor);
+      const amount = formatBalance(overpaidMinor);
       return { text: t("payments.balance.overpaid", { amount }), color: "pending" };
     }
     return allocationMinor > 0
@@ -74,8 +74,8 @@ function BalanceRow({ name, participant, currency }: BalanceRowProps): ReactElem
           <ProgressBar label={name} fraction={paidMinor / allocationMinor} />
           <Text variant="caption" color="textMuted">
             {t("payments.balance.paidOfShare", {
-              paid: format(paidMinor),
-              share: format(allocationMinor),
+              paid: formatBalance(paidMinor),
+              share: formatBalance(allocationMinor),
             })}
           </Text>
         </>

@@ -1,4 +1,6 @@
-import { Fragment, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
 
 import type { Schemas } from "@/api";
 import { Button, ErrorBanner, Section, Text } from "@/components";
@@ -46,12 +48,14 @@ function PaySection({
   const start = useStartPayment(agreement);
   const { amountMinor } = input;
   // Responding and sharing are the primary actions of the other viewers.
-  const isPayingPrimary =
-    agreement.viewerRole === "participant" && !agreement.actions.includes("respond");
-  const openVariant = isPayingPrimary ? "primary" : "soft";
+  const isCompact = agreement.viewerRole !== "participant" || agreement.actions.includes("respond");
+  const startedOption = start.variables?.option;
+  const notes = paymentOptions.flatMap((option) => getNote(option) ?? []);
 
   function getLabel(): string {
-    if (!balance || !payingMinor) return t("payments.pay.waysToPay");
+    if (!balance || !payingMinor) {
+      return t(paymentOptions.length > 0 ? "payments.pay.waysToPay" : "payments.title");
+    }
     const amount = formatMoney(payingMinor, currency, locale);
     return balance.dueDate
       ? t("payments.pay.amountDueBy", { amount, date: formatCalendarDate(balance.dueDate) })
@@ -73,7 +77,7 @@ function PaySection({
       input.showError();
       return;
     }
-    input.normalize();
+    input.normalizeText();
     start.mutate({ option, amountMinor });
   }
 
@@ -82,32 +86,28 @@ function PaySection({
       {paymentOptions.length > 0 && (
         <AmountField label={t("payments.pay.payingNow")} input={input} isLabelInline />
       )}
-      {paymentOptions.map((option) => {
-        const { action, provider } = option;
-        const isStarted = start.variables?.option.provider === provider;
-        const note = getNote(option);
-        return (
-          <Fragment key={provider}>
-            <Button
-              variant={action === "open" ? openVariant : "secondary"}
-              label={t(`payments.pay.${action}`, { provider: PROVIDER_NAMES[provider] })}
-              icon={action === "copy" ? "copy" : undefined}
-              trailingIcon={action === "open" ? "arrow-up-right" : undefined}
-              isLoading={isStarted && start.isPending}
+      {paymentOptions.length > 0 && (
+        <View style={isCompact ? styles.compactButtons : styles.buttons}>
+          {paymentOptions.map((option) => (
+            <ProviderButton
+              key={option.provider}
+              option={option}
+              isCompact={isCompact}
+              isLoading={start.isPending && startedOption?.provider === option.provider}
               onPress={() => startPayment(option)}
             />
-            {note ? (
-              <Text variant="caption" color="textMuted" align="center">
-                {note}
-              </Text>
-            ) : null}
-            {isStarted && <ErrorBanner error={start.error} />}
-            {isStarted && start.data === "copied" && (
-              <CopiedHandleBanner option={option} amountMinor={amountMinor} currency={currency} />
-            )}
-          </Fragment>
-        );
-      })}
+          ))}
+        </View>
+      )}
+      <ErrorBanner error={start.error} />
+      {startedOption && start.data === "copied" && (
+        <CopiedHandleBanner option={startedOption} amountMinor={amountMinor} currency={currency} />
+      )}
+      {notes.map((note) => (
+        <Text key={note} variant="caption" color="textMuted" align="center">
+          {note}
+        </Text>
+      ))}
       {balance && agreement.actions.includes("report_payment") && (
         <ReportPaymentButton agreement={agreement} balance={balance} defaultMinor={amountMinor} />
       )}
@@ -115,3 +115,35 @@ function PaySection({
     </Section>
   );
 }
+
+type ProviderButtonProps = {
+  option: PaymentOption;
+  isCompact: boolean;
+  isLoading: boolean;
+  onPress(): void;
+};
+
+function ProviderButton({ option, isCompact, ...props }: ProviderButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const provider = PROVIDER_NAMES[option.provider];
+  const label = t(`payments.pay.${option.action}`, { provider });
+  const isCopy = option.action === "copy";
+
+  return (
+    <Button
+      {...props}
+      variant={isCompact || isCopy ? "secondary" : "primary"}
+      label={isCompact ? provider : label}
+      aria-label={label}
+      icon={isCopy ? "copy" : undefined}
+      trailingIcon={isCopy ? undefined : "arrow-up-right"}
+      style={isCompact && styles.compactButton}
+    />
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  buttons: { gap: theme.space.sm },
+  compactButtons: { flexDirection: "row", flexWrap: "wrap", gap: theme.space.sm },
+  compactButton: { flexGrow: 1, minWidth: "45%", minHeight: theme.size.touchTarget },
+}));

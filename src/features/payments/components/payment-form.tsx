@@ -52,7 +52,7 @@ export function PaymentForm({
     return t(isExcess ? "payments.form.excess" : "payments.form.remainder", { amount });
   }
 
-  function submit(): void {
+  function submitPayment(): void {
     if (amountMinor === undefined) {
       playHaptic("error");
       input.showError();
@@ -77,7 +77,7 @@ export function PaymentForm({
         )}
       </View>
       <ErrorBanner error={mutation.error} />
-      <Button label={submitLabel} isLoading={mutation.isPending} onPress={submit} />
+      <Button label={submitLabel} isLoading={mutation.isPending} onPress={submitPayment} />
       <Text variant="footnote" color="textMuted" align="center">
         {t("payments.disclaimer")}
       </Text>

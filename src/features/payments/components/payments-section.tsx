@@ -13,15 +13,15 @@ import { PaymentHistory } from "./payment-history";
 export function PaymentsSection({ agreement }: { agreement: Schemas["Agreement"] }): ReactElement {
   const { t } = useTranslation();
   const { balance, actions, paid, status } = agreement;
-  const showsBalances = (balance?.participants.length ?? 0) > 1 && status !== "cancelled";
+  const hasGroupBalances = (balance?.participants.length ?? 0) > 1 && status !== "cancelled";
   const canRecord = actions.includes("record_payment") && !paid;
 
   return (
     <>
       <PayButtons agreement={agreement} />
-      {balance && (showsBalances || canRecord) && (
+      {balance && (hasGroupBalances || canRecord) && (
         <Section label={t("payments.title")}>
-          {showsBalances && <ParticipantBalances agreement={agreement} balance={balance} />}
+          {hasGroupBalances && <ParticipantBalances agreement={agreement} balance={balance} />}
           {canRecord && <PayeeActions agreement={agreement} balance={balance} />}
         </Section>
       )}

@@ -12,7 +12,7 @@ export type AmountInput = {
   setText(text: string): void;
   setAmount(amountMinor: number): void;
   /** Shows back what was read from `text`. */
-  normalize(): void;
+  normalizeText(): void;
   /** Shows the error of an invalid `text` until it is edited. */
   showError(): void;
 };
@@ -37,7 +37,7 @@ export function useAmountInput(
     setText(formatAmount(amountMinor, currency, locale));
   }
 
-  function normalize(): void {
+  function normalizeText(): void {
     if (editedText === undefined) return;
     if (result.ok) setAmount(result.amountMinor);
     else if (result.error !== "empty") setIsErrorShown(true);
@@ -51,7 +51,7 @@ export function useAmountInput(
       isErrorShown && !result.ok ? t(`errors.amount.${result.error}`, { currency }) : undefined,
     setText,
     setAmount,
-    normalize,
+    normalizeText,
     showError: () => setIsErrorShown(true),
   };
 }
