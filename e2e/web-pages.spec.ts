@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 
 import type { Schemas, Session } from "@/api";
 import { type ContentOverrides, createAgreement, getAgreement } from "@test/agreements";
-import { createUniqueEmail, type ServerClient } from "@test/server-client";
+import type { ServerClient } from "@test/server-client";
 
 import { expect, test } from "./support/fixtures";
 import { createLoanWithFiles, openLink } from "./support/page-states";
@@ -35,7 +35,7 @@ for (const javaScriptEnabled of [true, false]) {
       server,
     }) => {
       const { author, agreement } = await openNewAgreement(page, server);
-      const email = createUniqueEmail();
+      const email = server.createEmail("Diego Ramos");
 
       await page.getByLabel("Your name").fill("Diego Ramos");
       await page.getByLabel("Your email").fill(email);
@@ -122,7 +122,7 @@ for (const javaScriptEnabled of [true, false]) {
 
 test("a group member confirms with the keyboard alone", async ({ page, server }) => {
   await openNewAgreement(page, server, { participants: ["Ana", "Jo"] });
-  const email = createUniqueEmail();
+  const email = server.createEmail("Diego Ramos");
   const { keyboard } = page;
 
   await page.getByRole("radio", { name: "Ana" }).focus();

@@ -9,11 +9,18 @@ const BINARY_PATH = path.join(__dirname, "../server/target/debug/consta-dev-serv
 
 export type DevServer = { url: string; stop(): Promise<void> };
 
-/** Starts the dev server on a free loopback port, with a throwaway data directory. */
-export async function startDevServer({ seed = false } = {}): Promise<DevServer> {
-  const dataDirectory = await mkdtemp(path.join(tmpdir(), "consta-test-"));
+type DevServerOptions = {
+  seed?: boolean;
+  /** Outlives the server. The default is a temporary directory, which `stop` deletes. */
+  dataDirectory?: string;
+};
+
+/** Starts the dev server on a free loopback port. */
+export async function startDevServer(options: DevServerOptions = {}): Promise<DevServer> {
+  const dataDirectory =
+    options.dataDirectory ?? (await mkdtemp(path.join(tmpdir(), "consta-test-")));
   const args = ["--host", "127.0.0.1", "--port", "0", "--data-directory", dataDirectory];
-  const child = spawn(BINARY_PATH, seed ? [...args, "--seed"] : args);
+  const child = spawn(BINARY_PATH, options.seed ? [...args, "--seed"] : args);
 
   const url = await new Promise<string>((resolve, reject) => {
     let lastErrorLine = "";
@@ -32,7 +39,7 @@ export async function startDevServer({ seed = false } = {}): Promise<DevServer> 
 
   async function stop(): Promise<void> {
     if (child.kill("SIGKILL")) await once(child, "exit");
-    await rm(dataDirectory, { recursive: true, force: true });
+    if (!options.dataDirectory) await rm(dataDirectory, { recursive: true, force: true });
   }
 
   return { url, stop };

@@ -10,6 +10,8 @@ export type ServerClient = {
   url: string;
   /** Rejects with the response's status and body unless the status is 2xx. */
   request<Body = unknown>(method: string, path: string, options?: RequestOptions): Promise<Body>;
+  /** Returns an address that no user of this server has. */
+  createEmail(name: string): string;
   /** Signs a new user in without a code. Pass `displayName: null` for one who has no name yet. */
   createSession(user?: { email?: string; displayName?: string | null }): Promise<Session>;
   /** Newest first. */
@@ -26,7 +28,10 @@ export function createUniqueEmail(): string {
 }
 
 /** Arranges and inspects server state from outside the app, for Jest and Playwright alike. */
-export function createServerClient(url: string): ServerClient {
+export function createServerClient(
+  url: string,
+  createEmail: ServerClient["createEmail"] = createUniqueEmail,
+): ServerClient {
   async function request<Body>(
     method: string,
     path: string,
@@ -53,8 +58,9 @@ export function createServerClient(url: string): ServerClient {
     url,
     request,
     listMail,
+    createEmail,
 
-    createSession: ({ email = createUniqueEmail(), displayName = "Maya Chen" } = {}) =>
+    createSession: ({ displayName = "Maya Chen", email = createEmail(displayName ?? "") } = {}) =>
       request("POST", "/dev/sessions", { body: { email, displayName: displayName ?? undefined } }),
 
     async readVerificationCode(email) {

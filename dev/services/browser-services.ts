@@ -1,4 +1,4 @@
-import type { ExternalLinks, SecureStorage, Services } from "@/services";
+import type { ExternalLinks, PhotoPicker, SecureStorage, Services } from "@/services";
 import { createDialogs } from "@/services/create-dialogs";
 import { pdfPicker } from "@/services/pdf-picker";
 import { photoPicker } from "@/services/photo-picker";
@@ -36,10 +36,21 @@ const externalLinks: ExternalLinks = {
   },
 };
 
-/** Stand-ins for what a browser lacks. Both pickers work there, so they are the real ones. */
+// Expo's web picker always reports access as granted, so the site's camera permission stands in.
+const browserPhotoPicker: PhotoPicker = {
+  ...photoPicker,
+  async pickPhotos(source, selectionLimit) {
+    const isDenied =
+      source === "camera" &&
+      (await navigator.permissions.query({ name: "camera" })).state === "denied";
+    return isDenied ? { status: "denied" } : photoPicker.pickPhotos(source, selectionLimit);
+  },
+};
+
+/** Stand-ins for what a browser lacks. */
 export const browserServices: Services = {
   secureStorage,
-  photoPicker,
+  photoPicker: browserPhotoPicker,
   pdfPicker,
   files: browserFileStorage,
   textRecognizer: browserTextRecognizer,

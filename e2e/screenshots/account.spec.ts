@@ -1,9 +1,7 @@
-import { createUniqueEmail } from "@test/server-client";
-
 import { expect, test } from "../support/fixtures";
 
 test("sign-in", async ({ page, server, openApp, t, capture }) => {
-  const email = createUniqueEmail();
+  const email = server.createEmail("Maya Chen");
   const sendButton = page.getByRole("button", { name: t("auth.welcome.sendCode") });
   const codeField = page.getByLabel(t("common.verificationCode"));
 

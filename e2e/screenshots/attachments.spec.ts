@@ -3,6 +3,7 @@ import { createAgreementWithFiles } from "@test/attachments";
 
 import { expect, test } from "../support/fixtures";
 import { chooseFiles, createChatScreenshot, createPdf, createPhoto } from "../support/sample-files";
+import { waitForSheet } from "../support/sheets";
 
 const LONG_FILE_NAME = "Presupuesto del taller para el embrague, segunda revisión.pdf";
 
@@ -67,4 +68,23 @@ test("attachment viewers", async ({ browser, page, server, openApp, t, capture }
   // Chromium draws a PDF in a plugin, which gives the page no signal when it is done.
   await page.waitForTimeout(3000);
   await capture("attachments-8-pdf");
+});
+
+test("camera access denied", async ({ context, page, server, openApp, t, capture }) => {
+  // Chromium denies every permission that this list leaves out.
+  await context.grantPermissions([]);
+  const getButton = (name: string) => page.getByRole("button", { name });
+  const session = await server.createSession();
+
+  await openApp(`/editor?id=${(await saveDraft(server, session)).id}`, session);
+  await getButton(t("attachments.title")).click();
+  await waitForSheet(page);
+  await getButton(t("attachments.sources.camera")).click();
+  await expect(getButton(t("common.openSettings"))).toBeInViewport();
+  await capture("attachments-9-denied");
+
+  await openApp("/photo-draft");
+  await getButton(t("photoDraft.takePhoto")).click();
+  await expect(getButton(t("common.openSettings"))).toBeInViewport();
+  await capture("photo-draft-7-denied");
 });

@@ -12,20 +12,10 @@ import {
 } from "@test/agreements";
 
 import { expect, test } from "../support/fixtures";
+import { waitForNoSheet, waitForSheet } from "../support/sheets";
 
 const getButton = (page: Page, name: string): Locator => page.getByRole("button", { name }).last();
 const getField = (page: Page, name: string): Locator => page.getByRole("textbox", { name });
-
-async function waitForSheet(page: Page): Promise<void> {
-  // Playwright's own stability check scrolls, which would displace a sheet that is still moving.
-  const sheet = await page.getByRole("dialog").elementHandle();
-  await expect(page.getByRole("dialog")).toBeInViewport({ ratio: 0.3 });
-  await sheet?.waitForElementState("stable");
-}
-
-async function waitForNoSheet(page: Page): Promise<void> {
-  await expect(page.getByRole("dialog")).toHaveCount(0);
-}
 
 test("editor with a loan", async ({ page, server, openApp, t, capture }) => {
   const session = await server.createSession();

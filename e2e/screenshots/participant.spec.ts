@@ -1,5 +1,4 @@
 import { createAgreement, createConfirmedAgreement, reviseAgreement } from "@test/agreements";
-import { createUniqueEmail } from "@test/server-client";
 
 import { captureTall } from "../support/capture-tall";
 import { expect, test } from "../support/fixtures";
@@ -8,7 +7,7 @@ import { LOAN, LONGEST_CONTENT, SHARED_BILL } from "../support/sample-content";
 test("from link to receipt with a code", async ({ page, server, openApp, t, capture }) => {
   const author = await server.createSession();
   const agreement = await createAgreement(server, author, LOAN);
-  const email = createUniqueEmail();
+  const email = server.createEmail("Diego Ramos");
   const confirmButton = page.getByRole("button", {
     name: t("participant.confirmAs", { name: "Diego Ramos" }),
   });

@@ -1,17 +1,19 @@
 import path from "node:path";
 
-import { test as base } from "@playwright/test";
+import { test as base, type Page } from "@playwright/test";
 
 import type { Session } from "@/api";
 import { createTranslation, type Translate } from "@/i18n/translation";
 import { startDevServer } from "@test/dev-server";
 import { createServerClient, type ServerClient } from "@test/server-client";
 
+import { type AppSteps, createAppSteps } from "./app-steps";
+import { createEmailSequence } from "./email-sequence";
 import { startPreviewServer } from "./preview-server";
 
 export { expect } from "@playwright/test";
 
-export const SCREENSHOT_DIRECTORY = path.join(__dirname, "../../screenshots");
+const SCREENSHOT_DIRECTORY = path.join(__dirname, "../../screenshots");
 
 type WorkerFixtures = {
   /** A seeded dev server, shared by the worker's tests. */
@@ -24,6 +26,12 @@ type TestFixtures = {
   openApp(route?: string, session?: Session): Promise<void>;
   /** Translates into the project's language, so that one spec serves both. */
   t: Translate;
+  /** Drives the app in `page`. */
+  app: AppSteps;
+  /** Opens `url` as another person: in a browser context with its own cookies. */
+  openBrowser(url: string): Promise<Page>;
+  /** Opens a share link in another person's app, signed in with `session`. */
+  openLinkInApp(link: string, session: Session): Promise<Page>;
   /** Saves `screenshots/<name>.<project>.png`. */
   capture(name: string, options?: { fullPage?: boolean }): Promise<void>;
 };
@@ -33,7 +41,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
     async ({}, provide) => {
       const devServer = await startDevServer({ seed: true });
-      await provide(createServerClient(devServer.url));
+      await provide(createServerClient(devServer.url, createEmailSequence()));
       await devServer.stop();
     },
     { scope: "worker" },
@@ -49,21 +57,34 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   ],
 
   async openApp({ page, previewUrl }, provide) {
-    await provide(async (route = "/", session) => {
-      if (session) {
-        // Any file of the origin gives access to its storage without starting the app.
-        await page.goto(`${previewUrl}/metadata.json`);
-        await page.evaluate(({ sessionToken, user }) => {
-          localStorage.setItem("secure:session-token", sessionToken);
-          localStorage.setItem("session-user", JSON.stringify(user));
-        }, session);
-      }
-      await page.goto(previewUrl + route);
-    });
+    await provide((route = "/", session) => openPreview(page, previewUrl + route, session));
   },
 
   async t({ locale }, provide) {
     await provide(createTranslation(locale?.startsWith("es") ? "es" : "en", []).t);
+  },
+
+  async app({ page, t }, provide) {
+    await provide(createAppSteps(page, t));
+  },
+
+  async openBrowser({ browser }, provide) {
+    const pages: Page[] = [];
+    await provide(async (url) => {
+      const page = await browser.newPage();
+      pages.push(page);
+      await page.goto(url);
+      return page;
+    });
+    await Promise.all(pages.map((page) => page.close()));
+  },
+
+  async openLinkInApp({ openBrowser, previewUrl }, provide) {
+    await provide(async (link, session) => {
+      const page = await openBrowser("about:blank");
+      await openPreview(page, previewUrl + new URL(link).pathname, session);
+      return page;
+    });
   },
 
   async capture({ page }, provide, testInfo) {
@@ -77,3 +98,15 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     });
   },
 });
+
+async function openPreview(page: Page, url: string, session?: Session): Promise<void> {
+  if (session) {
+    // Any file of the origin gives access to its storage without starting the app.
+    await page.goto(new URL("/metadata.json", url).href);
+    await page.evaluate(({ sessionToken, user }) => {
+      localStorage.setItem("secure:session-token", sessionToken);
+      localStorage.setItem("session-user", JSON.stringify(user));
+    }, session);
+  }
+  await page.goto(url);
+}

@@ -18,9 +18,10 @@ import {
   reviseAgreement,
   saveDraft,
 } from "@test/agreements";
-import { createUniqueEmail, type ServerClient } from "@test/server-client";
+import type { ServerClient } from "@test/server-client";
 
 import { getWrongCode, requestCode, submitCode, submitEmail, submitForm } from "./participant";
+import { LOAN, SHARED_BILL } from "./sample-content";
 
 type Agreement = Schemas["Agreement"];
 
@@ -31,19 +32,9 @@ type TourContext = {
   inspect(name: string): Promise<void>;
 };
 
-const LOAN = {
-  body: "I lend Diego the money for the new clutch. He pays it back by February 1, no interest.",
-  amountMinor: 75_000,
-  dueDate: "2027-02-01",
-  handles: { venmo: "maya-chen", zelle: "maya@example.com" },
-} satisfies ContentOverrides;
-
 const CABIN = {
-  ...LOAN,
-  title: "Cabin weekend",
-  body: "I booked the cabin for January 15–17. Each of you pays me back $160.",
-  amountMinor: 48_000,
-  participants: ["Ana Núñez", { name: "Jo Walker", contact: "jo.walker@example.com" }, "Sam Kim"],
+  ...SHARED_BILL,
+  participants: ["Ana Núñez", { name: "Jo Walker", contact: "jo@example.com" }, "Sam Kim"],
 } satisfies ContentOverrides;
 
 const LONGEST = {
@@ -122,12 +113,12 @@ export const PAGE_TOURS = {
   async group({ page, server, inspect }) {
     const author = await server.createSession();
     const agreement = await createAgreement(server, author, CABIN);
-    const ana = await server.createSession();
+    const ana = await server.createSession({ displayName: "Ana Núñez" });
     const { receiptUrl } = await respondToAgreement(server, ana, agreement);
     await openLink(page, agreement);
     await inspect("link-group");
     await page.getByRole("radio", { name: "Jo Walker" }).check();
-    await submitEmail(page, createUniqueEmail());
+    await submitEmail(page, server.createEmail("Diego Ramos"));
     await inspect("link-email-mismatch");
 
     await addPayment(server, author, agreement, { amountMinor: 16_000, participantIndex: 2 });
@@ -150,7 +141,11 @@ export const PAGE_TOURS = {
     const author = await server.createSession();
     const body = "Diego lent me the money for the new clutch.";
     const agreement = await createAgreement(server, author, { ...LOAN, body, payer: "author" });
-    const receipt = await respondToAgreement(server, await server.createSession(), agreement);
+    const receipt = await respondToAgreement(
+      server,
+      await server.createSession({ displayName: "Diego Ramos" }),
+      agreement,
+    );
     await addPayment(server, author, agreement, { amountMinor: 25_000 });
     await page.goto(receipt.receiptUrl);
     await inspect("receipt-payee");
@@ -178,7 +173,11 @@ export const PAGE_TOURS = {
       await createAgreement(server, author, LOAN),
       await createAgreement(server, author, CABIN),
     ];
-    const receipt = await respondToAgreement(server, await server.createSession(), cancelled);
+    const receipt = await respondToAgreement(
+      server,
+      await server.createSession({ displayName: "Diego Ramos" }),
+      cancelled,
+    );
     await cancelAgreement(server, author, cancelled);
     await openLink(page, cancelled);
     await inspect("link-cancelled");
@@ -202,7 +201,11 @@ export const PAGE_TOURS = {
 
   async verification({ page, server, inspect }) {
     const agreement = await createAgreement(server, await server.createSession());
-    const receipt = await respondToAgreement(server, await server.createSession(), agreement);
+    const receipt = await respondToAgreement(
+      server,
+      await server.createSession({ displayName: "Diego Ramos" }),
+      agreement,
+    );
     const pdfUrl = `${server.url}/receipts/${receipt.receiptToken}/record.pdf`;
     const pdf = await (await page.request.get(pdfUrl, { timeout: 0 })).body();
     await page.goto(`${server.url}/verify-record`);

@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { createUniqueEmail, type ServerClient } from "@test/server-client";
+import type { ServerClient } from "@test/server-client";
 
 // These steps select by field name, so that they work in both languages.
 
@@ -8,11 +8,20 @@ import { createUniqueEmail, type ServerClient } from "@test/server-client";
 export async function requestCode(
   page: Page,
   server: ServerClient,
-  email = createUniqueEmail(),
+  email = server.createEmail("Diego Ramos"),
 ): Promise<string> {
   await submitEmail(page, email);
   await page.locator("#verificationCode").waitFor();
   return server.readVerificationCode(email);
+}
+
+/** Goes from the open link page to the receipt. */
+export async function confirmWithCode(
+  page: Page,
+  server: ServerClient,
+  email?: string,
+): Promise<void> {
+  await submitCode(page, await requestCode(page, server, email));
 }
 
 export async function submitEmail(page: Page, email: string): Promise<void> {
