@@ -12,16 +12,22 @@ pub struct Generator<'a> {
     pub document: &'a Value,
     /// Valid values by field name, without which few requests would get past the first check.
     pub known_values: Value,
+    /// While false, a request holds the known values and no other optional field.
+    pub injects_faults: bool,
     pub random: &'a mut StdRng,
 }
 
 impl Generator<'_> {
+    pub fn draw_fault(&mut self, probability: f64) -> bool {
+        self.injects_faults && self.random.random_bool(probability)
+    }
+
     pub fn generate_field(&mut self, name: &str, schema: &Value) -> Value {
-        if self.random.random_bool(0.02) {
+        if self.draw_fault(0.03) {
             return self.choose(&[json!(null), json!([]), json!({}), json!(1.5), json!("text")]);
         }
         match self.known_values[name].as_array().cloned() {
-            Some(values) if self.random.random_bool(0.85) => self.choose(&values),
+            Some(values) if !self.draw_fault(0.15) => self.choose(&values),
             _ => self.generate_value(schema),
         }
     }
@@ -68,16 +74,26 @@ impl Generator<'_> {
             let is_required = schema["required"]
                 .as_array()
                 .is_some_and(|names| names.contains(&json!(name)));
-            if is_required || self.random.random_bool(0.6) {
+            let is_included = if is_required || self.known_values.get(name).is_some() {
+                !self.draw_fault(0.05)
+            } else {
+                self.draw_fault(0.6)
+            };
+            if is_included {
                 object.insert(name.clone(), self.generate_field(name, property));
             }
+        }
+        if self.draw_fault(0.1) {
+            object.insert("undocumentedField".to_owned(), self.generate_string(None));
         }
         object
     }
 
     fn generate_string(&mut self, format: Option<&str>) -> Value {
         match format {
-            Some("uuid") => json!(Uuid::from_u128(self.random.random())),
+            Some("uuid") if !self.draw_fault(0.2) => {
+                json!(Uuid::from_u128(self.random.random()))
+            }
             Some("date") => self.choose(
                 &[
                     "2027-02-01",
@@ -100,6 +116,8 @@ impl Generator<'_> {
                     "%_\"'<b>*",
                     "\u{202e}محمد 張偉",
                     "a@b.c",
+                    "e\u{301}\u{200b}\u{feff}\u{10ffff}",
+                    "9223372036854775807_00000000000000000000000000000000",
                     &long_text,
                 ];
                 self.choose(&texts.map(Value::from))

@@ -1,25 +1,47 @@
 //! Sends requests generated from the OpenAPI document. `GENERATED_REQUESTS_SEED` changes them.
 
 mod generator;
+mod validator;
 
 use std::env;
 
+use chrono::TimeDelta;
 use consta_server::openapi::build_document;
 use percent_encoding::{NON_ALPHANUMERIC, utf8_percent_encode};
+use rand::SeedableRng;
 use rand::rngs::StdRng;
-use rand::{RngExt, SeedableRng};
+use rand::seq::IndexedRandom;
+use reqwest::header::CONTENT_TYPE;
 use reqwest::multipart::{Form, Part};
 use reqwest::{Method, RequestBuilder};
 use serde_json::{Value, json};
 use uuid::Uuid;
 
 use crate::harness::{
-    Client, SAMPLE_PDF, TestAgreement, TestApp, TestResponse, build_loan_content, send_request,
+    Client, SAMPLE_PDF, TestAgreement, TestApp, build_loan_content, send_request,
 };
 use generator::Generator;
+use validator::ResponseValidator;
 
-const REQUEST_COUNT_WITH_BODY: usize = 40;
-const REQUEST_COUNT_WITHOUT_BODY: usize = 4;
+const REQUEST_COUNT_WITH_BODY: usize = 30;
+const REQUEST_COUNT_WITHOUT_BODY: usize = 6;
+const MAX_REQUEST_COUNT: usize = 300;
+const CONTENT_TYPES: [&str; 6] = [
+    "application/json",
+    "application/json; charset=utf-16",
+    "application/x-www-form-urlencoded",
+    "multipart/form-data",
+    "multipart/form-data; boundary=x",
+    "text/plain",
+];
+const MALFORMED_BODIES: [&[u8]; 6] = [
+    b"",
+    b"{",
+    b"[]",
+    b"\xff\0",
+    br#"{"title":"\ud800"}"#,
+    b"--x\r\n\r\n--x--",
+];
 
 #[actix_web::test]
 async fn every_answer_is_a_documented_success_or_refusal() {
@@ -35,42 +57,63 @@ async fn every_answer_is_a_documented_success_or_refusal() {
 
     for (path, path_item) in document["paths"].as_object().unwrap() {
         for (method, operation) in path_item.as_object().unwrap() {
+            // Restores the limit on code requests.
+            app.clock.advance(TimeDelta::minutes(10));
             let method: Method = method.to_uppercase().parse().unwrap();
-            let (clients, known_values) = create_scenario(&app).await;
+            let (clients, known_values) = create_scenario(&app, path).await;
             let generator = &mut Generator {
                 document,
                 known_values,
+                injects_faults: false,
                 random,
             };
-            let request_count = match operation.get("requestBody") {
-                Some(_) => REQUEST_COUNT_WITH_BODY,
-                None => REQUEST_COUNT_WITHOUT_BODY,
-            };
-            for client in clients.iter().cycle().take(request_count) {
-                let request = generate_request(generator, client, method.clone(), path, operation);
-                let description = format!("{method} {path}, seed {seed}: {request:?}");
-
-                let response = send_request(request).await;
-                println!("{method} {path} {}", response.status);
-
-                assert!(
-                    is_documented(operation, &response),
-                    "{} {} for {description}",
-                    response.status,
-                    response.text()
-                );
-            }
+            check_operation(generator, &clients, method, path, operation).await;
         }
     }
 }
 
-/// Returns the clients to take turns, and the values that are valid for them.
-async fn create_scenario(app: &TestApp) -> ([Client; 4], Value) {
-    let sign_in = async || {
-        app.sign_in(&format!("{}@example.com", Uuid::new_v4()), "Maya")
-            .await
+/// Goes on until a request has succeeded, which shows that the requests reach the handler.
+async fn check_operation(
+    generator: &mut Generator<'_>,
+    clients: &[Client],
+    method: Method,
+    path: &str,
+    operation: &Value,
+) {
+    let validator = ResponseValidator::new(generator.document, operation);
+    let min_request_count = match operation.get("requestBody") {
+        Some(_) => REQUEST_COUNT_WITH_BODY,
+        None => REQUEST_COUNT_WITHOUT_BODY,
     };
-    let (author, participant) = (sign_in().await, sign_in().await);
+    // Only a WebSocket handshake succeeds on `/live`.
+    let mut needs_success = path != "/live";
+    for (index, client) in clients.iter().cycle().take(MAX_REQUEST_COUNT).enumerate() {
+        generator.injects_faults = index % 3 != 0;
+        let request = generate_request(generator, client, method.clone(), path, operation);
+        let description = format!("request {index} of {method} {path}: {request:?}");
+
+        let response = send_request(request).await;
+
+        if let Err(error) = validator.check_response(&response) {
+            panic!(
+                "{error}: {} {} for {description}",
+                response.status,
+                response.text()
+            );
+        }
+        needs_success &= response.status >= 300;
+        if !needs_success && index + 1 >= min_request_count {
+            return;
+        }
+    }
+    panic!("no request succeeded for {method} {path}");
+}
+
+/// Returns the clients to take turns, and the values that are valid for them on `path`.
+async fn create_scenario(app: &TestApp, path: &str) -> ([Client; 5], Value) {
+    let [author_email, email] = [(); 2].map(|()| format!("{}@example.com", Uuid::new_v4()));
+    let author = app.sign_in(&author_email, "Maya").await;
+    let participant = app.sign_in(&email, "Ana").await;
     let draft = TestAgreement::create_draft(&author, build_loan_content(&["Ana"], 5000)).await;
     let mut agreement =
         TestAgreement::create_draft(&author, build_loan_content(&["Ana", "Jo"], 5000)).await;
@@ -82,6 +125,22 @@ async fn create_scenario(app: &TestApp) -> ([Client; 4], Value) {
         .await
         .expect_json();
     let view = agreement.pay(&participant, 0, 1000).await.expect_json();
+    let code_path = match path {
+        "/auth/verify" => Some("/auth/code".to_owned()),
+        "/links/{shareToken}/receipt" | "/links/{shareToken}/response" => {
+            Some(agreement.build_link_path("/code"))
+        }
+        _ => None,
+    };
+    let mut verification_code = String::new();
+    if let Some(code_path) = code_path {
+        let body = json!({ "email": email, "language": "en" });
+        app.anonymous
+            .post(&code_path, body)
+            .await
+            .expect_status(204);
+        verification_code = app.mailer.get_last_code(&email);
+    }
     let known_values = json!({
         "agreementIds": [agreement.id, agreement.id, draft.id],
         "shareToken": [view["shareToken"]],
@@ -94,13 +153,20 @@ async fn create_scenario(app: &TestApp) -> ([Client; 4], Value) {
         "contentHash": [view["contentHash"]],
         "lockVersion": [1], "baseVersion": [1], "version": [1],
         "amountMinor": [1, 5000, 100_000_000], "handles": [{}, { "venmo": "maya-chen" }],
-        "title": ["Loan"], "body": ["Terms"], "name": ["Ana"], "currency": ["USD", "USD", "JPY"],
-        "email": [format!("{}@example.com", Uuid::new_v4())],
-        "verificationCode": ["123456"],
+        "text": ["Me: I lend you 50"], "title": ["Loan"], "body": ["Terms"], "name": ["Ana"], "currency": ["USD", "USD", "JPY"],
+        "email": [email],
+        "verificationCode": [verification_code],
         "timeZone": ["Pacific/Kiritimati"],
     });
+    let receipt_holder = Client::from_receipt(&app.base_url, &receipt);
     (
-        [author.clone(), participant, author, app.anonymous.clone()],
+        [
+            author.clone(),
+            participant,
+            author,
+            receipt_holder,
+            app.anonymous.clone(),
+        ],
         known_values,
     )
 }
@@ -122,7 +188,7 @@ fn generate_request(
         if parameter["in"] == "path" {
             let segment = utf8_percent_encode(&text, NON_ALPHANUMERIC).to_string();
             path = path.replace(&format!("{{{name}}}"), &segment);
-        } else if parameter["required"] == true || generator.random.random_bool(0.5) {
+        } else if parameter["required"] == true || generator.draw_fault(0.6) {
             query.push((name, text));
         }
     }
@@ -130,6 +196,14 @@ fn generate_request(
 
     let request = client.build_request(method, &path).query(&query);
     let content = &operation["requestBody"]["content"];
+    if content.is_object() && generator.draw_fault(0.15) {
+        return request
+            .header(
+                CONTENT_TYPE,
+                *CONTENT_TYPES.choose(generator.random).unwrap(),
+            )
+            .body(*MALFORMED_BODIES.choose(generator.random).unwrap());
+    }
     if let Some(media_type) = content.get("application/json") {
         return request.json(&generator.generate_value(&media_type["schema"]));
     }
@@ -158,21 +232,4 @@ fn convert_to_text(value: Value) -> String {
     value
         .as_str()
         .map_or_else(|| value.to_string(), str::to_owned)
-}
-
-fn is_documented(operation: &Value, response: &TestResponse) -> bool {
-    let key = if (400..500).contains(&response.status) {
-        "4XX".to_owned()
-    } else {
-        response.status.to_string()
-    };
-    let Some(documented) = operation["responses"].get(key) else {
-        return false;
-    };
-    match documented["content"].as_object() {
-        Some(content) => {
-            content.contains_key("*/*") || content.contains_key(response.get_header("content-type"))
-        }
-        None => response.body.is_empty(),
-    }
 }
