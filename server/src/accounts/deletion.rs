@@ -39,7 +39,7 @@ pub async fn delete_account(state: &AppState, user_id: Uuid, email: String) -> R
             agreement_ids.extend(delete_unshared_uploads(transaction, user_id).await?);
             clear_slots(transaction, user_id, &email).await?;
             clear_drafts_of_others(transaction, &email).await?;
-            leave_agreements(transaction, user_id).await?;
+            delete_listings(transaction, user_id).await?;
             Ok(agreement_ids)
         })
         .await?;
@@ -153,7 +153,7 @@ async fn clear_drafts_of_others(transaction: &mut WriteTransaction, email: &str)
 }
 
 /// Deletes the user's listings. Those of the other parties change where the user was the author.
-async fn leave_agreements(transaction: &mut WriteTransaction, user_id: Uuid) -> Result<()> {
+async fn delete_listings(transaction: &mut WriteTransaction, user_id: Uuid) -> Result<()> {
     let listings = sqlx::query!(
         r#"DELETE FROM listings WHERE user_id = ? RETURNING agreement_id AS "agreement_id!: Uuid", scope AS "scope!""#,
         user_id,

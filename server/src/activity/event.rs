@@ -5,7 +5,7 @@ use uuid::Uuid;
 
 use crate::agreements::{Access, Money};
 use crate::database::WriteTransaction;
-use crate::error::{ErrorCode, Result};
+use crate::error::Result;
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq, Serialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
@@ -76,18 +76,13 @@ impl NewEvent {
     /// An event by the party that `access` belongs to, under the name that their newest version gives them.
     pub fn by_viewer(event_type: EventType, access: &Access) -> Result<Self> {
         let record = &access.record;
-        let terms = &access
-            .viewer
-            .readable_versions(record)
-            .next_back()
-            .ok_or(ErrorCode::NotFound)?
-            .terms;
+        let terms = &access.get_newest_version()?.terms;
         let (actor_id, actor_name) = match access.viewer.find_slot(record) {
             Some(slot) => (
                 slot.user_id,
                 terms
                     .find_participant(slot.participant_id)
-                    .map(|named| named.name.clone()),
+                    .map(|participant| participant.name.clone()),
             ),
             None => (Some(record.author_id), Some(terms.author_name.clone())),
         };

@@ -8,7 +8,7 @@ use uuid::Uuid;
 use super::event::{Event, EventType};
 use crate::agreements::{Credential, authorize};
 use crate::auth::AuthenticatedUser;
-use crate::error::{Error, ErrorCode, FieldErrorCode, Result};
+use crate::error::{Error, FieldErrorCode, Result};
 use crate::limits::PAGE_SIZE;
 use crate::state::AppState;
 
@@ -34,10 +34,7 @@ pub async fn list_agreement_events(
     query: Query<EventQuery>,
 ) -> Result<Json<EventPage>> {
     let access = authorize(&state, &credential).await?;
-    let user_id = access
-        .viewer
-        .find_user_id(&access.record)
-        .ok_or(ErrorCode::Forbidden)?;
+    let user_id = access.get_user_id()?;
     let agreement_id = access.record.id;
     Ok(Json(
         select_events(&state, user_id, Some(agreement_id), &query).await?,

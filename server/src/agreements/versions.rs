@@ -48,7 +48,8 @@ pub async fn finalize(
         )
         .execute(&mut transaction.connection)
         .await?;
-        Ok(Some(Effects::from_event(NewEvent::new(EventType::Finalized, record.author_id, &snapshot.author_name))))
+        let event = NewEvent::new(EventType::Finalized, record.author_id, &snapshot.author_name);
+        Ok(Some(Effects::from_event(event)))
     })
     .await
 }
@@ -161,13 +162,13 @@ fn build_revised_snapshot(
         return Err(ErrorCode::RevisionUnchanged.into());
     }
     require_compatible_payments(record, &snapshot)?;
-    require_unpaid_payee(record, &snapshot)?;
+    refuse_payee_removal(record, &snapshot)?;
     Ok(snapshot)
 }
 
 /// An author who still owes on confirmed terms could otherwise replace the payee with someone
 /// who confirms a lower amount.
-fn require_unpaid_payee(record: &Record, snapshot: &Snapshot) -> Result<()> {
+fn refuse_payee_removal(record: &Record, snapshot: &Snapshot) -> Result<()> {
     let balance = record
         .find_last_confirmed_version()
         .and_then(|version| Balance::calculate(record, version));

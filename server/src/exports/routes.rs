@@ -12,7 +12,7 @@ use super::signed_record::PUBLIC_KEY_CONTENT_TYPE;
 use crate::accounts::{User, load_user};
 use crate::agreements::{Access, Credential, authorize};
 use crate::auth::AuthenticatedUser;
-use crate::error::{ErrorCode, Result};
+use crate::error::Result;
 use crate::file_name::build_content_disposition;
 use crate::language::Language;
 use crate::openapi::Binary;
@@ -193,10 +193,7 @@ async fn authorize_reader(
     query: &LocaleQuery,
 ) -> Result<(Access, Locale)> {
     let access = authorize(state, credential).await?;
-    let user_id = access
-        .viewer
-        .find_user_id(&access.record)
-        .ok_or(ErrorCode::Forbidden)?;
+    let user_id = access.get_user_id()?;
     let locale = query.resolve(&load_user(&state.database.readers, user_id).await?);
     Ok((access, locale))
 }

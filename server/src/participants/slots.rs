@@ -11,6 +11,7 @@ use crate::agreements::{
     Action, Agreement, Credential, Effects, MutationRequest, Record, Slot, change_agreement,
     is_repeated_mutation, normalize_contact, validate_contact,
 };
+use crate::database::WriteTransaction;
 use crate::error::{Error, ErrorCode, Result};
 use crate::state::AppState;
 
@@ -90,18 +91,18 @@ pub async fn reset_slot(
             return Ok(None);
         }
         access.require_action(Action::ManageSlots)?;
-        let slot = record.find_current_slot(participant_id).ok_or(ErrorCode::NotFound)?;
+        let slot = record
+            .find_current_slot(participant_id)
+            .ok_or(ErrorCode::NotFound)?;
         if !access.can_reset_slot(slot) {
             return Err(ErrorCode::SlotResetUnavailable.into());
         }
 
-        sqlx::query!("UPDATE participants SET user_id = NULL, binding_number = binding_number + 1 WHERE key = ?", slot.key)
-            .execute(&mut transaction.connection)
-            .await?;
-        sqlx::query!("DELETE FROM listings WHERE agreement_id = ? AND user_id = ?", record.id, slot.user_id)
-            .execute(&mut transaction.connection)
-            .await?;
-        let participant = record.get_current_version()?.terms.find_participant(participant_id);
+        unbind_slot(transaction, record.id, slot).await?;
+        let participant = record
+            .get_current_version()?
+            .terms
+            .find_participant(participant_id);
         Ok(Some(Effects::from_event(NewEvent {
             participant_name: participant.map(|participant| participant.name.clone()),
             ..NewEvent::by_viewer(EventType::SlotReset, access)?
@@ -109,4 +110,25 @@ pub async fn reset_slot(
     })
     .await?;
     Ok(Json(access.build_view(&state)?))
+}
+
+async fn unbind_slot(
+    transaction: &mut WriteTransaction,
+    agreement_id: Uuid,
+    slot: &Slot,
+) -> Result<()> {
+    sqlx::query!(
+        "UPDATE participants SET user_id = NULL, binding_number = binding_number + 1 WHERE key = ?",
+        slot.key
+    )
+    .execute(&mut transaction.connection)
+    .await?;
+    sqlx::query!(
+        "DELETE FROM listings WHERE agreement_id = ? AND user_id = ?",
+        agreement_id,
+        slot.user_id
+    )
+    .execute(&mut transaction.connection)
+    .await?;
+    Ok(())
 }

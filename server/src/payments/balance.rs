@@ -4,7 +4,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::payment::PaymentStatus;
-use crate::agreements::{Payer, Record, Version};
+use crate::agreements::{Payer, Record, Version, Viewer};
 use crate::money::Currency;
 
 /// What has been paid under the last fully confirmed version or, before there is one, the current.
@@ -48,12 +48,12 @@ impl Balance {
         let mut participants: Vec<ParticipantBalance> = terms
             .participants
             .iter()
-            .map(|named| {
+            .map(|participant| {
                 ParticipantBalance::calculate(
                     record,
-                    named.id,
-                    &named.name,
-                    named.allocation_minor.unwrap_or(0),
+                    participant.id,
+                    &participant.name,
+                    participant.allocation_minor.unwrap_or(0),
                 )
             })
             .collect();
@@ -64,7 +64,7 @@ impl Balance {
         {
             if participants
                 .iter()
-                .all(|part| part.participant_id != payment.participant_id)
+                .all(|participant| participant.participant_id != payment.participant_id)
             {
                 participants.push(ParticipantBalance::calculate(
                     record,
@@ -75,7 +75,10 @@ impl Balance {
             }
         }
 
-        let outstanding_minor = participants.iter().map(|part| part.outstanding_minor).sum();
+        let outstanding_minor = participants
+            .iter()
+            .map(|participant| participant.outstanding_minor)
+            .sum();
         let received_payments = record
             .payments
             .iter()
@@ -85,10 +88,19 @@ impl Balance {
             currency,
             payer: terms.payer,
             due_date: terms.due_date,
-            total_minor: participants.iter().map(|part| part.allocation_minor).sum(),
-            paid_minor: participants.iter().map(|part| part.paid_minor).sum(),
+            total_minor: participants
+                .iter()
+                .map(|participant| participant.allocation_minor)
+                .sum(),
+            paid_minor: participants
+                .iter()
+                .map(|participant| participant.paid_minor)
+                .sum(),
             outstanding_minor,
-            overpaid_minor: participants.iter().map(|part| part.overpaid_minor).sum(),
+            overpaid_minor: participants
+                .iter()
+                .map(|participant| participant.overpaid_minor)
+                .sum(),
             paid_at: received_payments
                 .map(|payment| payment.updated_at)
                 .max()
@@ -97,10 +109,15 @@ impl Balance {
         })
     }
 
+    /// Returns `None` also where `viewer` may not read the version that sets the balance.
+    pub fn calculate_for_viewer(record: &Record, viewer: Viewer) -> Option<Self> {
+        Self::calculate(record, viewer.find_balance_version(record)?)
+    }
+
     pub fn find_participant(&self, participant_id: Uuid) -> Option<&ParticipantBalance> {
         self.participants
             .iter()
-            .find(|part| part.participant_id == participant_id)
+            .find(|participant| participant.participant_id == participant_id)
     }
 }
 

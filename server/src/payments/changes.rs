@@ -45,11 +45,7 @@ pub async fn add_payment(
         {
             return Err(ErrorCode::Forbidden.into());
         }
-        if let Some(stored) = record
-            .payments
-            .iter()
-            .find(|stored| stored.id == payment_id)
-        {
+        if let Some(stored) = record.find_payment(payment_id) {
             let is_retry = (stored.participant_id, stored.amount_minor, stored.currency)
                 == (
                     payment.participant_id,
@@ -68,7 +64,7 @@ pub async fn add_payment(
             _ => (Action::ReportPayment, PaymentStatus::Claimed),
         };
         access.require_action(action)?;
-        let mut ledger = Ledger::open(transaction, access)?;
+        let mut ledger = Ledger::new(transaction, access)?;
         if ledger.balance.currency != payment.currency {
             return Err(ErrorCode::PaymentConflict.into());
         }
@@ -88,11 +84,7 @@ pub async fn review_payment(
     status: PaymentStatus,
 ) -> Result<Access> {
     change_agreement(state, credential, async move |transaction, access| {
-        let payment = access
-            .record
-            .payments
-            .iter()
-            .find(|payment| payment.id == payment_id);
+        let payment = access.record.find_payment(payment_id);
         let payment = payment.ok_or(ErrorCode::NotFound)?;
         if !access
             .viewer
@@ -114,7 +106,7 @@ pub async fn review_payment(
         if !payment.list_next_statuses(access).contains(&status) {
             return Err(ErrorCode::PaymentConflict.into());
         }
-        let mut ledger = Ledger::open(transaction, access)?;
+        let mut ledger = Ledger::new(transaction, access)?;
         ledger.update(payment, status).await?;
         Ok(Some(ledger.effects))
     })
@@ -134,7 +126,7 @@ pub async fn mark_paid(
             return Ok(None);
         }
         access.require_action(Action::RecordPayment)?;
-        let mut ledger = Ledger::open(transaction, access)?;
+        let mut ledger = Ledger::new(transaction, access)?;
         let participants = match participant_id {
             Some(participant_id) => vec![ledger.get_participant(participant_id)?],
             None => ledger.balance.participants.clone(),
@@ -176,12 +168,9 @@ struct Ledger<'a> {
 }
 
 impl<'a> Ledger<'a> {
-    fn open(transaction: &'a mut WriteTransaction, access: &'a Access) -> Result<Self> {
+    fn new(transaction: &'a mut WriteTransaction, access: &'a Access) -> Result<Self> {
         let record = &access.record;
-        let balance = access
-            .viewer
-            .find_balance_version(record)
-            .and_then(|version| Balance::calculate(record, version));
+        let balance = Balance::calculate_for_viewer(record, access.viewer);
         Ok(Self {
             transaction,
             access,
@@ -225,7 +214,7 @@ impl<'a> Ledger<'a> {
         )
         .execute(&mut self.transaction.connection)
         .await?;
-        self.add_step(
+        self.add_effects(
             id,
             participant.participant_id,
             &participant.name,
@@ -251,7 +240,7 @@ impl<'a> Ledger<'a> {
             amount_minor: payment.amount_minor,
             currency: payment.currency,
         };
-        self.add_step(
+        self.add_effects(
             payment.id,
             payment.participant_id,
             &payment.participant_name,
@@ -260,7 +249,7 @@ impl<'a> Ledger<'a> {
         )
     }
 
-    fn add_step(
+    fn add_effects(
         &mut self,
         payment_id: Uuid,
         participant_id: Uuid,
@@ -281,14 +270,14 @@ impl<'a> Ledger<'a> {
         });
 
         let record = &self.access.record;
-        let other_side_id = match self.access.viewer {
+        let counterparty_id = match self.access.viewer {
             Viewer::Author => record
                 .find_slot_in_version(participant_id, self.balance.version)
                 .and_then(|slot| slot.party_id()),
             _ => Some(record.author_id),
         };
         self.effects.notify(
-            other_side_id,
+            counterparty_id,
             &Notification::PaymentUpdated { payment_id, status },
         );
         Ok(())

@@ -47,11 +47,13 @@ fn find_amount_owed<'a>(
         return None;
     }
     if let Some(balance) = balance {
-        let own_parts = balance
+        let own_balances = balance
             .participants
             .iter()
-            .filter(|part| viewer.is_payment_party(record, part.participant_id));
-        let owed_minor = own_parts.map(|part| part.outstanding_minor).sum();
+            .filter(|participant| viewer.is_payment_party(record, participant.participant_id));
+        let owed_minor = own_balances
+            .map(|participant| participant.outstanding_minor)
+            .sum();
         let terms = &record.find_version(balance.version)?.terms;
         return (viewer.find_payment_role(record)? == PaymentRole::Payer)
             .then_some((terms, Some(owed_minor)));

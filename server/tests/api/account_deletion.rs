@@ -1,9 +1,7 @@
-use serde_json::json;
+use serde_json::{Value, json};
+use sqlx::AssertSqlSafe;
 
 use crate::harness::*;
-
-use serde_json::Value;
-use sqlx::AssertSqlSafe;
 
 /// Returns each `table.column` in which some row contains `text`.
 async fn find_columns_containing(app: &TestApp, text: &str) -> Vec<String> {

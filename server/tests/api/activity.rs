@@ -1,8 +1,7 @@
+use reqwest::Method;
 use serde_json::json;
 
 use crate::harness::*;
-
-use reqwest::Method;
 
 #[actix_web::test]
 async fn reading_a_link_logs_no_event() {

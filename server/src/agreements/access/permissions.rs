@@ -202,6 +202,19 @@ impl Access {
             && self.require_action(Action::ReportPayment).is_ok()
     }
 
+    pub fn get_user_id(&self) -> Result<Uuid> {
+        Ok(self
+            .viewer
+            .find_user_id(&self.record)
+            .ok_or(ErrorCode::Forbidden)?)
+    }
+
+    /// The current version, or for a removed participant the last one that named them.
+    pub fn get_newest_version(&self) -> Result<&Version> {
+        let version = self.viewer.readable_versions(&self.record).next_back();
+        Ok(version.ok_or(ErrorCode::NotFound)?)
+    }
+
     pub fn get_readable_version(&self, number: i64) -> Result<&Version> {
         let version = self.record.find_version(number);
         Ok(version

@@ -152,6 +152,12 @@ impl Record {
             .find(|slot| slot.participant_id == participant_id && slot.is_in_version(number))
     }
 
+    pub fn find_payment(&self, payment_id: Uuid) -> Option<&StoredPayment> {
+        self.payments
+            .iter()
+            .find(|payment| payment.id == payment_id)
+    }
+
     /// Returns the user's current slot, or else the one that was removed last.
     pub fn find_slot_of_user(&self, user_id: Uuid) -> Option<&Slot> {
         self.slots

@@ -9,7 +9,7 @@ use super::differences::Differences;
 use super::record::Version;
 use super::share_token::build_share_url;
 use crate::attachments::{Attachment, StoredAttachment};
-use crate::error::{ErrorCode, Result};
+use crate::error::Result;
 use crate::payments::{Balance, build_payment_request, list_payments};
 use crate::state::AppState;
 pub use types::{Agreement, AgreementVersion, Participant, VersionSummary, ViewerRole};
@@ -39,10 +39,7 @@ impl Access {
             return self.build_draft_view(state, content);
         }
         let (record, viewer) = (&self.record, self.viewer);
-        let version = viewer
-            .readable_versions(record)
-            .next_back()
-            .ok_or(ErrorCode::NotFound)?;
+        let version = self.get_newest_version()?;
         let terms = &version.terms;
         let versions: Vec<VersionSummary> = viewer
             .readable_versions(record)
@@ -52,9 +49,7 @@ impl Access {
             .share_token
             .clone()
             .filter(|_| !viewer.is_removed(record));
-        let balance = viewer
-            .find_balance_version(record)
-            .and_then(|version| Balance::calculate(record, version));
+        let balance = Balance::calculate_for_viewer(record, viewer);
         let payment_request = build_payment_request(self, balance.as_ref(), paying_minor)?;
 
         Ok(Agreement {
@@ -127,7 +122,7 @@ impl Access {
 
     /// Returns what changed since the version with `content_hash`, for a link holder who had it open.
     pub fn build_differences_since(&self, content_hash: &str) -> Option<Differences> {
-        let newest = self.viewer.readable_versions(&self.record).next_back()?;
+        let newest = self.get_newest_version().ok()?;
         let base = self
             .record
             .versions

@@ -41,10 +41,7 @@ impl Recipient<'_> {
 
         let mut facts = vec![self.build_fact("email-this-payment", amount)];
         if let Some(balance) = &agreement.balance
-            && let Some(part) = balance
-                .participants
-                .iter()
-                .find(|part| part.participant_id == payment.participant_id)
+            && let Some(part) = balance.find_participant(payment.participant_id)
         {
             facts.extend([
                 self.build_amount_fact("email-paid", part.paid_minor, balance.currency),

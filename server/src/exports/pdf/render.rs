@@ -11,10 +11,10 @@ use typst_pdf::PdfOptions;
 
 use super::Document;
 use super::fonts::{FontIndex, SYSTEM_FONTS};
-use super::text::{allow_breaks_at_spaces, spell_characters, spell_clusters};
+use super::text::{allow_breaks_at_spaces, escape_characters, escape_clusters};
 use super::world::TemplateWorld;
 
-/// Spelling out a character can separate it from a combining mark, which then needs another pass.
+/// Escaping a character can separate it from a combining mark, which then needs another pass.
 const MAX_LAYOUT_COUNT: usize = 3;
 
 pub struct EmbeddedFile {
@@ -36,7 +36,7 @@ fn render_with_fonts(
     let mut data = serde_json::to_value(document)?;
     // Typst searches every font for each character that none has, which can take many seconds.
     map_strings(&mut data, &|text| {
-        spell_characters(&allow_breaks_at_spaces(text), |character| {
+        escape_characters(&allow_breaks_at_spaces(text), |character| {
             !fonts.can_display(character)
         })
     });
@@ -54,7 +54,7 @@ fn render_with_fonts(
         if missing_clusters.is_empty() || layout_count == MAX_LAYOUT_COUNT {
             return typst_pdf::pdf(&layout, &PdfOptions::default()).map_err(convert_diagnostics);
         }
-        map_strings(&mut data, &|text| spell_clusters(text, &missing_clusters));
+        map_strings(&mut data, &|text| escape_clusters(text, &missing_clusters));
     }
 }
 

@@ -48,7 +48,7 @@ pub fn allow_breaks_at_spaces(text: &str) -> String {
 
 /// Replaces each character for which `is_missing` holds with its code point, as in `[U+5F35]`,
 /// and a break opportunity that spares the template from measuring it.
-pub fn spell_characters(text: &str, is_missing: impl Fn(char) -> bool) -> String {
+pub fn escape_characters(text: &str, is_missing: impl Fn(char) -> bool) -> String {
     let mut result = String::with_capacity(text.len());
     for character in text.chars() {
         if is_missing(character) {
@@ -60,8 +60,8 @@ pub fn spell_characters(text: &str, is_missing: impl Fn(char) -> bool) -> String
     result
 }
 
-/// Spells out the non-ASCII characters of each of `clusters` in `text`.
-pub fn spell_clusters(text: &str, clusters: &BTreeSet<String>) -> String {
+/// Escapes the non-ASCII characters of each of `clusters` in `text`.
+pub fn escape_clusters(text: &str, clusters: &BTreeSet<String>) -> String {
     // In reverse order, a cluster comes before any shorter one that it starts with.
     clusters
         .iter()
@@ -70,7 +70,7 @@ pub fn spell_clusters(text: &str, clusters: &BTreeSet<String>) -> String {
         .fold(text.to_owned(), |text, cluster| {
             text.replace(
                 cluster,
-                &spell_characters(cluster, |character| !character.is_ascii()),
+                &escape_characters(cluster, |character| !character.is_ascii()),
             )
         })
 }

@@ -1,8 +1,7 @@
+use chrono::TimeDelta;
 use serde_json::json;
 
 use crate::harness::*;
-
-use chrono::TimeDelta;
 
 #[actix_web::test]
 async fn cancelled_agreement_still_names_its_confirmed_version() {

@@ -1,10 +1,9 @@
-use serde_json::json;
-
-use crate::harness::*;
-
 use consta_server::limits::MAX_DRAFT_COUNT;
 use futures_util::{StreamExt, stream};
+use serde_json::json;
 use uuid::Uuid;
+
+use crate::harness::*;
 
 #[actix_web::test]
 async fn incomplete_draft_is_saved() {

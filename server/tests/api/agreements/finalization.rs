@@ -1,9 +1,8 @@
+use chrono::TimeDelta;
 use serde_json::json;
+use sha2::{Digest, Sha256};
 
 use crate::harness::*;
-
-use chrono::TimeDelta;
-use sha2::{Digest, Sha256};
 
 #[actix_web::test]
 async fn finalized_agreement_is_pending_with_a_link_and_the_server_time() {

@@ -1,9 +1,7 @@
-use serde_json::json;
+use chrono::TimeDelta;
+use serde_json::{Value, json};
 
 use crate::harness::*;
-
-use chrono::TimeDelta;
-use serde_json::Value;
 
 async fn list_items(client: &Client, scope: &str) -> Value {
     client

@@ -1,8 +1,7 @@
+use consta_server::limits::MAX_VERSION_COUNT;
 use serde_json::json;
 
 use crate::harness::*;
-
-use consta_server::limits::MAX_VERSION_COUNT;
 
 #[actix_web::test]
 async fn revising_a_confirmed_agreement_makes_version_2_and_invites_everyone_again() {

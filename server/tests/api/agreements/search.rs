@@ -1,8 +1,6 @@
-use serde_json::json;
+use serde_json::{Value, json};
 
 use crate::harness::*;
-
-use serde_json::Value;
 
 fn build_searchable_content() -> Value {
     merge_json(

@@ -1,9 +1,7 @@
-use serde_json::json;
+use serde_json::{Value, json};
+use uuid::Uuid;
 
 use crate::harness::*;
-
-use serde_json::Value;
-use uuid::Uuid;
 
 async fn try_save(app: &TestApp, overrides: Value) -> TestResponse {
     let body = build_save_request(merge_json(build_content(&["Jo"]), overrides), 0);

@@ -1,9 +1,8 @@
+use chrono::TimeDelta;
+use futures_util::future::join_all;
 use serde_json::json;
 
 use crate::harness::*;
-
-use chrono::TimeDelta;
-use futures_util::future::join_all;
 
 #[actix_web::test]
 async fn confirming_with_a_code_gives_the_time_that_the_author_sees() {

@@ -1,9 +1,8 @@
+use consta_server::limits::MAX_PAYMENT_COUNT;
 use serde_json::json;
+use uuid::Uuid;
 
 use crate::harness::*;
-
-use consta_server::limits::MAX_PAYMENT_COUNT;
-use uuid::Uuid;
 
 /// Maya owes Jo 500.00 USD, and both have confirmed.
 async fn create_borrowed_loan(app: &TestApp) -> (TestAgreement, Client) {

@@ -1,8 +1,6 @@
-use serde_json::json;
+use serde_json::{Value, json};
 
 use crate::harness::*;
-
-use serde_json::Value;
 
 async fn create_confirmed_loan(app: &TestApp, overrides: Value) -> TestAgreement {
     let agreement = app
