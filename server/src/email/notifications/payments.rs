@@ -74,9 +74,8 @@ impl Recipient<'_> {
             .with_timezone(&self.time_zone)
             .date_naive();
         let is_current = balance.due_date == Some(due_date) && today <= due_date;
-        if !(self.reminders_enabled && is_current && unreported_minor > 0)
-            || !self.access.is_confirmed_payer()
-        {
+        let is_owing = unreported_minor > 0 && self.access.is_confirmed_payer();
+        if !(self.reminders_enabled && is_current && is_owing) {
             return None;
         }
 
