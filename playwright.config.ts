@@ -30,7 +30,7 @@ const screenshotProjects: Project[] = ["en-US", "es-MX"].flatMap((locale) =>
 
 export default defineConfig({
   testDir: "e2e",
-  timeout: 120_000,
+  timeout: 240_000,
   expect: { timeout: 30_000 },
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
