@@ -1,6 +1,6 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { waitFor } from "@testing-library/react-native";
 
+import { listStorageKeys } from "@/lib/storage-keys";
 import { createFakeServices } from "@test/fake-services";
 import { interceptRequests } from "@test/network";
 import { createServerClient } from "@test/server-client";
@@ -28,8 +28,7 @@ async function startSignedIn(): Promise<Api & { restart(): Promise<Api> }> {
 
 async function waitForCachedEntryCount(expectedCount: number): Promise<void> {
   await waitFor(async () => {
-    const keys = await AsyncStorage.getAllKeys();
-    expect(keys.filter((key) => key.startsWith("query-cache:"))).toHaveLength(expectedCount);
+    expect(await listStorageKeys("query-cache:")).toHaveLength(expectedCount);
   });
 }
 
@@ -94,12 +93,15 @@ describe("query cache", () => {
   });
 
   test("a query that opts out is not stored", async () => {
-    const { queryClient } = await startSignedIn();
+    const { queryClient, restart } = await startSignedIn();
 
     await queryClient.fetchQuery({ queryKey: ["a"], queryFn: () => 1, meta: { persist: false } });
     await queryClient.fetchQuery({ queryKey: ["b"], queryFn: () => 2 });
-
     await waitForCachedEntryCount(1);
+
+    const entries = (await restart()).queryClient.getQueriesData({});
+
+    expect(entries).toEqual([[["b"], 2]]);
   });
 
   test("a 404 removes the stored copy", async () => {

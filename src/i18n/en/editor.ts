@@ -133,6 +133,7 @@ export const editor = {
     replacesNewer:
       "Version %{version} was shared after you started. Your text takes its place, without its changes.",
     outdated: "Version %{version} was shared after you started. Your edits are still here.",
+    unsent: "Changes not shared yet",
     seeVersion: "See version %{version}",
     unavailable: "This agreement can't be revised anymore. You can keep this text for a new one.",
     keepAsDraft: "Keep as a new draft",

@@ -134,6 +134,7 @@ export const editor: typeof english = {
       "La versión %{version} se compartió después de que empezaste. Tu texto la reemplaza, sin sus cambios.",
     outdated:
       "La versión %{version} se compartió después de que empezaste. Tus cambios siguen aquí.",
+    unsent: "Cambios aún sin compartir",
     seeVersion: "Ver la versión %{version}",
     unavailable: "Este acuerdo ya no se puede modificar. Puedes guardar este texto para uno nuevo.",
     keepAsDraft: "Guardar como borrador nuevo",

@@ -14,6 +14,9 @@ type RowNoteContext = { t: Translate; formatCalendarDate(date: string): string; 
 /** Returns the one thing about `item` that most needs the viewer's attention, if any. */
 export function getRowNote(item: ListItem, context: RowNoteContext): RowNote | undefined {
   const { t } = context;
+  if (item.isRevision) {
+    return { text: t("editor.revision.unsent"), icon: "git-branch", color: "textMuted" };
+  }
   if (item.isSynced === false) {
     return { text: t("agreements.row.notSynced"), icon: "cloud-off", color: "textMuted" };
   }

@@ -9,13 +9,14 @@ import { isRevision, isSynced, type LocalDraft } from "../lib/local-draft";
 
 export type LocalDraftSummary = Schemas["AgreementSummary"] & {
   isSynced: boolean;
+  isRevision: boolean;
   /** The title, the body and the participants' names, as typed. */
   searchText: string;
 };
 
 /**
  * Returns, newest first, the drafts for which the device knows better than a server list that
- * was fetched at `listFetchedAtMs`: unsynced ones, and those synced since.
+ * was fetched at `listFetchedAtMs`: unsent revisions, unsynced drafts, and those synced since.
  */
 export function useLocalDrafts(listFetchedAtMs: number): LocalDraftSummary[] {
   // The open draft is left out, so that typing does not render the list behind the Editor.
@@ -27,8 +28,9 @@ export function useLocalDrafts(listFetchedAtMs: number): LocalDraftSummary[] {
   return useMemo(
     () =>
       drafts
-        .filter((draft) => !isRevision(draft))
-        .filter((draft) => !isSynced(draft) || draft.syncedAtMs > listFetchedAtMs)
+        .filter(
+          (draft) => !isSynced(draft) || (!isRevision(draft) && draft.syncedAtMs > listFetchedAtMs),
+        )
         .sort((first, second) => second.editedAt.localeCompare(first.editedAt))
         .map(summarizeDraft),
     [drafts, listFetchedAtMs],
@@ -56,6 +58,7 @@ function summarizeDraft(draft: LocalDraft): LocalDraftSummary {
     paid: false,
     hasOpenClaim: false,
     isSynced: isSynced(draft),
+    isRevision: isRevision(draft),
     searchText: [title, body, ...names].join("\n"),
   };
 }

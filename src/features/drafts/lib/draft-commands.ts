@@ -69,11 +69,11 @@ function sendRevision(context: DraftContext, revision: LocalDraft): Promise<Agre
   return sendContent(context, revision.localId);
 }
 
-/** Needs a connection unless the draft has never left the device. */
+/** Needs a connection unless the draft is a revision or has never left the device. */
 export async function deleteDraft(context: DraftContext, agreementId: string): Promise<void> {
   const { api, store } = context;
-  const draft = store.find(agreementId, "draft");
-  if (!draft || mayExistOnServer(draft)) {
+  const draft = store.find(agreementId);
+  if (!draft || (!isRevision(draft) && mayExistOnServer(draft))) {
     try {
       await runAsAccount(context, () => api.client.delete(`/agreements/${agreementId}`));
     } catch (error) {

@@ -102,7 +102,7 @@ export function createDraftManager(api: Api, files: FileStorage, accountId: stri
 
     async deleteDraft(agreementId) {
       await store.load();
-      const localId = store.find(agreementId, "draft")?.localId ?? agreementId;
+      const localId = store.find(agreementId)?.localId ?? agreementId;
       // A sync that is queued ahead may move the draft to a new agreement id.
       await enqueue(localId, () =>
         deleteDraft(context, store.get(localId)?.agreementId ?? agreementId),

@@ -21,7 +21,8 @@ export type DraftStore = {
   load(): Promise<void>;
   list(): LocalDraft[];
   get(localId: string): LocalDraft | undefined;
-  find(agreementId: string, kind: "draft" | "revision"): LocalDraft | undefined;
+  /** Prefers a revision to a draft that is left over from before finalizing. */
+  find(agreementId: string): LocalDraft | undefined;
   put(draft: LocalDraft): void;
   /** Does nothing when the draft has been removed. */
   update(localId: string, getChanges: (draft: LocalDraft) => Partial<LocalDraft>): void;
@@ -100,10 +101,10 @@ export function createDraftStore(accountId: string): DraftStore {
       return loading;
     },
 
-    find: (agreementId, kind) =>
-      list().find(
-        (draft) => draft.agreementId === agreementId && isRevision(draft) === (kind === "revision"),
-      ),
+    find(agreementId) {
+      const matches = list().filter((draft) => draft.agreementId === agreementId);
+      return matches.find(isRevision) ?? matches[0];
+    },
 
     update(localId, getChanges) {
       const draft = get(localId);

@@ -3,6 +3,7 @@ import type { Agreement } from "@/features/drafts/lib/draft-context";
 import type { DraftStore } from "@/features/drafts/lib/draft-store";
 import {
   createDraftFromAgreement,
+  isRevision,
   isSynced,
   type LocalDraft,
 } from "@/features/drafts/lib/local-draft";
@@ -20,7 +21,9 @@ export async function loadDraft(
   { agreementId, isRevising }: DraftTarget,
 ): Promise<LocalDraft | null> {
   await store.load();
-  const localDraft = store.find(agreementId, isRevising ? "revision" : "draft");
+  const match = store.find(agreementId);
+  // A leftover draft does not stand in for a revision: its edits become a conflict copy.
+  const localDraft = match && isRevising && !isRevision(match) ? undefined : match;
   if (localDraft && !isSynced(localDraft)) return localDraft;
 
   const cached = api.queryClient.getQueryData<Agreement>(queryKeys.agreement(agreementId));

@@ -59,7 +59,7 @@ export function getAmountError(
   return t(`errors.amount.${amount.error}`, { currency });
 }
 
-export function getSplitError(values: SplitValues, t: Translate): string | undefined {
+function getSplitError(values: SplitValues, t: Translate): string | undefined {
   const split = calculateSplit(values);
   if (!split) return undefined;
   const hasInvalidText = values.participants.some(({ id }) =>
