@@ -127,7 +127,6 @@ export const editor = {
     confirm: "Share",
     keepEditing: "Keep editing",
     resetsConfirmations: "Everyone will need to confirm again. Earlier versions stay on record.",
-    outdatedTerms: "You changed the amount or due date, but the text still says %{value}.",
     replacesLink:
       "Removing %{names} replaces the link, so you'll need to send the new one to everyone else.",
     replacesNewer:

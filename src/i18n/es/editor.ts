@@ -127,7 +127,6 @@ export const editor: typeof english = {
     keepEditing: "Seguir editando",
     resetsConfirmations:
       "Todos tendrán que confirmar de nuevo. Las versiones anteriores quedan en el registro.",
-    outdatedTerms: "Cambiaste el monto o la fecha límite, pero el texto aún dice %{value}.",
     replacesLink:
       "Al quitar a %{names} se reemplaza el enlace, así que tendrás que enviar el nuevo a los demás.",
     replacesNewer:
