@@ -258,6 +258,17 @@ describe("a read-only record", () => {
     ).toBeOnTheScreen();
   });
 
+  test("shows neither a due date nor an outstanding amount once cancelled", async () => {
+    const content = { amountMinor: 75_000, dueDate: "2031-02-01" };
+    const { author, agreement } = await createConfirmedAgreement(server, content);
+    await cancelAgreement(server, author, agreement);
+
+    await openDetail(author, agreement);
+
+    expect(await screen.findByText("$0.00 paid")).toBeOnTheScreen();
+    expect(screen.queryByText(/^Due |to go$/)).toBeNull();
+  });
+
   test("says that the author deleted their account", async () => {
     const { author, participants, agreement } = await createConfirmedAgreement(server);
     await server.request("DELETE", "/me", { session: author });
