@@ -7,7 +7,6 @@ const COMPLETE_DATE_PATTERN = /^[1-9]\d{3}-/;
 
 export function BrowserDatePicker({
   value,
-  minimumDate,
   accessibilityLabel,
   onSelect,
 }: DatePickerProps): ReactElement {
@@ -16,7 +15,6 @@ export function BrowserDatePicker({
       type="date"
       aria-label={accessibilityLabel}
       defaultValue={value}
-      min={minimumDate}
       onChange={({ target }) => {
         if (COMPLETE_DATE_PATTERN.test(target.value)) onSelect(target.value);
       }}

@@ -118,9 +118,10 @@ export type Dialogs = {
 export type DatePickerProps = {
   /** Calendar dates are `YYYY-MM-DD`. */
   value: string;
-  minimumDate?: string;
   locale: string;
   accessibilityLabel: string;
+  /** For the button under the inline calendar. The dialog has the system's buttons. */
+  confirmLabel: string;
   onSelect(date: string): void;
   onDismiss(): void;
 };

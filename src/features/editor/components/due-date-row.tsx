@@ -1,4 +1,5 @@
-import { addDays, endOfMonth } from "date-fns";
+import { addDays } from "date-fns/addDays";
+import { endOfMonth } from "date-fns/endOfMonth";
 import { useState, type ReactElement } from "react";
 import { useController } from "react-hook-form";
 import { View } from "react-native";
@@ -76,6 +77,7 @@ function DueDateChoices({ dueDate, onSelect }: DueDateChoicesProps): ReactElemen
           value={dueDate ?? toCalendarDate(today)}
           locale={locale}
           accessibilityLabel={t("editor.dueDate.pick")}
+          confirmLabel={t("common.done")}
           onSelect={(date) => {
             setIsPicking(false);
             onSelect(date);
