@@ -5,6 +5,7 @@ import { getAgreement, saveDraft } from "@test/agreements";
 import { createPdfBytes, JPEG_BYTES } from "@test/attachments";
 import { interceptRequests, setOnline } from "@test/network";
 import { renderApp, server, type RenderedApp } from "@test/render-app";
+import { pressButton } from "@test/user-steps";
 
 import { maxAttachmentBytes } from "../lib/draft-attachment";
 
@@ -17,16 +18,12 @@ type OpenedSheet = RenderedApp & {
   waitForSavedFiles(fileNames: string[]): Promise<Schemas["Attachment"][]>;
 };
 
-async function press({ user }: RenderedApp, name: string | RegExp): Promise<void> {
-  await user.press(await screen.findByRole("button", { name }));
-}
-
 async function openSheet(): Promise<OpenedSheet> {
   const session = await server.createSession();
   const { id } = await saveDraft(server, session);
   const route = `/editor?id=${id}`;
   const app = await renderApp({ session, route });
-  await press(app, /Photos and PDFs/);
+  await pressButton(app, /Photos and PDFs/);
 
   return {
     ...app,
@@ -45,13 +42,13 @@ async function addPdfs(app: RenderedApp, fileNames: string[], bytes = createPdfB
   pdfPicker.pickPdfs.mockResolvedValueOnce(
     fileNames.map((fileName) => files.createPickedFile(fileName, bytes)),
   );
-  await press(app, "Choose PDF");
+  await pressButton(app, "Choose PDF");
 }
 
 async function addPhoto(app: RenderedApp, label: string, bytes = JPEG_BYTES) {
   const photos = [app.services.files.createPickedFile("receipt.jpg", bytes)];
   app.services.photoPicker.pickPhotos.mockResolvedValueOnce({ status: "picked", photos });
-  await press(app, label);
+  await pressButton(app, label);
 }
 
 describe("adding files", () => {
@@ -78,9 +75,9 @@ describe("adding files", () => {
   test("a cancelled picker changes nothing", async () => {
     const app = await openSheet();
 
-    await press(app, "Choose photo");
+    await pressButton(app, "Choose photo");
     await waitFor(() => expect(screen.getByRole("button", { name: "Choose PDF" })).toBeEnabled());
-    await press(app, "Choose PDF");
+    await pressButton(app, "Choose PDF");
 
     expect(app.services.pdfPicker.pickPdfs).toHaveBeenCalled();
     expect(screen.getByRole("button", { name: /Photos and PDFs/ })).toHaveTextContent(/None/);
@@ -94,9 +91,9 @@ describe("adding files", () => {
     const app = await openSheet();
     app.services.photoPicker.pickPhotos.mockResolvedValueOnce({ status: "denied" });
 
-    await press(app, label);
+    await pressButton(app, label);
     expect(await screen.findByText(explanation)).toBeOnTheScreen();
-    await press(app, "Open Settings");
+    await pressButton(app, "Open Settings");
 
     expect(app.services.externalLinks.openSettings).toHaveBeenCalledTimes(1);
   });
@@ -105,7 +102,7 @@ describe("adding files", () => {
     const app = await openSheet();
     app.services.pdfPicker.pickPdfs.mockRejectedValueOnce(new Error("Provider crashed"));
 
-    await press(app, "Choose PDF");
+    await pressButton(app, "Choose PDF");
 
     expect(await screen.findByText(/That file couldn't be opened/)).toBeOnTheScreen();
   });
@@ -117,7 +114,7 @@ describe("adding files", () => {
     photoPicker.recoverPendingPhotos.mockResolvedValueOnce([
       files.createPickedFile("receipt.jpg", JPEG_BYTES),
     ]);
-    await press(app, "Take photo");
+    await pressButton(app, "Take photo");
     await waitFor(() => expect(photoPicker.pickPhotos).toHaveBeenCalled());
 
     await app.restart(app.route);
@@ -130,7 +127,7 @@ describe("adding files", () => {
     await setOnline(false);
     await addPdfs(app, ["quote.pdf"]);
 
-    await press(app, "Remove quote.pdf");
+    await pressButton(app, "Remove quote.pdf");
 
     expect(screen.queryByText("quote.pdf")).toBeNull();
     expect(app.services.files.listLocalNames()).toEqual([]);
@@ -208,7 +205,7 @@ describe("uploading", () => {
     expect(await screen.findByText("1 file didn't upload")).toBeOnTheScreen();
     removeInterception();
 
-    await press(app, "Try again");
+    await pressButton(app, "Try again");
 
     await app.waitForSavedFiles(["quote.pdf"]);
     expect(screen.queryByText("1 file didn't upload")).toBeNull();

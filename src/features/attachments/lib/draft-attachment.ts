@@ -4,6 +4,8 @@ import type { Schemas } from "@/api";
 import constants from "@/api/constants.json";
 import type { FileStorage, PickedFile } from "@/services";
 
+import { cancelUpload } from "./upload-store";
+
 export type AttachmentKind = Schemas["AttachmentKind"];
 
 /** An attachment on the device, on the server or both. The API's attachment is assignable to it. */
@@ -42,10 +44,12 @@ export async function importAttachment(
   return { id, fileName, kind, contentType, sizeBytes, localName };
 }
 
+/** Also cancels the uploads that are reading them. */
 export async function deleteDeviceCopies(
   files: FileStorage,
   attachments: DraftAttachment[],
 ): Promise<void> {
+  for (const { id } of attachments) cancelUpload(id);
   const localNames = attachments.flatMap(({ localName }) => localName ?? []);
   await Promise.all(localNames.map((localName) => files.deleteFile(localName)));
 }

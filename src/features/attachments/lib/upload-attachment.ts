@@ -24,16 +24,22 @@ export async function uploadAttachment(
     throw previousState.error;
   }
 
-  setUploadState(attachment.id, { status: "uploading", fraction: 0 });
+  const abortController = new AbortController();
+  setUploadState(attachment.id, { status: "uploading", fraction: 0, abortController });
   try {
-    const url = await postFile(dependencies, agreementId, attachment);
+    const url = await postFile(dependencies, agreementId, attachment, abortController);
     setUploadState(attachment.id, undefined);
     return { ...attachment, url };
   } catch (cause) {
     const error = isCancel(cause) ? new ApiError({ code: "timeout" }) : toApiError(cause);
-    setUploadState(attachment.id, { status: "failed", error });
+    // A cancelled upload has no state, and must not be marked as failed.
+    if (isUploading(attachment.id)) setUploadState(attachment.id, { status: "failed", error });
     throw error;
   }
+}
+
+function isUploading(attachmentId: string): boolean {
+  return useUploadStore.getState()[attachmentId]?.status === "uploading";
 }
 
 function isFileRefusal({ status }: ApiError): boolean {
@@ -44,6 +50,7 @@ async function postFile(
   { api, files }: TransferDependencies,
   agreementId: string,
   { id, fileName, contentType, localName }: DraftAttachment,
+  abortController: AbortController,
 ): Promise<string> {
   // React Native would report a missing file as a network failure. This code's message asks the
   // user to add the file again.
@@ -56,17 +63,18 @@ async function postFile(
   form.append("fileName", fileName);
   await files.appendToForm(form, "file", { localName, fileName, mediaType: contentType });
 
-  const { data } = await runWithStallTimeout((signal, reportProgress) =>
-    api.client.post<Schemas["Attachment"]>(`/agreements/${agreementId}/attachments`, form, {
-      signal,
+  const { data } = await runWithStallTimeout((stallSignal, reportProgress) => {
+    stallSignal.addEventListener("abort", () => abortController.abort());
+    return api.client.post<Schemas["Attachment"]>(`/agreements/${agreementId}/attachments`, form, {
+      signal: abortController.signal,
       timeout: 0,
       onUploadProgress({ progress = 0 }) {
         // Progress events are throttled, so one can arrive after the request has settled.
-        if (useUploadStore.getState()[id]?.status !== "uploading") return;
+        if (!isUploading(id)) return;
         reportProgress();
-        setUploadState(id, { status: "uploading", fraction: progress });
+        setUploadState(id, { status: "uploading", fraction: progress, abortController });
       },
-    }),
-  );
+    });
+  });
   return data.url;
 }

@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { createAgreementWithFiles, createPdfBytes, JPEG_BYTES } from "@test/attachments";
 import { setOnline } from "@test/network";
 import { renderApp, server, type RenderedApp } from "@test/render-app";
+import { pressButton } from "@test/user-steps";
 
 const FILES = [
   { fileName: "front.jpg", bytes: JPEG_BYTES },
@@ -20,15 +21,11 @@ async function renderRecord(viewer: "author" | "visitor" = "author"): Promise<Re
   return app;
 }
 
-async function press({ user }: RenderedApp, name: string | RegExp): Promise<void> {
-  await user.press(await screen.findByRole("button", { name }));
-}
-
 describe("PDF", () => {
   test.each(["author", "visitor"] as const)("the %s sees the downloaded file", async (viewer) => {
     const app = await renderRecord(viewer);
 
-    await press(app, /Préstamo/);
+    await pressButton(app, /Préstamo/);
 
     const { uri } = (await screen.findByTestId("pdf-view")).props;
     expect(createPdfBytes().equals(app.services.files.readBytes(uri))).toBe(true);
@@ -36,10 +33,10 @@ describe("PDF", () => {
 
   test("it opens in another app under its own name, without a second download", async () => {
     const app = await renderRecord();
-    await press(app, /Préstamo/);
+    await pressButton(app, /Préstamo/);
     const { uri } = (await screen.findByTestId("pdf-view")).props;
 
-    await press(app, "Open in another app");
+    await pressButton(app, "Open in another app");
 
     await waitFor(() =>
       expect(app.services.shareSheet.shareFile).toHaveBeenCalledWith({
@@ -54,7 +51,7 @@ describe("PDF", () => {
     const app = await renderRecord();
     await setOnline(false);
 
-    await press(app, /Préstamo/);
+    await pressButton(app, /Préstamo/);
     expect(await screen.findByText("You're offline — try again when connected.")).toBeOnTheScreen();
     await setOnline(true);
 
@@ -64,16 +61,16 @@ describe("PDF", () => {
   test("a failed download can be retried", async () => {
     const app = await renderRecord();
     app.services.files.downloadFile.mockRejectedValueOnce(new Error("Connection reset"));
-    await press(app, /Préstamo/);
+    await pressButton(app, /Préstamo/);
 
-    await press(app, "Try again");
+    await pressButton(app, "Try again");
 
     expect(await screen.findByTestId("pdf-view")).toBeOnTheScreen();
   });
 
   test("a file that cannot be drawn suggests another app", async () => {
     const app = await renderRecord();
-    await press(app, /Préstamo/);
+    await pressButton(app, /Préstamo/);
 
     await fireEvent(await screen.findByTestId("pdf-view"), "error");
 
@@ -109,19 +106,19 @@ describe("photos", () => {
   test("the viewer opens on the pressed photo and pages through photos only", async () => {
     const app = await renderRecord();
 
-    await press(app, /back\.jpg/);
+    await pressButton(app, /back\.jpg/);
     expect(await screen.findByText("2 of 2")).toBeOnTheScreen();
-    await press(app, "Previous photo");
+    await pressButton(app, "Previous photo");
 
     expect(await screen.findByRole("heading", { name: "front.jpg" })).toBeOnTheScreen();
   });
 
   test("a photo that fails to load can be retried", async () => {
     const app = await renderRecord();
-    await press(app, /front\.jpg/);
+    await pressButton(app, /front\.jpg/);
 
     await fireEvent(await screen.findByLabelText("front.jpg"), "error", { nativeEvent: {} });
-    await press(app, "Try again");
+    await pressButton(app, "Try again");
 
     expect(await screen.findByLabelText("front.jpg")).toBeOnTheScreen();
   });
