@@ -5,7 +5,7 @@ import "@/styles/unistyles";
 import { registerRootComponent } from "expo";
 import { ExpoRoot } from "expo-router";
 import { preventAutoHideAsync } from "expo-splash-screen";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 
 import { createApi, watchConnectivity } from "@/api";
 import { AppProviders } from "@/features/shell/components/app-providers";
@@ -16,9 +16,10 @@ const routes = require.context("./app");
 export function registerApp(services: Services): void {
   void preventAutoHideAsync();
   watchConnectivity();
-  const api = createApi(services.secureStorage);
 
   function App(): ReactElement {
+    // Android remounts the root when it recreates the activity, and a stopped `Api` cannot restart.
+    const [api] = useState(() => createApi(services.secureStorage));
     return (
       <AppProviders services={services} api={api}>
         <ExpoRoot context={routes} />
