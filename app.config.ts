@@ -51,10 +51,13 @@ const config: ExpoConfig = {
     },
     // WRITE_EXTERNAL_STORAGE stays: expo-image-picker needs it for the camera up to Android 9.
     blockedPermissions: [
+      "ACCESS_WIFI_STATE",
       "READ_EXTERNAL_STORAGE",
       "READ_MEDIA_IMAGES",
       "RECORD_AUDIO",
       "SYSTEM_ALERT_WINDOW",
+      "USE_BIOMETRIC",
+      "USE_FINGERPRINT",
       "WRITE_CONTACTS",
     ].map((permission) => `android.permission.${permission}`),
     intentFilters: appLinkHost
