@@ -7,6 +7,8 @@ export const common = {
   copied: "Copied",
   delete: "Delete",
   done: "Done",
+  discard: "Discard",
+  keepEditing: "Keep editing",
   loading: "Loading",
   moreActions: "More actions",
   openSettings: "Open Settings",

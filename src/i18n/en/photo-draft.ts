@@ -43,7 +43,5 @@ export const photoDraft = {
   discard: {
     title: "Discard this text?",
     message: "What you typed here isn't saved yet.",
-    keep: "Keep editing",
-    confirm: "Discard",
   },
 };

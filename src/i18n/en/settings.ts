@@ -15,7 +15,7 @@ export const settings = {
     message:
       "These are filled in for you on new agreements where you get paid. Anyone with the agreement's link sees them.",
   },
-  discard: { title: "Discard your changes?", confirm: "Discard", cancel: "Keep editing" },
+  discardTitle: "Discard your changes?",
   export: {
     label: "Export my data",
     description: "Profile, drafts, records and files",

@@ -9,6 +9,8 @@ export const common: typeof english = {
   copied: "Copiado",
   delete: "Eliminar",
   done: "Listo",
+  discard: "Descartar",
+  keepEditing: "Seguir editando",
   loading: "Cargando",
   moreActions: "Más acciones",
   openSettings: "Abrir Ajustes",

@@ -45,7 +45,5 @@ export const photoDraft: typeof english = {
   discard: {
     title: "¿Descartar este texto?",
     message: "Lo que escribiste aquí aún no está guardado.",
-    keep: "Seguir editando",
-    confirm: "Descartar",
   },
 };

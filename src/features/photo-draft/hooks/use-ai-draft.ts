@@ -7,6 +7,8 @@ import { playHaptic } from "@/lib/haptics";
 import { getDefaultCurrencyCode } from "@/lib/money";
 import { useServices } from "@/services";
 
+import { getConsentKey } from "../lib/storage-keys";
+
 type AiDraft = {
   requestDraft(text: string): void;
   isDrafting: boolean;
@@ -18,7 +20,7 @@ export function useAiDraft(onDraft: (suggestion: Schemas["DraftSuggestion"]) => 
   const { t, language } = useTranslation();
   const client = useApiClient();
   const { dialogs } = useServices();
-  const consentKey = `drafting-consent:${useCurrentUser().id}`;
+  const consentKey = getConsentKey(useCurrentUser().id);
 
   async function obtainConsent(): Promise<boolean> {
     if (await AsyncStorage.getItem(consentKey)) return true;

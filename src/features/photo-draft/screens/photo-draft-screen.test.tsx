@@ -1,10 +1,13 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
 
 import type { Schemas, Session } from "@/api";
 import type { RecognizedLine } from "@/services";
 import { JPEG_BYTES } from "@test/attachments";
 import { interceptRequests, setOnline } from "@test/network";
 import { renderApp, server, type RenderedApp } from "@test/render-app";
+import { pressButton } from "@test/user-steps";
 
 const AI_BADGE = "AI draft — review before sharing";
 const CHAT_LINES = [
@@ -20,10 +23,6 @@ async function renderPhotoDraft(): Promise<PhotoDraftApp> {
   return { ...(await renderApp({ session, route: "/photo-draft" })), session };
 }
 
-async function press({ user }: RenderedApp, name: string): Promise<void> {
-  await user.press(await screen.findByRole("button", { name }));
-}
-
 async function pickPhoto(
   app: RenderedApp,
   lines: RecognizedLine[] | Promise<RecognizedLine[]>,
@@ -33,7 +32,7 @@ async function pickPhoto(
   const photos = [files.createPickedFile("chat.jpg", JPEG_BYTES)];
   photoPicker.pickPhotos.mockResolvedValueOnce({ status: "picked", photos });
   textRecognizer.recognizeLines.mockImplementationOnce(async () => lines);
-  await press(app, label);
+  await pressButton(app, label);
 }
 
 async function renderTranscript(): Promise<PhotoDraftApp> {
@@ -44,7 +43,7 @@ async function renderTranscript(): Promise<PhotoDraftApp> {
 }
 
 async function requestDraft(app: RenderedApp): Promise<void> {
-  await press(app, "Draft");
+  await pressButton(app, "Draft");
   await app.services.dialogs.press("Send text");
 }
 
@@ -58,7 +57,7 @@ describe("drafting", () => {
     expect(screen.getByDisplayValue("Car repair loan")).toBeOnTheScreen();
     expect(screen.getByDisplayValue("750.00")).toBeOnTheScreen();
     expect(screen.getByText("Diego Ramos")).toBeOnTheScreen();
-    await press(app, "Save draft");
+    await pressButton(app, "Save draft");
     await waitFor(async () => {
       const { items } = await server.request<Schemas["AgreementPage"]>(
         "GET",
@@ -88,7 +87,7 @@ describe("drafting", () => {
     const app = await renderTranscript();
     const post = jest.spyOn(app.api.client, "post");
 
-    await press(app, "Draft");
+    await pressButton(app, "Draft");
     expect((await app.services.dialogs.findOpen()).message).toContain("the text, not the photo");
     await app.services.dialogs.press("Not now");
 
@@ -103,7 +102,7 @@ describe("drafting", () => {
     const app = await firstRun.restart("/photo-draft");
     await pickPhoto(app, CHAT_LINES);
 
-    await press(app, "Draft");
+    await pressButton(app, "Draft");
 
     expect(await screen.findByText(AI_BADGE)).toBeOnTheScreen();
     expect(app.services.dialogs.requests).toHaveLength(1);
@@ -121,7 +120,7 @@ describe("drafting", () => {
 
     await requestDraft(app);
     expect(await screen.findByText(message)).toBeOnTheScreen();
-    await press(app, "Use this text as it is");
+    await pressButton(app, "Use this text as it is");
 
     expect(await screen.findByLabelText("What was agreed")).toHaveDisplayValue(TRANSCRIPT);
     expect(screen.queryByText(AI_BADGE)).toBeNull();
@@ -144,7 +143,7 @@ describe("drafting", () => {
     const app = await renderTranscript();
     await app.user.paste(screen.getByLabelText("Conversation"), text);
 
-    await press(app, "Draft");
+    await pressButton(app, "Draft");
 
     expect(screen.getByText(message)).toBeOnTheScreen();
     expect(app.services.dialogs.requests).toEqual([]);
@@ -168,7 +167,7 @@ describe("reading a photo", () => {
 
     await pickPhoto(app, []);
     expect(await screen.findByText("No text found")).toBeOnTheScreen();
-    await press(app, "Type it instead");
+    await pressButton(app, "Type it instead");
 
     expect(screen.getByLabelText("Conversation")).toHaveDisplayValue("");
   });
@@ -195,35 +194,82 @@ describe("reading a photo", () => {
     const app = await renderPhotoDraft();
     app.services.photoPicker.pickPhotos.mockResolvedValueOnce({ status: "denied" });
 
-    await press(app, "Choose a screenshot");
+    await pressButton(app, "Choose a screenshot");
     expect(await screen.findByText("Photo access is off")).toBeOnTheScreen();
-    await press(app, "Open Settings");
+    await pressButton(app, "Open Settings");
 
     expect(app.services.externalLinks.openSettings).toHaveBeenCalledTimes(1);
   });
 });
 
-describe("closing with typed text", () => {
-  test("an ended session still returns to sign-in", async () => {
+describe("typed text", () => {
+  const TYPED_TEXT = "Typed by hand";
+
+  async function renderTypedText(): Promise<PhotoDraftApp> {
     const app = await renderTranscript();
-    await app.user.paste(screen.getByLabelText("Conversation"), "Typed by hand");
-    await server.request("POST", "/auth/sign-out", { session: app.session });
+    await app.user.paste(screen.getByLabelText("Conversation"), TYPED_TEXT);
+    return app;
+  }
 
-    await act(() => app.api.client.get("/me").catch(() => undefined));
+  async function listStoredKeys(): Promise<string[]> {
+    return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith("photo-draft-text"));
+  }
 
-    await waitFor(() => expect(app.getPathname()).toBe("/welcome"));
+  test("it survives a restart", async () => {
+    const app = await renderTypedText();
+
+    await app.restart("/photo-draft");
+
+    expect(await screen.findByDisplayValue(TYPED_TEXT)).toBeOnTheScreen();
   });
 
-  test.each([
-    ["Keep editing", "/photo-draft"],
-    ["Discard", "/"],
-  ])("%s leads to %s", async (label, expectedPathname) => {
-    const app = await renderTranscript();
-    await app.user.paste(screen.getByLabelText("Conversation"), "Typed by hand");
+  test("it is back after an expired session is renewed", async () => {
+    const app = await renderTypedText();
+    await act(() => app.api.sessionStore.getState().endSession("expired"));
+    await waitFor(() => expect(app.getPathname()).toBe("/welcome"));
 
-    await press(app, "Close");
-    await app.services.dialogs.press(label);
+    await act(() => app.api.sessionStore.getState().startSession(app.session));
+    await screen.findByText("No agreements yet");
+    await act(() => router.push("/photo-draft"));
 
-    await waitFor(() => expect(app.getPathname()).toBe(expectedPathname));
+    expect(await screen.findByDisplayValue(TYPED_TEXT)).toBeOnTheScreen();
+  });
+
+  test("closing asks first, and Keep editing stays", async () => {
+    const app = await renderTypedText();
+
+    await pressButton(app, "Close");
+    await app.services.dialogs.press("Keep editing");
+
+    expect(screen.getByDisplayValue(TYPED_TEXT)).toBeOnTheScreen();
+  });
+
+  test("Discard closes the screen and removes the text", async () => {
+    const app = await renderTypedText();
+
+    await pressButton(app, "Close");
+    await app.services.dialogs.press("Discard");
+
+    await waitFor(() => expect(app.getPathname()).toBe("/"));
+    expect(await listStoredKeys()).toEqual([]);
+  });
+
+  test("it is removed once a draft holds it", async () => {
+    const app = await renderTypedText();
+
+    await requestDraft(app);
+
+    await screen.findByText(AI_BADGE);
+    expect(await listStoredKeys()).toEqual([]);
+  });
+
+  test("signing out removes it", async () => {
+    const app = await (await renderTypedText()).restart("/settings");
+
+    await pressButton(app, "Sign out");
+    await app.services.dialogs.press("Sign out");
+
+    await waitFor(() => expect(app.getPathname()).toBe("/welcome"));
+    expect(await listStoredKeys()).toEqual([]);
   });
 });

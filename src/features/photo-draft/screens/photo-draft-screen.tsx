@@ -1,29 +1,33 @@
 import { router } from "expo-router";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 
 import { ScreenHeader } from "@/components";
 import { useCreateDraft, type DraftPrefill } from "@/features/drafts";
 import { useTranslation } from "@/i18n";
+import { useDiscardGuard } from "@/lib/use-discard-guard";
 
 import { PhotoStep } from "../components/photo-step";
 import { TextStep } from "../components/text-step";
-import { useDiscardGuard } from "../hooks/use-discard-guard";
+import { useConversationText } from "../hooks/use-conversation-text";
 import { usePhotoReader } from "../hooks/use-photo-reader";
 
 export function PhotoDraftScreen(): ReactElement {
   const { t } = useTranslation();
   const createDraft = useCreateDraft();
-  // Null until a photo has yielded text or the user has chosen to type.
-  const [text, setText] = useState<string | null>(null);
-  const [isEdited, setIsEdited] = useState(false);
-  const liftDiscardGuard = useDiscardGuard(isEdited && Boolean(text?.trim()));
-  const reader = usePhotoReader((transcript) =>
-    setText((previous) => (previous ? `${previous}\n${transcript}` : transcript)),
-  );
+  const { text, hasTypedText, editText, appendText, removeStoredText } = useConversationText();
+  const reader = usePhotoReader(appendText);
+  const disableDiscardGuard = useDiscardGuard({
+    hasChanges: hasTypedText,
+    title: t("photoDraft.discard.title"),
+    message: t("photoDraft.discard.message"),
+    onDiscard: removeStoredText,
+  });
 
   function openEditor(prefill: DraftPrefill): void {
-    liftDiscardGuard();
-    router.replace({ pathname: "/editor", params: { id: createDraft(prefill) } });
+    const id = createDraft(prefill);
+    removeStoredText();
+    disableDiscardGuard();
+    router.replace({ pathname: "/editor", params: { id } });
   }
 
   return (
@@ -34,17 +38,14 @@ export function PhotoDraftScreen(): ReactElement {
           reader={reader}
           onTypeInstead={() => {
             reader.clearProblems();
-            setText("");
+            editText("");
           }}
         />
       ) : (
         <TextStep
           text={text}
           reader={reader}
-          onChangeText={(nextText) => {
-            setText(nextText);
-            setIsEdited(true);
-          }}
+          onChangeText={editText}
           onDraft={(suggestion) => openEditor({ ...suggestion, aiDrafted: true })}
           onUseText={() => openEditor({ body: text, aiDrafted: false })}
         />

@@ -1,10 +1,9 @@
-import { usePreventRemove } from "expo-router";
-import { useEffect, useState, type ReactElement, type ReactNode } from "react";
+import { useEffect, type ReactElement, type ReactNode } from "react";
 
 import { Button, ErrorBanner, Screen, ScreenHeader, showToast } from "@/components";
 import { useTranslation } from "@/i18n";
 import { goBack } from "@/lib/navigation";
-import { useServices } from "@/services";
+import { useDiscardGuard } from "@/lib/use-discard-guard";
 
 type ProfileFormProps = {
   title: string;
@@ -23,22 +22,9 @@ export function ProfileForm({
   children,
 }: ProfileFormProps): ReactElement {
   const { t } = useTranslation();
-  const { dialogs } = useServices();
-  const [isDiscarded, setIsDiscarded] = useState(false);
+  useDiscardGuard({ hasChanges: isDirty && !save.isSuccess, title: t("settings.discardTitle") });
 
-  usePreventRemove(isDirty && !isDiscarded && !save.isSuccess, async ({ repeat }) => {
-    const shouldDiscard = await dialogs.confirm({
-      title: t("settings.discard.title"),
-      cancelLabel: t("settings.discard.cancel"),
-      confirmLabel: t("settings.discard.confirm"),
-      isDestructive: true,
-    });
-    if (!shouldDiscard) return;
-    setIsDiscarded(true);
-    repeat();
-  });
-
-  // In an effect, so that the guard above is already lifted.
+  // In an effect, so that the guard above is already off.
   useEffect(() => {
     if (!save.isSuccess) return;
     showToast(t("settings.saved"));
