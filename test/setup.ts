@@ -3,7 +3,10 @@ import "react-native-gesture-handler/jestSetup";
 import "react-native-unistyles/mocks";
 import "@/styles/unistyles";
 
+import timers from "node:timers";
+
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
 
 import { usePreferences } from "@/lib/preferences";
@@ -39,10 +42,21 @@ jest.mock("expo-crypto", () => {
 configure({ asyncUtilTimeout: 30_000 });
 
 // A real server answers whenever it is ready, so state updates outside `act` are expected.
-const { error: logError } = console;
-console.error = (message, ...args) => {
-  if (!String(message).includes("not wrapped in act")) logError(message, ...args);
+beforeAll(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }));
+
+// Signed out, the router rightly leaves the tabs out of the stack, and warns on every start.
+const { warn: logWarning } = console;
+console.warn = (message, ...args) => {
+  if (!String(message).includes('skipped the anchor "(tabs)"')) logWarning(message, ...args);
 };
+
+// The garbage collection timer of a search query outlives its test, and would block the exit.
+timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
+  setTimeout: (callback, delayMs) => timers.setTimeout(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => timers.setInterval(callback, delayMs).unref(),
+  clearTimeout: timers.clearTimeout,
+  clearInterval: timers.clearInterval,
+});
 
 beforeEach(async () => {
   resetNetwork();

@@ -179,6 +179,19 @@ describe("code step", () => {
     expect(await screen.findByRole("button", { name: "Send a new code" })).toBeOnTheScreen();
   });
 
+  test("a new code is announced, and restarts the countdown", async () => {
+    advanceClock(0);
+    const { app } = await renderCodeStep();
+    advanceClock(60_000);
+    // The server's own clock is still within the cooldown.
+    interceptRequests("POST", "/auth/code", new Response(null, { status: 204 }));
+
+    await app.user.press(await screen.findByRole("button", { name: "Send a new code" }));
+
+    expect(await screen.findByText("New code sent")).toBeOnTheScreen();
+    expect(screen.getByText("You can ask for a new code in 60 s")).toBeOnTheScreen();
+  });
+
   test("the code step and its countdown survive a restart", async () => {
     advanceClock(0);
     const { app, email } = await renderCodeStep();

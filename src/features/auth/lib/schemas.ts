@@ -5,7 +5,7 @@ import type { Translate } from "@/i18n";
 import { isEmailAddress } from "@/lib/email-address";
 import { countCodePoints } from "@/lib/text";
 
-export type EmailValues = { email: string };
+type EmailValues = { email: string };
 export type NameValues = { displayName: string };
 
 export function createEmailField(t: Translate): z.ZodString {
