@@ -89,6 +89,10 @@ module.exports = defineConfig([
           name: "@expo/vector-icons",
           message: "The package root bundles every icon font. Use @/components/icon.",
         },
+        {
+          name: "date-fns",
+          message: "The package root bundles every function. Import date-fns/<function>.",
+        },
       ],
       "no-restricted-properties": ["error", ...MISSING_INTL_APIS],
     },

@@ -1,4 +1,7 @@
-import { differenceInCalendarDays, differenceInMinutes, format, isSameYear } from "date-fns";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
+import { format } from "date-fns/format";
+import { isSameYear } from "date-fns/isSameYear";
 import { enUS } from "date-fns/locale/en-US";
 import { es } from "date-fns/locale/es";
 

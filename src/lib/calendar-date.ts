@@ -1,4 +1,6 @@
-import { differenceInCalendarDays, lightFormat, parseISO } from "date-fns";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { lightFormat } from "date-fns/lightFormat";
+import { parseISO } from "date-fns/parseISO";
 
 // A calendar date is a `YYYY-MM-DD` string. `new Date(string)` would read it as midnight UTC,
 // which is the previous day west of Greenwich.

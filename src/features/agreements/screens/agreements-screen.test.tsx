@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
-import { addDays } from "date-fns";
+import { addDays } from "date-fns/addDays";
 
 import { queryKeys, type Schemas, type Session } from "@/api";
 import { toCalendarDate } from "@/lib/calendar-date";
