@@ -12,7 +12,7 @@ pub fn configure(config: &mut ServiceConfig) {
 #[get("/health")]
 async fn check_health(state: web::Data<AppState>) -> Result<HttpResponse> {
     sqlx::query!("SELECT id FROM users LIMIT 1")
-        .fetch_optional(&state.database.readers)
+        .fetch_optional(&mut *state.database.acquire_reader().await?)
         .await?;
     Ok(HttpResponse::Ok().finish())
 }

@@ -111,7 +111,9 @@ async fn delete_unshared_uploads(
 async fn clear_slots(transaction: &mut WriteTransaction, user_id: Uuid, email: &str) -> Result<()> {
     // A slot that was reserved for the email is bound to the deleted user, so that nobody else can take it.
     sqlx::query!(
-        "UPDATE participants SET contact = NULL, user_id = ifnull(user_id, ?1) WHERE user_id = ?1 OR contact = ?2",
+        "UPDATE participants SET contact = NULL, user_id = ifnull(user_id, ?1)
+         WHERE contact = ?2
+            OR (user_id = ?1 AND agreement_id IN (SELECT agreement_id FROM listings WHERE user_id = ?1))",
         user_id,
         email,
     )

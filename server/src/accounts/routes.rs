@@ -24,7 +24,7 @@ async fn get_profile(
     user: AuthenticatedUser,
 ) -> Result<web::Json<User>> {
     Ok(web::Json(
-        load_user(&state.database.readers, user.id).await?,
+        load_user(&mut *state.database.acquire_reader().await?, user.id).await?,
     ))
 }
 

@@ -94,7 +94,7 @@ async fn select_events(
         before_id,
         row_limit,
     )
-    .fetch_all(&state.database.readers)
+    .fetch_all(&mut *state.database.acquire_reader().await?)
     .await?;
 
     let has_next_page = items.len() > PAGE_SIZE;

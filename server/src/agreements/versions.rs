@@ -241,9 +241,10 @@ async fn insert_version(
         .participants
         .iter()
         .map(|participant| {
+            // Time-ordered keys are appended to their index, which writes fewer pages.
             let key = record
                 .find_current_slot(participant.id)
-                .map_or_else(Uuid::new_v4, |slot| slot.key);
+                .map_or_else(Uuid::now_v7, |slot| slot.key);
             json!({ "key": key, "id": participant.id, "contact": participant.contact })
         })
         .collect();
@@ -252,7 +253,7 @@ async fn insert_version(
         "INSERT INTO participants (key, agreement_id, id, contact, first_version)
          SELECT unhex(value ->> 'key', '-'), ?, unhex(value ->> 'id', '-'), value ->> 'contact', ?
          FROM json_each(?) WHERE TRUE
-         ON CONFLICT (key) DO UPDATE SET contact = excluded.contact WHERE user_id IS NULL",
+         ON CONFLICT DO UPDATE SET contact = excluded.contact WHERE user_id IS NULL",
         record.id,
         snapshot.version,
         slots,

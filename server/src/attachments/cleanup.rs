@@ -24,7 +24,7 @@ const BATCH_ROW_COUNT: i64 = 500;
 /// Deletes attachments that nothing has named for a week, and files that a crash left behind.
 pub async fn delete_unreferenced_files(state: &AppState) -> Result<()> {
     let last_row_id = sqlx::query_scalar!("SELECT ifnull(max(rowid), 0) FROM attachments")
-        .fetch_one(&state.database.readers)
+        .fetch_one(&mut *state.database.acquire_reader().await?)
         .await?;
     for first_row_id in (1..=last_row_id).step_by(BATCH_ROW_COUNT as usize) {
         state
@@ -83,9 +83,13 @@ async fn expire_rows(transaction: &mut WriteTransaction, first_row_id: i64) -> R
 /// Deletes the agreement's files that have no row. Call it after a deletion of rows has committed.
 pub async fn delete_orphaned_files(state: &AppState, agreement_id: Uuid) -> Result<()> {
     let directory = state.attachment_store.get_directory(agreement_id);
-    if find_orphaned_files(&state.database.readers, agreement_id, &directory)
-        .await?
-        .is_empty()
+    if find_orphaned_files(
+        &mut *state.database.acquire_reader().await?,
+        agreement_id,
+        &directory,
+    )
+    .await?
+    .is_empty()
     {
         return Ok(());
     }

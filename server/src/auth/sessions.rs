@@ -86,7 +86,7 @@ pub async fn authenticate(state: &AppState, token: &SessionToken) -> Result<Auth
            WHERE sessions.id = ? AND email IS NOT NULL"#,
         token.id,
     )
-    .fetch_optional(&state.database.readers)
+    .fetch_optional(&mut *state.database.acquire_reader().await?)
     .await?
     .ok_or(ErrorCode::SessionInvalid)?;
 

@@ -6,17 +6,22 @@ use std::path::Path;
 use std::sync::Arc;
 use std::thread::available_parallelism;
 
-use sqlx::sqlite::{SqliteConnectOptions, SqliteJournalMode, SqlitePoolOptions, SqliteSynchronous};
-use sqlx::{ConnectOptions, SqlitePool};
+use anyhow::Context;
+use deadpool::unmanaged::{Object, Pool};
+use futures_util::future::try_join_all;
+use sqlx::sqlite::{SqliteConnectOptions, SqliteJournalMode, SqliteSynchronous};
+use sqlx::{ConnectOptions, SqliteConnection};
 
 use crate::clock::Clock;
 use crate::error::Result;
 pub use writer::WriteTransaction;
 use writer::Writer;
 
+const READERS_PER_CORE: usize = 2;
+
 pub struct Database {
-    /// Read-only connections.
-    pub readers: SqlitePool,
+    /// SQLx's own pool pings a connection after each use, which doubles the thread switches of a read.
+    readers: Pool<SqliteConnection>,
     writer: Writer,
 }
 
@@ -36,19 +41,30 @@ impl Database {
             .pragma("secure_delete", "ON")
             // Keeps savepoint journals out of temporary files.
             .pragma("temp_store", "MEMORY")
+            // 16 MiB, which holds the index pages that writes keep returning to.
+            .pragma("cache_size", "-16384")
+            // In pages. A page that changes many times between checkpoints is copied only once.
+            .pragma("wal_autocheckpoint", "8000")
             .connect()
             .await?;
         sqlx::migrate!().run(&mut write_connection).await?;
 
-        let readers = SqlitePoolOptions::new()
-            .max_connections(2 * u32::try_from(available_parallelism()?.get())?)
-            .test_before_acquire(false)
-            .connect_with(options.read_only(true))
-            .await?;
+        let reader_options = options.read_only(true);
+        let reader_count = READERS_PER_CORE * available_parallelism()?.get();
+        let readers = try_join_all((0..reader_count).map(|_| reader_options.connect())).await?;
         Ok(Self {
-            readers,
+            readers: Pool::from(readers),
             writer: Writer::start(write_connection, clock)?,
         })
+    }
+
+    /// Waits for a read-only connection. Drop it before acquiring another.
+    pub async fn acquire_reader(&self) -> Result<Object<SqliteConnection>> {
+        Ok(self
+            .readers
+            .get()
+            .await
+            .context("the reader pool is closed")?)
     }
 
     /// Runs `operation` atomically, and returns once its changes are synced to disk.

@@ -90,7 +90,7 @@ async fn find_due_entry(
         now,
         busy_recipient_ids,
     )
-    .fetch_optional(&state.database.readers)
+    .fetch_optional(&mut *state.database.acquire_reader().await?)
     .await?)
 }
 

@@ -29,7 +29,7 @@ pub async fn add_account(
            SELECT agreement_id FROM listings WHERE user_id = ?1"#,
         user.id,
     )
-    .fetch_all(&state.database.readers)
+    .fetch_all(&mut *state.database.acquire_reader().await?)
     .await?;
 
     for agreement_id in agreement_ids {

@@ -128,7 +128,7 @@ async fn export_account(
     user: AuthenticatedUser,
     query: Query<LocaleQuery>,
 ) -> Result<HttpResponse> {
-    let user = load_user(&state.database.readers, user.id).await?;
+    let user = load_user(&mut *state.database.acquire_reader().await?, user.id).await?;
     let locale = query.resolve(&user);
     let now = state.clock.now();
     let file_name = format!(
@@ -194,6 +194,7 @@ async fn authorize_reader(
 ) -> Result<(Access, Locale)> {
     let access = authorize(state, credential).await?;
     let user_id = access.get_user_id()?;
-    let locale = query.resolve(&load_user(&state.database.readers, user_id).await?);
+    let locale =
+        query.resolve(&load_user(&mut *state.database.acquire_reader().await?, user_id).await?);
     Ok((access, locale))
 }

@@ -28,7 +28,7 @@ pub async fn verify_record_pdf(state: &AppState, pdf: Vec<u8>) -> Result<Option<
         "SELECT version, cancelled_at FROM agreements WHERE id = ? AND version > 0",
         seal.agreement_id,
     )
-    .fetch_optional(&state.database.readers)
+    .fetch_optional(&mut *state.database.acquire_reader().await?)
     .await?;
     Ok(Some(VerifiedRecord {
         issued_at: seal.issued_at,

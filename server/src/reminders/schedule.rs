@@ -53,7 +53,7 @@ async fn list_candidates(state: &AppState, utc_date: NaiveDate) -> Result<Vec<Ca
     Ok(sqlx::query_as!(
         Candidate,
         r#"SELECT agreement_id AS "agreement_id: _", user_id AS "user_id: _",
-                  summary ->> 'dueDate' AS "due_date!: NaiveDate", updated_at, time_zone,
+                  summary ->> 'dueDate' AS "due_date!: NaiveDate", updated_at AS "updated_at!", time_zone,
                   (SELECT min(days_before) FROM reminders r
                    WHERE (r.agreement_id, r.user_id, r.due_date) = (l.agreement_id, l.user_id, l.summary ->> 'dueDate')
                   ) AS "last_days_before?: i64"
@@ -62,7 +62,7 @@ async fn list_candidates(state: &AppState, utc_date: NaiveDate) -> Result<Vec<Ca
         first_date,
         last_date,
     )
-    .fetch_all(&state.database.readers)
+    .fetch_all(&mut *state.database.acquire_reader().await?)
     .await?)
 }
 

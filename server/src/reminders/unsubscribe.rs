@@ -76,7 +76,7 @@ async fn store_setting(state: &AppState, token: &str, is_enabled: bool) -> Resul
 /// Fails with `not_found` for a forged token and for a deleted account.
 async fn load_token_user(state: &AppState, token: &str) -> Result<User> {
     let user_id = verify_token(state, token).ok_or(ErrorCode::NotFound)?;
-    load_user(&state.database.readers, user_id)
+    load_user(&mut *state.database.acquire_reader().await?, user_id)
         .await
         .map_err(|error| match error.code() {
             ErrorCode::SessionInvalid => ErrorCode::NotFound.into(),

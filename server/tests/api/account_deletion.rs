@@ -5,11 +5,11 @@ use crate::harness::*;
 
 /// Returns each `table.column` in which some row contains `text`.
 async fn find_columns_containing(app: &TestApp, text: &str) -> Vec<String> {
-    let readers = &app.state.database.readers;
+    let mut reader = app.state.database.acquire_reader().await.unwrap();
     let columns: Vec<(String, String)> = sqlx::query_as(
         "SELECT t.name, c.name FROM sqlite_schema t, pragma_table_info(t.name) c WHERE t.type = 'table'",
     )
-    .fetch_all(readers)
+    .fetch_all(&mut *reader)
     .await
     .unwrap();
     let mut matches = Vec::new();
@@ -18,7 +18,7 @@ async fn find_columns_containing(app: &TestApp, text: &str) -> Vec<String> {
             format!(r#"SELECT EXISTS (SELECT 1 FROM "{table}" WHERE instr("{column}", ?))"#);
         if sqlx::query_scalar(AssertSqlSafe(query))
             .bind(text)
-            .fetch_one(readers)
+            .fetch_one(&mut *reader)
             .await
             .unwrap()
         {

@@ -22,7 +22,14 @@ async fn health_answers_when_the_database_does() {
     let app = TestApp::start().await;
     app.anonymous.get("/health").await.expect_status(200);
 
-    app.state.database.readers.close().await;
+    let hide_table = sqlx::query("ALTER TABLE users RENAME TO missing_users");
+    let result = app
+        .state
+        .database
+        .run_write_transaction(async |transaction| {
+            Ok(hide_table.execute(&mut transaction.connection).await?)
+        });
+    result.await.unwrap();
 
     app.anonymous
         .get("/health")

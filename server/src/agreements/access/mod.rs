@@ -31,7 +31,12 @@ pub struct Access {
 
 /// Loads the agreement that `credential` names. Someone else's agreement is refused like an unknown one.
 pub async fn authorize(state: &AppState, credential: &Credential) -> Result<Access> {
-    load_access(state, &state.database.readers, credential).await
+    load_access(
+        state,
+        &mut *state.database.acquire_reader().await?,
+        credential,
+    )
+    .await
 }
 
 pub(super) async fn load_access(

@@ -71,7 +71,7 @@ pub async fn get_overview(
         "#,
         user.id,
     )
-    .fetch_one(&state.database.readers)
+    .fetch_one(&mut *state.database.acquire_reader().await?)
     .await?;
     Ok(web::Json(overview.0))
 }

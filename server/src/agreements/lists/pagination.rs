@@ -137,7 +137,7 @@ async fn select_listings(
         words,
         ROW_LIMIT,
     )
-    .fetch_one(&state.database.readers)
+    .fetch_one(&mut *state.database.acquire_reader().await?)
     .await?;
     Ok(summaries.0)
 }
@@ -166,7 +166,7 @@ async fn select_drafts(
         words,
         ROW_LIMIT,
     )
-    .fetch_one(&state.database.readers)
+    .fetch_one(&mut *state.database.acquire_reader().await?)
     .await?;
     let drafts = drafts.0.into_iter();
     Ok(drafts

@@ -41,7 +41,7 @@ pub async fn list_people(
         "#,
         user.id,
     )
-    .fetch_all(&state.database.readers)
+    .fetch_all(&mut *state.database.acquire_reader().await?)
     .await?;
     Ok(Json(PersonList { items }))
 }

@@ -40,7 +40,12 @@ pub async fn send_code(
         max_unused_codes_per_address: state.config.max_unused_codes_per_address,
     };
     // This spares a refused request the hash. `insert_code` repeats the check atomically.
-    check_limits(&state.database.readers, &request, state.clock.now()).await?;
+    check_limits(
+        &mut *state.database.acquire_reader().await?,
+        &request,
+        state.clock.now(),
+    )
+    .await?;
 
     let code = format!("{:0CODE_DIGIT_COUNT$}", rand::random_range(0..1_000_000));
     let message = render_code_email(email, scope, language, &code)?;

@@ -103,7 +103,7 @@ async fn load_current_code(
         scope,
         cutoff,
     )
-    .fetch_optional(&state.database.readers)
+    .fetch_optional(&mut *state.database.acquire_reader().await?)
     .await?
     .ok_or(ErrorCode::CodeExpired.into())
 }

@@ -83,7 +83,7 @@ struct Recipient<'a> {
 
 impl<'a> Recipient<'a> {
     async fn load(state: &'a AppState, agreement_id: Uuid, user_id: Uuid) -> Result<Self> {
-        let user = load_user(&state.database.readers, user_id).await?;
+        let user = load_user(&mut *state.database.acquire_reader().await?, user_id).await?;
         let access = authorize(
             state,
             &Credential::User {

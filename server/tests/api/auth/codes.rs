@@ -125,7 +125,10 @@ async fn code_is_stored_only_as_an_argon2id_hash() {
     receive_code(&app).await;
 
     let query = sqlx::query_scalar("SELECT code_hash FROM verification_codes");
-    let hash: String = query.fetch_one(&app.state.database.readers).await.unwrap();
+    let hash: String = query
+        .fetch_one(&mut *app.state.database.acquire_reader().await.unwrap())
+        .await
+        .unwrap();
 
     assert!(
         hash.starts_with("$argon2id$v=19$m=19456,t=2,p=1$"),

@@ -37,7 +37,10 @@ async fn secret_is_stored_only_as_an_argon2_hash() {
     app.sign_in(EMAIL, "Ana").await;
 
     let query = sqlx::query_scalar("SELECT secret_hash FROM sessions");
-    let hash: String = query.fetch_one(&app.state.database.readers).await.unwrap();
+    let hash: String = query
+        .fetch_one(&mut *app.state.database.acquire_reader().await.unwrap())
+        .await
+        .unwrap();
 
     assert!(hash.starts_with("$argon2id$"), "{hash}");
 }

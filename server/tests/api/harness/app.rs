@@ -118,7 +118,10 @@ impl TestApp {
             let query =
                 sqlx::query_scalar("SELECT count(*) FROM outbox WHERE next_attempt_at <= ?");
             let query = query.bind(self.state.clock.now());
-            let due_count: i64 = query.fetch_one(&self.state.database.readers).await.unwrap();
+            let due_count: i64 = query
+                .fetch_one(&mut *self.state.database.acquire_reader().await.unwrap())
+                .await
+                .unwrap();
             (due_count == 0).then_some(())
         })
         .await;

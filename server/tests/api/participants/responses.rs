@@ -62,7 +62,7 @@ async fn twenty_simultaneous_confirmations_all_count_with_one_completion_email_e
 
     let query = "SELECT count(*), count(DISTINCT recipient_id) FROM outbox WHERE notification ->> 'type' = 'completed'";
     let counts: (i64, i64) = sqlx::query_as(query)
-        .fetch_one(&app.state.database.readers)
+        .fetch_one(&mut *app.state.database.acquire_reader().await.unwrap())
         .await
         .unwrap();
     assert_eq!(
