@@ -3,6 +3,8 @@ import "react-native-gesture-handler/jestSetup";
 import "react-native-unistyles/mocks";
 import "@/styles/unistyles";
 
+import { subscribe, unsubscribe } from "node:diagnostics_channel";
+import type { Socket } from "node:net";
 import timers from "node:timers";
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
@@ -56,6 +58,15 @@ timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
   setInterval: (callback, delayMs) => timers.setInterval(callback, delayMs).unref(),
   clearTimeout: timers.clearTimeout,
   clearInterval: timers.clearInterval,
+});
+
+// Node can hold a closed WebSocket's connection until the server drops it, and so block the exit.
+const sockets: Socket[] = [];
+const recordSocket = (event: unknown) => sockets.push((event as { socket: Socket }).socket);
+subscribe("undici:client:connected", recordSocket);
+afterAll(() => {
+  unsubscribe("undici:client:connected", recordSocket);
+  for (const socket of sockets) socket.unref();
 });
 
 beforeEach(async () => {
