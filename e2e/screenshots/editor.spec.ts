@@ -183,7 +183,7 @@ test("editor revising", async ({ page, server, openApp, t, capture }) => {
   await getButton(page, t("editor.revision.submit")).tap();
   await expect(page.getByRole("alertdialog")).toBeVisible();
   await capture("editor-revision-confirm");
-  await getButton(page, t("editor.revision.keepEditing")).tap();
+  await getButton(page, t("common.keepEditing")).tap();
   await page.getByText(t("editor.revision.outdated", { version: 2 })).scrollIntoViewIfNeeded();
   await capture("editor-revision-outdated");
 

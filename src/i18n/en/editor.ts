@@ -125,7 +125,6 @@ export const editor = {
     submit: "Share new version",
     confirmTitle: "Share version %{version}?",
     confirm: "Share",
-    keepEditing: "Keep editing",
     resetsConfirmations: "Everyone will need to confirm again. Earlier versions stay on record.",
     replacesLink:
       "Removing %{names} replaces the link, so you'll need to send the new one to everyone else.",

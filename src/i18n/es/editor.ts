@@ -124,7 +124,6 @@ export const editor: typeof english = {
     submit: "Compartir nueva versión",
     confirmTitle: "¿Compartir la versión %{version}?",
     confirm: "Compartir",
-    keepEditing: "Seguir editando",
     resetsConfirmations:
       "Todos tendrán que confirmar de nuevo. Las versiones anteriores quedan en el registro.",
     replacesLink:

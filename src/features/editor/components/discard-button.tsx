@@ -26,7 +26,7 @@ export function DiscardButton({ session }: { session: DraftSession }): ReactElem
       title: t("editor.revision.discardTitle"),
       message: t("editor.revision.discardMessage"),
       confirmLabel: t("editor.revision.discardConfirm"),
-      cancelLabel: t("editor.revision.keepEditing"),
+      cancelLabel: t("common.keepEditing"),
       isDestructive: true,
     });
     if (isConfirmed) await manager.discard(initialDraft.localId);

@@ -31,7 +31,7 @@ export function useSubmissionConfirmation(): (draft: LocalDraft) => Promise<bool
       title: t("editor.outdatedText.title"),
       message: warnings.join("\n\n"),
       confirmLabel: t("editor.outdatedText.confirm"),
-      cancelLabel: t("editor.revision.keepEditing"),
+      cancelLabel: t("common.keepEditing"),
     });
   }
 
@@ -47,7 +47,7 @@ export function useSubmissionConfirmation(): (draft: LocalDraft) => Promise<bool
       title: t("editor.revision.confirmTitle", { version: latest.version + 1 }),
       message: warnings.join("\n\n"),
       confirmLabel: t("editor.revision.confirm"),
-      cancelLabel: t("editor.revision.keepEditing"),
+      cancelLabel: t("common.keepEditing"),
     });
     if (isConfirmed) store.update(revision.localId, () => ({ baseVersion: latest.version }));
     return isConfirmed;
