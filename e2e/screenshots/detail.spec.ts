@@ -52,7 +52,10 @@ test("a pending group and its sheets", async ({ page, server, openApp, t, captur
   await capture("detail-live-confirmation");
 
   await page.context().setOffline(true);
-  await page.getByText(t("common.offlineBanner")).scrollIntoViewIfNeeded();
+  await page
+    .getByText(t("common.offlineBanner"))
+    .filter({ visible: true })
+    .scrollIntoViewIfNeeded();
   await capture("detail-offline");
 });
 
