@@ -44,5 +44,9 @@ export default defineConfig({
     actionTimeout: 30_000,
     screenshot: "only-on-failure",
   },
-  projects: [{ name: "flows", testIgnore: "screenshots/**" }, ...screenshotProjects],
+  projects: [
+    { name: "flows", testIgnore: ["screenshots/**", "benchmarks/**"] },
+    { name: "benchmarks", testMatch: "benchmarks/*.spec.ts" },
+    ...screenshotProjects,
+  ],
 });
