@@ -5,12 +5,17 @@ use std::sync::Arc;
 use anyhow::Context;
 use tokio::sync::Mutex;
 
+use crate::cores::move_to_background;
 use crate::error::Result;
 
 pub async fn run_blocking<T: Send + 'static>(
     task: impl FnOnce() -> Result<T> + Send + 'static,
 ) -> Result<T> {
-    tokio::task::spawn_blocking(task)
+    let background_task = || {
+        move_to_background();
+        task()
+    };
+    tokio::task::spawn_blocking(background_task)
         .await
         .context("the blocking task panicked")?
 }

@@ -10,6 +10,7 @@ use std::time::Duration;
 use anyhow::{Context, anyhow, ensure};
 use url::{Host, Url};
 
+use crate::cores::list_dedicated_cores;
 use crate::limits::{MAX_CODE_REQUESTS_PER_ADDRESS, MAX_UNUSED_CODES_PER_ADDRESS};
 
 const DEFAULT_BIND_ADDRESS: SocketAddr = SocketAddr::new(IpAddr::V4(Ipv4Addr::LOCALHOST), 8080);
@@ -31,6 +32,8 @@ pub struct Config {
     pub max_unused_codes_per_address: usize,
     /// The longest pause within a request body. No environment variable changes it.
     pub request_body_timeout: Duration,
+    /// The cores that request and database threads are pinned to. Empty leaves them to the scheduler.
+    pub pinned_cores: Vec<usize>,
 }
 
 impl Config {
@@ -46,6 +49,7 @@ impl Config {
             max_code_requests_per_address: MAX_CODE_REQUESTS_PER_ADDRESS,
             max_unused_codes_per_address: MAX_UNUSED_CODES_PER_ADDRESS,
             request_body_timeout: REQUEST_BODY_TIMEOUT,
+            pinned_cores: Vec::new(),
         }
     }
 
@@ -66,6 +70,7 @@ impl Config {
                     list.split(',').map(|item| item.trim().parse()).collect()
                 })?
                 .unwrap_or_default(),
+            pinned_cores: list_dedicated_cores(),
             ..defaults
         })
     }

@@ -10,6 +10,7 @@ pub mod blocking;
 pub mod clock;
 pub mod config;
 pub mod constants;
+pub mod cores;
 pub mod database;
 pub mod drafting;
 pub mod email;

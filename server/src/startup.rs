@@ -2,6 +2,8 @@
 
 use std::io;
 use std::net::TcpListener;
+use std::sync::Arc;
+use std::sync::atomic::{AtomicUsize, Ordering};
 use std::time::Duration;
 
 use actix_web::body::MessageBody;
@@ -12,6 +14,7 @@ use tokio::signal::unix::{SignalKind, signal};
 use utoipa_actix_web::AppExt;
 
 use crate::config::Config;
+use crate::cores::pin_thread;
 use crate::state::{AppState, Dependencies};
 use crate::{http, jobs, pages, routes};
 
@@ -35,7 +38,16 @@ impl Application {
     /// Serves requests and runs the background jobs until `state.shutdown` is cancelled.
     pub async fn serve(self, listener: TcpListener) -> io::Result<()> {
         let state = self.state.clone();
-        let server = HttpServer::new(move || create_app(state.clone()))
+        let started_worker_count = Arc::new(AtomicUsize::new(0));
+        // Actix calls this once on each worker thread.
+        let start_worker = move || {
+            let index = started_worker_count.fetch_add(1, Ordering::Relaxed);
+            if let Some(core) = state.config.pinned_cores.get(index) {
+                pin_thread(*core);
+            }
+            create_app(state.clone())
+        };
+        let server = HttpServer::new(start_worker)
             .tcp_nodelay(true)
             .keep_alive(KEEP_ALIVE_TIMEOUT)
             .client_request_timeout(REQUEST_HEAD_TIMEOUT)

@@ -56,9 +56,13 @@ impl AppState {
         create_private_directory(directory)
             .with_context(|| format!("failed to create DATA_DIRECTORY {}", directory.display()))?;
         Ok(Self {
-            database: Database::open(&directory.join(DATABASE_FILE_NAME), clock.clone())
-                .await
-                .context("failed to open the database in DATA_DIRECTORY")?,
+            database: Database::open(
+                &directory.join(DATABASE_FILE_NAME),
+                &config.pinned_cores,
+                clock.clone(),
+            )
+            .await
+            .context("failed to open the database in DATA_DIRECTORY")?,
             keys: Keys::load(directory)?,
             record_signer: Arc::new(RecordSigner::load(directory)?),
             pdf_queue: BlockingQueue::default(),

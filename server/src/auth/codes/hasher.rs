@@ -8,6 +8,7 @@ use argon2::password_hash::phc::PasswordHash;
 use argon2::{Argon2, PasswordHasher, PasswordVerifier};
 use tokio::sync::{OwnedSemaphorePermit, Semaphore};
 
+use crate::blocking::run_blocking;
 use crate::error::{Error, ErrorCode, Result};
 use crate::keys::Keys;
 
@@ -73,11 +74,11 @@ impl CodeHasher {
     ) -> Result<T> {
         // The thread holds the permit too, because it keeps running if the request is cancelled.
         let permit = self.0.clone();
-        let task = tokio::task::spawn_blocking(move || {
+        run_blocking(move || {
             let _permit = permit;
-            operation()
-        });
-        Ok(task.await.context("code hashing panicked")??)
+            Ok(operation()?)
+        })
+        .await
     }
 }
 
