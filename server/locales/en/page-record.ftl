@@ -93,6 +93,7 @@ calendar-summary = Due: { $title }
 calendar-description = Your agreement with { $author } on Consta.
 
 pay-heading = Ways to pay
+pay-heading-report = Already paid?
 pay-heading-amount = Pay { $amount }
 pay-heading-due = Pay { $amount } by { $date }
 pay-awaiting-review = You reported { $amount }. It counts once { $author } marks it received.

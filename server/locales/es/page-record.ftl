@@ -93,6 +93,7 @@ calendar-summary = Vence: { $title }
 calendar-description = Tu acuerdo con { $author } en Consta.
 
 pay-heading = Formas de pago
+pay-heading-report = ¿Ya pagaste?
 pay-heading-amount = Paga { $amount }
 pay-heading-due = Paga { $amount } para el { $date }
 pay-awaiting-review = Informaste { $amount }. Contará cuando { $author } lo marque como recibido.

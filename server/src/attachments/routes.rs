@@ -1,7 +1,10 @@
+use std::collections::BTreeMap;
+
 use actix_multipart::Multipart;
 use actix_web::web::{Data, Json, Query};
 use actix_web::{HttpRequest, HttpResponse, post, route};
-use utoipa::ToSchema;
+use utoipa::openapi::{Content, Ref, RefOr, Response, ResponseBuilder, ResponsesBuilder};
+use utoipa::{IntoResponses, ToSchema};
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
@@ -77,7 +80,7 @@ async fn upload_attachment(
     get,
     tag = "attachments",
     params(("id" = Uuid, Path), ("attachmentId" = Uuid, Path), DownloadQuery),
-    responses((status = OK, description = "The file", body = Binary, content_type = "*/*")),
+    responses(DownloadResponses),
     security(("session" = []), ("receipt" = []))
 )]
 #[route(
@@ -98,7 +101,7 @@ async fn download_attachment(
     get,
     tag = "attachments",
     params(("shareToken" = String, Path), ("attachmentId" = Uuid, Path), DownloadQuery),
-    responses((status = OK, description = "The file", body = Binary, content_type = "*/*")),
+    responses(DownloadResponses),
     security((), ("session" = []))
 )]
 #[route(
@@ -119,7 +122,7 @@ async fn download_link_attachment(
     get,
     tag = "attachments",
     params(("receiptToken" = String, Path), ("attachmentId" = Uuid, Path), DownloadQuery),
-    responses((status = OK, description = "The file", body = Binary, content_type = "*/*"))
+    responses(DownloadResponses)
 )]
 #[route(
     "/receipts/{receiptToken}/attachments/{attachmentId}",
@@ -160,4 +163,24 @@ async fn send_readable_attachment(
         query,
     )
     .await
+}
+
+struct DownloadResponses;
+
+impl IntoResponses for DownloadResponses {
+    fn responses() -> BTreeMap<String, RefOr<Response>> {
+        let describe = |description| ResponseBuilder::new().description(description);
+        let bytes = Content::new(Some(Ref::from_schema_name("Binary")));
+        ResponsesBuilder::new()
+            .response("200", describe("The file").content("*/*", bytes.clone()))
+            .response(
+                "206",
+                describe("The requested range of the file").content("*/*", bytes),
+            )
+            .response("304", describe("The client's copy is current"))
+            .response("412", describe("A precondition header does not match"))
+            .response("416", describe("The requested range is outside the file"))
+            .build()
+            .into()
+    }
 }

@@ -119,7 +119,13 @@ impl<'a> PayPanel<'a> {
         let page = self.page;
         let balance = self.view.agreement.balance.as_ref();
         let Some((balance, own_balance)) = balance.zip(self.find_own_balance()) else {
-            return page.translate("pay-heading").to_string();
+            let has_options = !self.view.agreement.payment_options.is_empty();
+            let key = if has_options {
+                "pay-heading"
+            } else {
+                "pay-heading-report"
+            };
+            return page.translate(key).to_string();
         };
         let message = match balance.due_date {
             Some(date) => page
