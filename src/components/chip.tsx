@@ -50,7 +50,7 @@ export function Chip({
       {...props}
     >
       {icon && <Icon name={icon} size={14} color={color} />}
-      <Text variant="control" color={color} numberOfLines={1} style={styles.label}>
+      <Text variant="control" color={color} style={styles.label}>
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}
@@ -65,6 +65,7 @@ const styles = StyleSheet.create((theme) => ({
     gap: 6,
     maxWidth: "100%",
     minHeight: 38,
+    paddingVertical: theme.space.xs,
     paddingHorizontal: 14,
     borderRadius: theme.radius.pill,
     borderWidth: 1,

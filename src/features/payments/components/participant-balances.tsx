@@ -61,7 +61,7 @@ function BalanceRow({ name, participant, currency }: BalanceRowProps): ReactElem
   const state = describeState();
   return (
     <View style={styles.row}>
-      <View style={styles.line}>
+      <View accessible style={styles.line}>
         <Text variant="bodyMedium" style={styles.name}>
           {name}
         </Text>

@@ -50,7 +50,7 @@ export function ClaimCard({ agreement, payment, onReceived }: ClaimCardProps): R
     <Card>
       <View style={styles.header}>
         <IconTile icon="clock" tone="pending" size={40} />
-        <View style={styles.texts}>
+        <View accessible style={styles.texts}>
           <Text variant="captionStrong" color="pending">
             {getTitle()}
           </Text>
@@ -90,5 +90,5 @@ const styles = StyleSheet.create((theme) => ({
   header: { flexDirection: "row", alignItems: "center", gap: theme.space.md },
   texts: { flex: 1 },
   actions: { flexDirection: "row", flexWrap: "wrap", gap: theme.space.sm },
-  action: { flexGrow: 1 },
+  action: { flexGrow: 1, minHeight: theme.size.touchTarget },
 }));

@@ -73,11 +73,12 @@ function PaymentRow({ agreement, payment }: PaymentRowProps): ReactElement {
   const payerName = isPaidByViewer(agreement, payment)
     ? t("common.you")
     : getPayerName(agreement, payment);
+  const caption = `${payerName} · ${formatDateTime(payment.createdAt)}`;
   const isVoided = payment.status === "voided";
 
   return (
     <View style={styles.row}>
-      <View style={styles.texts}>
+      <View accessible style={styles.texts}>
         <View style={styles.line}>
           <Text
             variant="amountSmall"
@@ -92,7 +93,7 @@ function PaymentRow({ agreement, payment }: PaymentRowProps): ReactElement {
           />
         </View>
         <Text variant="caption" color="textMuted">
-          {payerName} · {formatDateTime(payment.createdAt)}
+          {caption}
         </Text>
       </View>
       {isPending && <Spinner />}
@@ -101,6 +102,7 @@ function PaymentRow({ agreement, payment }: PaymentRowProps): ReactElement {
           variant="plain"
           icon="more-horizontal"
           label={t("payments.history.actions", { amount })}
+          accessibilityHint={caption}
           onPress={() => setIsMenuOpen(true)}
         />
       )}
