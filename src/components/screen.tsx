@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from "react";
-import { RefreshControl, View } from "react-native";
+import { RefreshControl, useWindowDimensions, View } from "react-native";
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
@@ -13,12 +13,14 @@ import { usePullToRefresh } from "./use-pull-to-refresh";
 const FOOTER_PADDING = 12;
 /** Leaves room under the focused input for its error or hint. */
 const FOCUSED_INPUT_MARGIN = 48;
+/** Under this window height per unit of font scale, a footer and the keyboard leave no content. */
+const MIN_HEIGHT_FOR_PINNED_FOOTER = 480;
 
 export type ScreenScrollView = KeyboardAwareScrollViewRef;
 
 type ScreenProps = {
   children: ReactNode;
-  /** Pinned to the bottom, and above the keyboard while it is open. */
+  /** Pinned to the bottom, and above the open keyboard. With large text it follows the content. */
   footer?: ReactNode;
   /** Pass false when the route hides the stack header, so that content clears the status bar. */
   hasHeader?: boolean;
@@ -37,20 +39,26 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const refreshProps = usePullToRefresh(onRefresh);
+  const { height, fontScale } = useWindowDimensions();
+  const canPinFooter = height / fontScale >= MIN_HEIGHT_FOR_PINNED_FOOTER;
+  const hasPinnedFooter = Boolean(footer) && canPinFooter;
 
   return (
     <View style={styles.screen(hasHeader ? 0 : insets.top)}>
       <KeyboardAwareScrollView
         ref={scrollRef}
-        bottomOffset={(footer ? footerHeight - insets.bottom : 0) + FOCUSED_INPUT_MARGIN}
+        bottomOffset={(hasPinnedFooter ? footerHeight - insets.bottom : 0) + FOCUSED_INPUT_MARGIN}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
         contentContainerStyle={{ flexGrow: 1 }}
       >
         <View style={styles.content(footer ? 0 : insets.bottom)}>{children}</View>
+        {footer && !canPinFooter ? (
+          <View style={styles.footer(insets.bottom)}>{footer}</View>
+        ) : null}
       </KeyboardAwareScrollView>
-      {footer ? (
+      {hasPinnedFooter ? (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <View
             style={styles.footer(insets.bottom)}
