@@ -25,6 +25,7 @@ export { ScreenHeader } from "./screen-header";
 export { Section, SectionLabel } from "./section";
 export { SegmentedControl, type Segment } from "./segmented-control";
 export { Sheet } from "./sheet";
+export { SheetHost } from "./sheet-host";
 export { Skeleton, SkeletonBlock, SkeletonRows } from "./skeleton";
 export { Spinner } from "./spinner";
 export { STATUS_TONES, StatusChip } from "./status-chip";

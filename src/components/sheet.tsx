@@ -4,7 +4,14 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from "@gorhom/bottom-sheet";
-import { useEffect, useRef, type ComponentRef, type ReactElement, type ReactNode } from "react";
+import {
+  useEffect,
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactElement,
+  type ReactNode,
+} from "react";
 import { AccessibilityInfo, Keyboard, View, type Text as NativeText } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
@@ -13,6 +20,7 @@ import { useTranslation } from "@/i18n";
 import { useAndroidBack } from "@/lib/use-android-back";
 
 import { IconButton } from "./icon-button";
+import { useSheetRegistration } from "./sheet-host";
 import { Text } from "./text";
 
 const TALL_SNAP_POINTS = ["90%"];
@@ -50,6 +58,8 @@ function OpenSheet({
   const modalRef = useRef<BottomSheetModal>(null);
   const titleRef = useRef<ComponentRef<typeof NativeText>>(null);
   const hasOpened = useRef(false);
+  const [isOnScreen, setIsOnScreen] = useState(false);
+  useSheetRegistration(isOnScreen);
   useAndroidBack(onClose);
 
   useEffect(() => {
@@ -58,6 +68,7 @@ function OpenSheet({
   }, []);
 
   function handleChange(index: number): void {
+    setIsOnScreen(index >= 0);
     if (index < 0 || hasOpened.current) return;
     hasOpened.current = true;
     // A screen reader would keep its focus on the control behind the sheet.

@@ -1,11 +1,10 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { useEffect, useMemo, type ReactElement, type ReactNode } from "react";
 import { useUnistyles } from "react-native-unistyles";
 
-import { ToastHost } from "@/components";
+import { SheetHost, ToastHost } from "@/components";
 
 /** Themes the navigator and the system bars, and hosts sheets and toasts above the screens. */
 export function NavigationFrame({ children }: { children: ReactNode }): ReactElement {
@@ -26,7 +25,7 @@ export function NavigationFrame({ children }: { children: ReactNode }): ReactEle
   return (
     <ThemeProvider value={navigationTheme}>
       <StatusBar style={isDark ? "light" : "dark"} />
-      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      <SheetHost>{children}</SheetHost>
       <ToastHost />
     </ThemeProvider>
   );

@@ -1,7 +1,8 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { useNavigationState } from "expo-router/react-navigation";
 import { useState, type ReactElement } from "react";
 import { Platform } from "react-native";
+
+import { SheetHost } from "@/components";
 
 const MODAL_ROUTE_NAMES = ["attachment", "editor", "photo-draft"];
 
@@ -19,5 +20,5 @@ function ModalSheetHost({ children }: { children: ReactElement }): ReactElement 
   );
   // Fixed on mount: a modal that opens later is above this screen, and must not remount it.
   const [isInModal] = useState(hasModal);
-  return isInModal ? <BottomSheetModalProvider>{children}</BottomSheetModalProvider> : children;
+  return isInModal ? <SheetHost>{children}</SheetHost> : children;
 }
