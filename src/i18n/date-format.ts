@@ -10,8 +10,8 @@ import { parseCalendarDate } from "@/lib/calendar-date";
 import type { Translation } from "./translation";
 
 const FORMATS = {
-  en: { locale: enUS, day: "MMM d", dayWithYear: "MMM d, yyyy" },
-  es: { locale: es, day: "d MMM", dayWithYear: "d MMM yyyy" },
+  en: { locale: enUS, day: "MMM d", dayWithYear: "MMM d, yyyy", time: "h:mm a" },
+  es: { locale: es, day: "d MMM", dayWithYear: "d MMM yyyy", time: "h:mm aaaa" },
 };
 
 type DateOptions = { withWeekday?: boolean; withYear?: boolean };
@@ -33,7 +33,7 @@ export type DateFormat = {
 };
 
 export function createDateFormat({ t, language }: Translation): DateFormat {
-  const { locale, day, dayWithYear } = FORMATS[language];
+  const { locale, day, dayWithYear, time } = FORMATS[language];
 
   function formatDate(date: string | Date, { withWeekday, withYear }: DateOptions = {}): string {
     const pattern = withYear || !isSameYear(date, new Date()) ? dayWithYear : day;
@@ -41,7 +41,7 @@ export function createDateFormat({ t, language }: Translation): DateFormat {
   }
 
   function formatTime(timestamp: string): string {
-    return format(timestamp, "p", { locale });
+    return format(timestamp, time, { locale });
   }
 
   function formatRelativeDay(timestamp: string, now = new Date()): string {

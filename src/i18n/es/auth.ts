@@ -12,8 +12,8 @@ export const auth: typeof english = {
     title: "Préstamo del auto",
     amount: "$750.00",
     participant: "Diego",
-    firstTime: "9 ene, 18:12",
-    secondTime: "9 ene, 18:14",
+    firstTime: "9 ene, 6:12 p.m.",
+    secondTime: "9 ene, 6:14 p.m.",
   },
   code: {
     title: "Revisa tu correo",

@@ -75,7 +75,8 @@ export const detail: typeof english = {
   versions: {
     title: "Versiones",
     name: "Versión %{version}",
-    confirmed: "Confirmada por todos el %{time}.",
+    // The period of "a.m." or "p.m." also ends the sentence.
+    confirmed: "Confirmada por todos el %{time}",
     unconfirmed: "Sin confirmar",
   },
   changes: {

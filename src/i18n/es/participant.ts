@@ -29,10 +29,11 @@ export const participant: typeof english = {
     submit: "Rechazar como %{name}",
   },
   receipt: {
-    confirmed: { title: "Ya consta", message: "Confirmaste el %{date}, %{time}." },
+    // The period of "a.m." or "p.m." also ends these messages.
+    confirmed: { title: "Ya consta", message: "Confirmaste el %{date}, %{time}" },
     declined: {
       title: "Tu respuesta ya consta",
-      message: "Lo rechazaste el %{date}, %{time}.",
+      message: "Lo rechazaste el %{date}, %{time}",
     },
     copySent: "Te estamos enviando una copia por correo.",
     reconsider: "¿Cambiaste de idea? Confírmalo",
