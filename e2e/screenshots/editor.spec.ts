@@ -192,3 +192,25 @@ test("editor revising", async ({ page, server, openApp, t, capture }) => {
   await expect(page.getByText(t("editor.revision.unavailable"))).toBeVisible();
   await capture("editor-revision-cancelled");
 });
+
+test("editor with outdated text", async ({ page, server, openApp, t, capture }) => {
+  const session = await server.createSession();
+  const content = { body: "Diego pays back $750 for the car repair.", amountMinor: 75_000 };
+  await openApp(`/editor?id=${(await saveDraft(server, session, content)).id}`, session);
+
+  await getField(page, t("editor.amount.label")).fill("600");
+  await getButton(page, t("editor.finalize")).tap();
+  await expect(page.getByText(t("editor.outdatedText.amount"))).toBeVisible();
+  await capture("editor-outdated-text");
+});
+
+test("editor leaving a revision unsent", async ({ page, server, openApp, t, capture }) => {
+  const { author, agreement } = await createConfirmedAgreement(server);
+  await openApp(`/editor?id=${agreement.id}&revise=1`, author);
+
+  await getField(page, t("editor.title.label")).fill("Clutch repair loan");
+  await getButton(page, t("common.close")).tap();
+  await page.getByRole("tab", { name: t("agreements.scopes.drafts") }).tap();
+  await expect(page.getByText(t("editor.revision.unsent"))).toBeVisible();
+  await capture("agreements-drafts-unsent-revision");
+});

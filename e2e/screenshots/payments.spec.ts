@@ -1,8 +1,10 @@
 import type { Locator } from "@playwright/test";
 
+import type { Schemas } from "@/api";
 import { addPayment, createConfirmedAgreement, reviewLastPayment } from "@test/agreements";
 
 import { expect, test } from "../support/fixtures";
+import { waitForSheet } from "../support/sheets";
 
 async function scrollToTop(locator: Locator): Promise<void> {
   await locator.evaluate((element) => element.scrollIntoView({ block: "start" }));
@@ -82,4 +84,41 @@ test("payments for the side that pays", async ({ page, server, openApp, t, captu
   await expect(page.getByText(t("payments.claim.byViewer"))).toBeVisible();
   await scrollToTop(page.getByRole("heading", { name: agreement.title }));
   await capture("payments-reported");
+});
+
+test("payment history menu", async ({ page, server, openApp, t, capture }) => {
+  const { author, participants, agreement } = await createConfirmedAgreement(server, {
+    amountMinor: 75_000,
+  });
+  await addPayment(server, participants[0]!, agreement, { amountMinor: 25_000 });
+  await openApp(`/agreements/${agreement.id}`, author);
+
+  await page.getByRole("button", { name: t("payments.history.actions", { amount: "" }) }).click();
+  await waitForSheet(page);
+  await capture("payments-history-menu");
+});
+
+test("pay link that fails to open", async ({ page, server, openApp, t, capture }) => {
+  const { participants, agreement } = await createConfirmedAgreement(server, {
+    amountMinor: 75_000,
+    handles: { venmo: "maya-chen" },
+  });
+  await page.context().grantPermissions(["clipboard-write"]);
+  // The preview fails to open every URL whose scheme is not HTTP(S).
+  await page.route(`${server.url}/agreements/${agreement.id}`, async (route) => {
+    const response = await route.fetch();
+    const json = (await response.json()) as Schemas["Agreement"];
+    for (const option of json.paymentOptions) option.webUrl = "unsupported://pay";
+    await route.fulfill({ response, json });
+  });
+  await page.addInitScript(() => (window.open = () => null));
+  await openApp(`/agreements/${agreement.id}`, participants[0]);
+
+  const provider = "Venmo";
+  await page.getByRole("button", { name: t("payments.pay.open", { provider }) }).click();
+  await expect(page.getByText(t("payments.pay.openFailed", { provider }))).toBeVisible();
+  await page
+    .getByRole("button", { name: t("payments.form.report") })
+    .evaluate((element) => element.scrollIntoView({ block: "end" }));
+  await capture("payments-open-failed");
 });
