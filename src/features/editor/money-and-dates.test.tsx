@@ -92,7 +92,7 @@ describe("split", () => {
 
     await pressControl("Shared bill", "radio");
 
-    expect(screen.getByText("Your own part is $30.00")).toBeOnTheScreen();
+    expect(screen.getByText("Your own share is $30.00")).toBeOnTheScreen();
     expect(await readAllocations(app, session)).toEqual([3000, 3000]);
   });
 

@@ -7,6 +7,11 @@ import { renderApp, server } from "@test/render-app";
 
 const OFFLINE_MESSAGE = "You're offline — try again when connected.";
 
+// Jest renders the other tabs too, and their error states have the same text.
+function findOfflineAlert() {
+  return screen.findByRole("alert", { name: OFFLINE_MESSAGE });
+}
+
 async function renderSettings() {
   const session = await server.createSession();
   const app = await renderApp({ session, route: "/settings" });
@@ -90,7 +95,7 @@ describe("display name", () => {
 
     await press("Save");
 
-    expect(await screen.findByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
+    expect(await findOfflineAlert()).toBeOnTheScreen();
     expect(screen.getByLabelText("Your name")).toHaveDisplayValue("張偉");
   });
 
@@ -158,7 +163,7 @@ describe("export", () => {
 
     await press(/Export my data/);
 
-    expect(await screen.findByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
+    expect(await findOfflineAlert()).toBeOnTheScreen();
   });
 });
 
@@ -192,7 +197,7 @@ describe("account deletion", () => {
     await press("Delete account");
     await services.dialogs.press("Delete account");
 
-    expect(await screen.findByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
+    expect(await findOfflineAlert()).toBeOnTheScreen();
     expect(getPathname()).toBe("/settings");
   });
 });

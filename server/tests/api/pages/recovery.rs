@@ -31,7 +31,8 @@ async fn another_browser_reaches_the_receipt_through_the_email_and_remembers_it(
         .browser
         .open(get_share_url(&agreement))
         .await
-        .expect_text("Open your record");
+        .expect_text("Open your record")
+        .expect_no_text("Already responded?");
 }
 
 #[actix_web::test]

@@ -231,7 +231,7 @@ async fn receipt_cookie_of_another_agreement_is_ignored() {
         .await;
 
     link.expect_text("Send me a code")
-        .expect_no_text("Open your record");
+        .expect_text("Already responded?");
 }
 
 #[actix_web::test]
