@@ -31,7 +31,7 @@ async fn copy_holds_the_terms_parties_times_hash_receipt_link_and_pdf() {
             AUTHOR_EMAIL,
             "Finalized Jan 10, 2027 at 12:00 PM UTC",
             "Confirmed Jan 10, 2027 at 12:02 PM UTC",
-            "No response yet",
+            "Invited",
             agreement.view["contentHash"].as_str().unwrap(),
             receipt["receiptUrl"].as_str().unwrap(),
             "A record of agreement, not legal advice.",
