@@ -1,4 +1,4 @@
-/* Colors and type. The values are those of LOOK.md. */
+/* Colors, type and element defaults. The values are those of LOOK.md. */
 
 :root {
   color-scheme: light dark;
@@ -121,6 +121,24 @@ code {
     monospace;
 }
 
+button,
+input,
+textarea {
+  border: 0;
+  background: none;
+  color: inherit;
+  font: inherit;
+}
+button,
+summary,
+label:has(input) {
+  cursor: pointer;
+  -webkit-tap-highlight-color: transparent;
+}
+fieldset {
+  border: 0;
+}
+
 :focus-visible {
   outline: 2px solid var(--primary);
   outline-offset: 2px;
@@ -184,4 +202,26 @@ code {
   stroke-width: 2;
   stroke-linecap: round;
   stroke-linejoin: round;
+}
+
+@media (scripting: none) {
+  .needs-script {
+    display: none !important;
+  }
+}
+
+@media (scripting: enabled) {
+  .without-script {
+    display: none !important;
+  }
+}
+
+@media print {
+  form,
+  #pay,
+  .button,
+  .text-button,
+  .site-footer nav {
+    display: none !important;
+  }
 }

@@ -2,7 +2,6 @@
 //! functions as the JSON API. GET and HEAD change nothing, because scanners and previews send them.
 
 mod app_links;
-mod assets;
 mod components;
 mod cookies;
 mod cross_site;
@@ -10,9 +9,11 @@ mod delete_account;
 mod errors;
 mod feedback;
 mod format;
+mod icons;
 mod language;
 mod link;
 mod page;
+mod preamble;
 mod receipt;
 mod site;
 mod verification;
@@ -21,7 +22,6 @@ mod verify_record;
 use actix_web::{Route, guard, web};
 use utoipa_actix_web::service_config::ServiceConfig;
 
-pub use assets::get_version as get_asset_version;
 pub use errors::render_error_pages;
 pub use page::{Page, redirect_to};
 
@@ -30,7 +30,7 @@ pub fn configure(config: &mut ServiceConfig) {
         config
             .configure(link::configure)
             .configure(receipt::configure)
-            .configure(assets::configure)
+            .configure(icons::configure)
             .configure(verify_record::configure)
             .configure(delete_account::configure)
             .configure(site::configure)

@@ -2,22 +2,17 @@ use std::future::{Ready, ready};
 
 use actix_web::dev::Payload;
 use actix_web::http::StatusCode;
-use actix_web::http::header::{self, ContentType, HeaderValue};
+use actix_web::http::header::{self, ContentType};
 use actix_web::{FromRequest, HttpMessage, HttpRequest, HttpResponse};
 use askama::Template;
 
 use super::cross_site::require_same_origin;
 use super::language::{build_switch_url, remember_language, resolve_language};
+use super::preamble::{CONTENT_SECURITY_POLICY, get_preamble};
 use crate::error::{Error, Result};
 use crate::http::get_state;
 use crate::language::Language;
 use crate::state::AppState;
-
-/// `data:` is for the favicon, which then costs no request.
-const CONTENT_SECURITY_POLICY: HeaderValue = HeaderValue::from_static(
-    "default-src 'none'; style-src 'self'; script-src 'self'; img-src 'self' data:; \
-     form-action 'self'; base-uri 'none'; frame-ancestors 'none'",
-);
 
 /// The request for an HTML page. Every template that extends `pages/base.html` has one as `page`.
 ///
@@ -63,11 +58,12 @@ impl Page {
     ) -> Result<HttpResponse> {
         let html = template.render().map_err(anyhow::Error::from)?;
         let mut response = HttpResponse::build(status);
-        response
-            .insert_header(ContentType::html())
-            .insert_header((header::CONTENT_SECURITY_POLICY, CONTENT_SECURITY_POLICY));
+        response.insert_header(ContentType::html()).insert_header((
+            header::CONTENT_SECURITY_POLICY,
+            CONTENT_SECURITY_POLICY.clone(),
+        ));
         remember_language(self, &mut response);
-        Ok(response.body(html))
+        Ok(get_preamble(self.language).build_response(&self.request, response, &html))
     }
 
     pub fn other_language(&self) -> Language {

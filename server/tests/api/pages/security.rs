@@ -1,5 +1,8 @@
+use base64::Engine;
+use base64::engine::general_purpose::STANDARD;
 use reqwest::Method;
 use serde_json::json;
+use sha2::{Digest, Sha256};
 
 use super::*;
 use crate::harness::{AUTHOR_EMAIL, send_request};
@@ -178,15 +181,30 @@ async fn link_opened_from_another_site_is_shown() {
 }
 
 #[actix_web::test]
-async fn page_is_private_and_loads_only_from_its_own_origin() {
+async fn policy_allows_only_the_inline_style_and_script_of_the_page() {
+    let (app, agreement) = start_with_diego().await;
+
+    let link = open_link(&app, &agreement).await;
+
+    let [style_hash, script_hash] = ["style", "script"].map(|tag| {
+        let source: String = link.select(tag)[0].text().collect();
+        STANDARD.encode(Sha256::digest(source))
+    });
+    assert_eq!(
+        link.response.get_header("content-security-policy"),
+        format!(
+            "default-src 'none'; style-src 'sha256-{style_hash}'; script-src 'sha256-{script_hash}'; \
+             img-src 'self' data:; form-action 'self'; base-uri 'none'; frame-ancestors 'none'"
+        )
+    );
+}
+
+#[actix_web::test]
+async fn page_is_not_cached_indexed_or_named_to_other_sites() {
     let (app, agreement) = start_with_diego().await;
 
     let response = open_link(&app, &agreement).await.response;
 
-    assert_eq!(
-        response.get_header("content-security-policy"),
-        "default-src 'none'; style-src 'self'; script-src 'self'; img-src 'self' data:; form-action 'self'; base-uri 'none'; frame-ancestors 'none'"
-    );
     assert_eq!(response.get_header("cache-control"), "no-store");
     assert_eq!(response.get_header("referrer-policy"), "same-origin");
     assert_eq!(response.get_header("x-robots-tag"), "noindex");
