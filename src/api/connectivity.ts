@@ -11,9 +11,12 @@ export function watchConnectivity(): void {
     NetInfo.addEventListener((state) => setOnline(state.isConnected !== false)),
   );
   focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener("change", (state) =>
-      setFocused(state === "active"),
-    );
+    const subscription = AppState.addEventListener("change", (state) => {
+      // iOS reports no network change that happened in the background, and the client sends no
+      // request while the stored state is offline.
+      if (state === "active") void NetInfo.refresh();
+      setFocused(state === "active");
+    });
     return () => subscription.remove();
   });
 }
