@@ -5,7 +5,7 @@ import { openLiveConnection } from "./live-connection";
 import { useSession } from "../api-context";
 import { getApiUrl } from "../api-url";
 import { useIsForeground, useIsOnline } from "../connectivity";
-import { invalidateAgreement, invalidateAllAgreements } from "../query-keys";
+import { invalidateAgreement, invalidateAllAgreements } from "../invalidation";
 
 /** Refetches what other people change, while the app is signed in, online and in the foreground. */
 export function useLiveUpdates(): void {
