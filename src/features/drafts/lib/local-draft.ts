@@ -27,7 +27,7 @@ export const localDraftSchema = z.object({
   /** Set for a revision, which stays on the device until it is submitted. */
   baseVersion: z.number().nullable(),
   values: draftValuesSchema,
-  /** The field values that the body was generated from or arrived with; null if typed freely. */
+  /** The field values that the text last agreed with. Null until there is an edit to compare. */
   textBasis: termsDetailsSchema.nullable().default(null),
   attachments: z.array(attachmentSchema),
   editedAt: z.string(),
@@ -110,7 +110,7 @@ export function mayExistOnServer(draft: LocalDraft): boolean {
 }
 
 /** False for a blank new draft and for a revision that changes nothing. */
-export function isWorthKeeping(draft: LocalDraft, author: User): boolean {
+export function shouldStoreDraft(draft: LocalDraft, author: User): boolean {
   if (isRevision(draft)) return !isSynced(draft);
   return (
     mayExistOnServer(draft) ||

@@ -7,7 +7,7 @@ import { calculateSplit, readAmountMinor } from "./split";
 export const termsDetailsSchema = draftValuesSchema
   .pick({ currency: true, dueDate: true, payer: true })
   .extend({
-    /** The amount and each part of its split. */
+    /** The amount, then each part of its split. */
     amountsMinor: z.array(z.number()),
     names: z.array(z.string()),
   });

@@ -3,13 +3,12 @@ import { useEffect, useEffectEvent, useMemo, useRef } from "react";
 import { getErrorMessage, isRefusal, useCurrentUser, useIsOnline } from "@/api";
 import { showToast } from "@/components";
 import { useDraftManager } from "@/features/drafts/hooks/use-draft-manager";
-import { isRevision, isWorthKeeping, type LocalDraft } from "@/features/drafts/lib/local-draft";
-import { getTermsDetails } from "@/features/drafts/lib/terms-details";
+import { isRevision, shouldStoreDraft, type LocalDraft } from "@/features/drafts/lib/local-draft";
 import { useTranslation } from "@/i18n";
 
-import { isBodyGenerated } from "../lib/templates";
+import { getNextTextBasis } from "../lib/outdated-details";
 
-/** The Editor's hold on one draft, which reaches the store only once it is worth keeping. */
+/** The draft that an Editor has open. It is stored only once it has content. */
 export type DraftSession = {
   initialDraft: LocalDraft;
   autosave(changes: Partial<Pick<LocalDraft, "attachments" | "values">>): void;
@@ -24,15 +23,15 @@ export function useDraftSession(initialDraft: LocalDraft): DraftSession {
   const manager = useDraftManager();
   const { store } = manager;
   const { localId } = initialDraft;
-  const progress = useRef({ draft: initialDraft, isEdited: false, wasStored: false });
+  const editState = useRef({ draft: initialDraft, isEdited: false, wasStored: false });
 
   // Closing is the one path shared by Save draft, the close button, a swipe and Android's back.
   const closeDraft = useEffectEvent(() => {
     const draft = store.get(localId);
     if (!draft) return;
-    if (!isWorthKeeping(draft, author)) return void manager.discard(localId);
+    if (!shouldStoreDraft(draft, author)) return void manager.discard(localId);
 
-    if (progress.current.isEdited && !store.state.getState().hasWriteFailed) {
+    if (editState.current.isEdited && !store.state.getState().hasWriteFailed) {
       const draftMessage = t(isOnline ? "editor.saved" : "editor.savedOffline");
       showToast(isRevision(draft) ? t("editor.revision.kept") : draftMessage);
     }
@@ -42,7 +41,7 @@ export function useDraftSession(initialDraft: LocalDraft): DraftSession {
   });
 
   useEffect(() => {
-    progress.current.wasStored = store.get(localId) !== undefined;
+    editState.current.wasStored = store.get(localId) !== undefined;
     store.state.setState({ openLocalId: localId });
     return () => {
       store.state.setState({ openLocalId: null });
@@ -53,8 +52,8 @@ export function useDraftSession(initialDraft: LocalDraft): DraftSession {
   return useMemo(() => {
     function putDraft(draft: LocalDraft): void {
       // A late event, such as a blur, must not bring back a draft that was finalized or deleted.
-      if (progress.current.wasStored && !store.get(localId)) return;
-      progress.current.wasStored = true;
+      if (editState.current.wasStored && !store.get(localId)) return;
+      editState.current.wasStored = true;
       store.put(draft);
     }
 
@@ -64,14 +63,15 @@ export function useDraftSession(initialDraft: LocalDraft): DraftSession {
       autosave(changes) {
         const storedDraft = store.get(localId);
         const editedAt = new Date().toISOString();
-        const draft = { ...(storedDraft ?? progress.current.draft), ...changes, editedAt };
-        if (isBodyGenerated(draft.values)) draft.textBasis = getTermsDetails(draft.values);
-        progress.current = { ...progress.current, draft, isEdited: true };
-        if (storedDraft || isWorthKeeping(draft, author)) putDraft(draft);
+        const previousDraft = storedDraft ?? editState.current.draft;
+        const draft = { ...previousDraft, ...changes, editedAt };
+        draft.textBasis = getNextTextBasis(draft, previousDraft.values);
+        editState.current = { ...editState.current, draft, isEdited: true };
+        if (storedDraft || shouldStoreDraft(draft, author)) putDraft(draft);
       },
 
       storeDraft() {
-        const draft = store.get(localId) ?? progress.current.draft;
+        const draft = store.get(localId) ?? editState.current.draft;
         putDraft(draft);
         return draft;
       },

@@ -75,7 +75,7 @@ export function generateTemplateText(values: DraftValues, translation: Translati
   };
 }
 
-export function formatTermsDate(calendarDate: string, language: Language): string {
+function formatTermsDate(calendarDate: string, language: Language): string {
   const { pattern, locale } = DATE_FORMATS[language];
   return format(parseCalendarDate(calendarDate), pattern, { locale });
 }
