@@ -1,6 +1,9 @@
 import type { ExpoConfig } from "expo/config";
 
 const APP_ID = "app.consta";
+const SHARE_TOKEN_LENGTH = 32;
+// In Android's patterns "." is any character. The web pages below a link have no screen in the app.
+const SHARE_LINK_PATTERN = `/a/${".".repeat(SHARE_TOKEN_LENGTH)}`;
 
 const PERMISSION_TEXTS = {
   en: {
@@ -49,7 +52,7 @@ const config: ExpoConfig = {
       monochromeImage: "./assets/android-icon-monochrome.png",
       backgroundColor: "#1D3461",
     },
-    // WRITE_EXTERNAL_STORAGE stays: expo-image-picker needs it for the camera up to Android 9.
+    // WRITE_EXTERNAL_STORAGE is limited by plugins/with-camera-requirements.js instead.
     blockedPermissions: [
       "ACCESS_WIFI_STATE",
       "READ_EXTERNAL_STORAGE",
@@ -66,14 +69,15 @@ const config: ExpoConfig = {
             action: "VIEW",
             autoVerify: true,
             category: ["BROWSABLE", "DEFAULT"],
-            data: [{ scheme: "https", host: appLinkHost, pathPrefix: "/a/" }],
+            data: [{ scheme: "https", host: appLinkHost, pathPattern: SHARE_LINK_PATTERN }],
           },
         ]
       : [],
   },
   plugins: [
     ["expo-router", { sitemap: false }],
-    ["expo-localization", { supportedLocales: ["en", "es"] }],
+    // Without `supportsRTL: false`, a phone set to Arabic or Hebrew mirrors the English screens.
+    ["expo-localization", { supportedLocales: ["en", "es"], supportsRTL: false }],
     ["expo-secure-store", { faceIDPermission: false }],
     [
       "expo-image-picker",
@@ -92,6 +96,7 @@ const config: ExpoConfig = {
         dark: { backgroundColor: "#0D0E11" },
       },
     ],
+    "./plugins/with-camera-requirements",
     "./plugins/with-pdf-viewer",
   ],
 };

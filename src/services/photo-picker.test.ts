@@ -114,6 +114,13 @@ describe("pickPhotos", () => {
     expect(picker.launchCameraAsync).not.toHaveBeenCalled();
   });
 
+  it("reports a permission that is refused while the camera launches as denied", async () => {
+    const code = "ERR_USER_REJECTED_PERMISSIONS";
+    picker.launchCameraAsync.mockRejectedValue(Object.assign(new Error("Rejected"), { code }));
+
+    expect(await photoPicker.pickPhotos("camera", 1)).toEqual({ status: "denied" });
+  });
+
   it("reports a cancelled picker", async () => {
     picker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
 

@@ -7,9 +7,15 @@ export const photoPicker: PhotoPicker = {
   async pickPhotos(source, selectionLimit) {
     if (await isAccessDenied(source)) return { status: "denied" };
 
-    const result = await launchPicker(source, selectionLimit);
-    if (result.canceled) return { status: "cancelled" };
-    return { status: "picked", photos: await encodePhotos(result.assets) };
+    try {
+      const result = await launchPicker(source, selectionLimit);
+      if (result.canceled) return { status: "cancelled" };
+      return { status: "picked", photos: await encodePhotos(result.assets) };
+    } catch (error) {
+      // Up to Android 9, launching the camera also requests the storage permission.
+      if (isPermissionError(error)) return { status: "denied" };
+      throw error;
+    }
   },
 
   async recoverPendingPhotos() {
@@ -25,6 +31,12 @@ async function isAccessDenied(source: PhotoSource): Promise<boolean> {
   // The system photo picker needs no permission, so the status is read but never requested.
   const { status } = await ImagePicker.getMediaLibraryPermissionsAsync();
   return status === ImagePicker.PermissionStatus.DENIED;
+}
+
+function isPermissionError(error: unknown): boolean {
+  return (
+    error instanceof Error && "code" in error && error.code === "ERR_USER_REJECTED_PERMISSIONS"
+  );
 }
 
 function launchPicker(
