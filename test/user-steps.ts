@@ -18,3 +18,10 @@ export async function enterCode(app: RenderedApp, email: string): Promise<void> 
   const codeField = await screen.findByLabelText("6-digit code");
   await app.user.paste(codeField, await server.readVerificationCode(email));
 }
+
+/** Starts on Settings and ends on Welcome. */
+export async function signOut(app: RenderedApp): Promise<void> {
+  await pressButton(app, "Sign out");
+  await app.services.dialogs.press("Sign out");
+  await screen.findByLabelText("Email");
+}

@@ -33,6 +33,11 @@ export function createReceiptTokens(
     return `${KEY_PREFIX}${accountId}.${agreementId}`;
   }
 
+  // The iOS keychain outlives an uninstall. `clear` could not find a token from before it.
+  async function readToken(key: string): Promise<string | null> {
+    return (await listStorageKeys(KEY_PREFIX)).includes(key) ? secureStorage.getItem(key) : null;
+  }
+
   async function removeToken(key: string): Promise<void> {
     tokensByKey.delete(key);
     await secureStorage.removeItem(key);
@@ -50,7 +55,7 @@ export function createReceiptTokens(
 
     async restore(agreementId) {
       const key = buildKey(agreementId);
-      const receiptToken = tokensByKey.get(key) ?? (await secureStorage.getItem(key));
+      const receiptToken = tokensByKey.get(key) ?? (await readToken(key));
       if (receiptToken) tokensByKey.set(key, receiptToken);
       return Boolean(receiptToken);
     },

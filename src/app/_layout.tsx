@@ -5,7 +5,6 @@ import { useLiveUpdates } from "@/api";
 import { useEntryRoute } from "@/features/auth/hooks/use-entry-route";
 import { useProfileSync } from "@/features/auth/hooks/use-profile-sync";
 import { DraftsProvider } from "@/features/drafts";
-import { usePhotoDraftCleanup } from "@/features/photo-draft/hooks/use-photo-draft-cleanup";
 import { NavigationFrame } from "@/features/shell/components/navigation-frame";
 import { renderScreenLayout } from "@/features/shell/components/screen-layout";
 import * as stack from "@/features/shell/lib/stack-options";
@@ -15,12 +14,12 @@ export { CrashScreen as ErrorBoundary } from "@/features/shell/screens/crash-scr
 // A screen that a link opens on a cold start gets the tabs beneath it, for back to return to.
 export const unstable_settings = { anchor: "(tabs)" };
 
-// A route that is missing from this list is reachable without signing in.
+// A route that is missing from this list is reachable without signing in. `dangerouslySingular`
+// keeps a double tap from opening a screen twice: two Editors would overwrite each other's text.
 export default function RootLayout(): ReactElement {
   const entryRoute = useEntryRoute();
   useProfileSync();
   useLiveUpdates();
-  usePhotoDraftCleanup();
 
   return (
     <DraftsProvider>
@@ -28,14 +27,13 @@ export default function RootLayout(): ReactElement {
         <Stack screenOptions={stack.SCREEN_OPTIONS} screenLayout={renderScreenLayout}>
           <Stack.Protected guard={entryRoute === "(tabs)"} redirectTo={entryRoute}>
             <Stack.Screen name="(tabs)" options={stack.HEADERLESS_OPTIONS} />
-            <Stack.Screen name="agreements/[id]/index" />
-            <Stack.Screen name="photo-draft" options={stack.MODAL_OPTIONS} />
-            <Stack.Screen name="search" />
-            {/* Two Editors on one draft, from a double tap, would overwrite each other's text. */}
+            <Stack.Screen name="agreements/[id]/index" dangerouslySingular />
+            <Stack.Screen name="photo-draft" options={stack.MODAL_OPTIONS} dangerouslySingular />
+            <Stack.Screen name="search" dangerouslySingular />
             <Stack.Screen name="editor" options={stack.MODAL_OPTIONS} dangerouslySingular />
-            <Stack.Screen name="settings/about" />
-            <Stack.Screen name="settings/name" />
-            <Stack.Screen name="settings/payment-methods" />
+            <Stack.Screen name="settings/about" dangerouslySingular />
+            <Stack.Screen name="settings/name" dangerouslySingular />
+            <Stack.Screen name="settings/payment-methods" dangerouslySingular />
           </Stack.Protected>
 
           <Stack.Protected guard={entryRoute === "welcome"} redirectTo={entryRoute}>

@@ -1,15 +1,17 @@
+import { useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 import { BackHandler, Platform } from "react-native";
 
-/** Replaces the action of Android's back button while the calling component is mounted. */
+/** Replaces the action of Android's back button while the calling component's screen is focused. */
 export function useAndroidBack(onBack: () => void): void {
   const handleBack = useEffectEvent(onBack);
+  const isFocused = useIsFocused();
   useEffect(() => {
-    if (Platform.OS !== "android") return;
+    if (Platform.OS !== "android" || !isFocused) return;
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
       handleBack();
       return true;
     });
     return () => subscription.remove();
-  }, []);
+  }, [isFocused]);
 }

@@ -1,17 +1,11 @@
 import { randomUUID } from "node:crypto";
 
-import { screen, waitFor } from "@testing-library/react-native";
+import { waitFor } from "@testing-library/react-native";
 
 import type { Session } from "@/api";
 import { interceptRequests, setOnline } from "@test/network";
-import { renderApp, server, type RenderedApp } from "@test/render-app";
-import { pressButton } from "@test/user-steps";
-
-async function signOut(app: RenderedApp): Promise<void> {
-  await pressButton(app, "Sign out");
-  await app.services.dialogs.press("Sign out");
-  await screen.findByLabelText("Email");
-}
+import { renderApp, server } from "@test/render-app";
+import { signOut } from "@test/user-steps";
 
 async function waitUntilRevoked(session: Session): Promise<void> {
   await waitFor(() => expect(server.request("GET", "/me", { session })).rejects.toThrow("401"));

@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, waitFor } from "@testing-library/react-native";
 
 import type { Schemas, Session } from "@/api";
@@ -147,6 +148,15 @@ describe("a receipt without a session", () => {
     await app.restart(route);
 
     expect(await findReceipt()).toBeOnTheScreen();
+  });
+
+  test("does not outlive an uninstall, although the iOS keychain does", async () => {
+    const { app, route } = await confirmWithCode();
+    await AsyncStorage.clear();
+
+    await app.restart(route);
+
+    expect(await screen.findByText("Written by Maya Chen")).toBeOnTheScreen();
   });
 
   test("is not shown to an account that signs in later", async () => {

@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, screen } from "@testing-library/react-native";
 
 import { invalidateAgreement, type Schemas, type Session } from "@/api";
@@ -13,7 +14,7 @@ import { interceptRequests, setOnline } from "@test/network";
 import { renderApp, server, type RenderedApp } from "@test/render-app";
 import { createUniqueEmail } from "@test/server-client";
 import { dateFormat } from "@test/timestamps";
-import { enterCode, enterEmail, pressButton } from "@test/user-steps";
+import { enterCode, enterEmail, pressButton, signOut } from "@test/user-steps";
 
 const GROUP = ["Ana Núñez", "Jo Walker", "Sam Kim"];
 const CONFIRM = "Confirm as Diego Ramos";
@@ -101,6 +102,32 @@ describe("with a code", () => {
     await pressButton(restarted, "Confirm as Jo Walker");
 
     expect(await findReceipt()).toBeOnTheScreen();
+  });
+
+  test("the code step of one account is not restored for another", async () => {
+    const { app, agreement } = await openNewLink({}, await createReaderSession());
+    await pressButton(app, "Use another email");
+    const email = await enterEmail(app);
+    await screen.findByLabelText("6-digit code");
+    await screen.unmount();
+
+    const session = await server.createSession();
+    await renderApp({ session, route: `/a/${agreement.shareToken}` });
+
+    await screen.findByText(session.user.email, { exact: false });
+    expect(screen.queryByText(email, { exact: false })).toBeNull();
+  });
+
+  test("signing out removes the email of an unfinished code step", async () => {
+    const { app } = await openNewLink({}, await createReaderSession());
+    await pressButton(app, "Use another email");
+    const email = await enterEmail(app);
+    await screen.findByLabelText("6-digit code");
+
+    await signOut(await app.restart("/settings"));
+
+    const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    expect(JSON.stringify(entries)).not.toContain(email);
   });
 
   test("a lost answer is retried with the same code", async () => {

@@ -1,8 +1,23 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
+import { BackHandler, Platform } from "react-native";
 
 import { createAgreement, saveDraft } from "@test/agreements";
 import { renderApp, server } from "@test/render-app";
+import { createUniqueEmail } from "@test/server-client";
+import { pressButton } from "@test/user-steps";
+
+/** Returns a function that presses back. As on Android, the newest listener is called first. */
+function mockAndroidBack(): () => Promise<void> {
+  const listeners = new Set<Parameters<typeof BackHandler.addEventListener>[1]>();
+  jest.spyOn(BackHandler, "addEventListener").mockImplementation((_eventName, listener) => {
+    listeners.add(listener);
+    return { remove: () => void listeners.delete(listener) };
+  });
+  const event = { type: "hardwareBackPress", timeStamp: 0 };
+  return () =>
+    act(() => void [...listeners].reverse().some((listener) => listener(event as never)));
+}
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -45,16 +60,37 @@ test("the tabs appear after sign-in without an unhandled action", async () => {
   expect(logError).not.toHaveBeenCalledWith(expect.stringContaining("was not handled"));
 });
 
-test("opening a draft twice leaves one Editor", async () => {
-  const session = await server.createSession();
-  const { id } = await saveDraft(server, session);
-  const app = await renderApp({ session });
+test.each(["/editor?id=DRAFT_ID", "/agreements/AGREEMENT_ID", "/photo-draft", "/search"])(
+  "opening %s twice leaves one screen",
+  async (routePattern) => {
+    const session = await server.createSession();
+    const route = routePattern
+      .replace("DRAFT_ID", (await saveDraft(server, session)).id)
+      .replace("AGREEMENT_ID", (await createAgreement(server, session)).id);
+    const app = await renderApp({ session });
 
-  await act(() => router.push(`/editor?id=${id}`));
-  await act(() => router.push(`/editor?id=${id}`));
-  await act(() => router.back());
+    await act(() => router.push(route));
+    await act(() => router.push(route));
+    await act(() => router.back());
 
-  await waitFor(() => expect(app.getPathname()).toBe("/"));
+    await waitFor(() => expect(app.getPathname()).toBe("/"));
+  },
+);
+
+test("Android's back leaves a link that opened above the code step, and keeps that step", async () => {
+  jest.replaceProperty(Platform, "OS", "android");
+  const pressBack = mockAndroidBack();
+  const { shareToken } = await createAgreement(server, await server.createSession());
+  const app = await renderApp();
+  await app.user.paste(await screen.findByLabelText("Email"), createUniqueEmail());
+  await pressButton(app, "Send me a code");
+  await screen.findByLabelText("6-digit code");
+  await act(() => router.navigate(`/a/${shareToken}`));
+  await screen.findByText("Maya Chen asks you to confirm");
+
+  await pressBack();
+
+  await waitFor(() => expect(app.getPathname()).toBe("/sign-in-code"));
 });
 
 test("an unknown route offers a way to the start", async () => {

@@ -1,13 +1,15 @@
-import { useApi, type AccountData } from "@/api";
+import { useApi } from "@/api";
 import { useTranslation } from "@/i18n";
 import { useServices } from "@/services";
+
+import { useClearAccount } from "./use-clear-account";
 
 /** Returns a function that asks first, then revokes the session and clears the account's data. */
 export function useSignOut(): () => Promise<void> {
   const { sessionStore, accountData, revokeSession } = useApi();
   const { dialogs } = useServices();
   const { t } = useTranslation();
-  const leaveAccount = useLeaveAccount();
+  const clearAccount = useClearAccount();
 
   return async function signOut() {
     const counts = await Promise.all([...accountData].map((data) => data.countUnsyncedDrafts?.()));
@@ -22,19 +24,7 @@ export function useSignOut(): () => Promise<void> {
     const { session } = sessionStore.getState();
     if (!isConfirmed || !session) return;
 
-    await leaveAccount([...accountData]);
+    await clearAccount([...accountData]);
     await revokeSession(session.sessionToken);
-  };
-}
-
-/** Returns a function that removes the session and `accountData` from the device. */
-export function useLeaveAccount(): (accountData: AccountData[]) => Promise<void> {
-  const { sessionStore } = useApi();
-  const { files } = useServices();
-
-  return async function leaveAccount(accountData) {
-    // A file that cannot be deleted must not keep the user signed in.
-    await Promise.allSettled([...accountData.map((data) => data.clear()), files.clearDownloads()]);
-    await sessionStore.getState().endSession("signed-out");
   };
 }

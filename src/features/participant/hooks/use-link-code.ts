@@ -2,12 +2,13 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { useEffect, useEffectEvent, useState } from "react";
 
-import { getErrorMessage, invalidateAgreement, useApi } from "@/api";
+import { getErrorMessage, invalidateAgreement, useApi, useOptionalUser } from "@/api";
 import { CODE_LENGTH } from "@/components";
 import { isCodeRefused, requestCode, type CodeRequest } from "@/features/auth/lib/code-request";
 import type { FinalizedAgreement } from "@/features/detail/lib/snapshot";
 import { useTranslation } from "@/i18n";
 import { playHaptic } from "@/lib/haptics";
+import { getAccountStorageKey } from "@/lib/storage-keys";
 
 /** `participantId` and `name` are absent when the code is for recovering a receipt. */
 export type CodeRecipient = { email: string; participantId?: string; name?: string };
@@ -40,7 +41,9 @@ export function useLinkCode(
   const { t, language } = useTranslation();
   const [sent, setSent] = useState<SentCode | null>(null);
   const [entry, setEntry] = useState<{ value: string; error?: string }>({ value: "" });
-  const storageKey = `link-code:${purpose}`;
+  const accountId = useOptionalUser()?.id;
+  const storageName = `link-code:${purpose}`;
+  const storageKey = accountId ? getAccountStorageKey(storageName, accountId) : storageName;
 
   const restore = useEffectEvent((json: string | null) => {
     const stored: SentCode | null = JSON.parse(json ?? "null");

@@ -5,9 +5,8 @@ import { useApiClient, useCurrentUser, type Schemas } from "@/api";
 import { useTranslation } from "@/i18n";
 import { playHaptic } from "@/lib/haptics";
 import { getDefaultCurrencyCode } from "@/lib/money";
+import { getAccountStorageKey } from "@/lib/storage-keys";
 import { useServices } from "@/services";
-
-import { getConsentKey } from "../lib/storage-keys";
 
 type AiDraft = {
   requestDraft(text: string): void;
@@ -20,7 +19,7 @@ export function useAiDraft(onDraft: (suggestion: Schemas["DraftSuggestion"]) => 
   const { t, language } = useTranslation();
   const client = useApiClient();
   const { dialogs } = useServices();
-  const consentKey = getConsentKey(useCurrentUser().id);
+  const consentKey = getAccountStorageKey("drafting-consent", useCurrentUser().id);
 
   async function obtainConsent(): Promise<boolean> {
     if (await AsyncStorage.getItem(consentKey)) return true;

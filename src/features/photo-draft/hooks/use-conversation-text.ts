@@ -2,8 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { useEffect, useState } from "react";
 
 import { useCurrentUser } from "@/api";
-
-import { getTextKey } from "../lib/storage-keys";
+import { getAccountStorageKey } from "@/lib/storage-keys";
 
 type ConversationText = {
   /** Null until a photo has yielded text or the user has chosen to type. */
@@ -17,7 +16,7 @@ type ConversationText = {
 
 /** Typed text is stored per account, so that it survives an expired session and a restart. */
 export function useConversationText(): ConversationText {
-  const storageKey = getTextKey(useCurrentUser().id);
+  const storageKey = getAccountStorageKey("photo-draft-text", useCurrentUser().id);
   const [text, setText] = useState<string | null>(null);
   const [isEdited, setIsEdited] = useState(false);
 

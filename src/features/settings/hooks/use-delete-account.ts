@@ -2,7 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 
 import { getErrorMessage, useApi } from "@/api";
 import { showToast } from "@/components";
-import { useLeaveAccount } from "@/features/auth/hooks/use-sign-out";
+import { useClearAccount } from "@/features/auth/hooks/use-clear-account";
 import { useTranslation } from "@/i18n";
 import { playHaptic } from "@/lib/haptics";
 import { useServices } from "@/services";
@@ -13,14 +13,14 @@ export function useDeleteAccount(): AccountDeletion {
   const { client, accountData } = useApi();
   const { dialogs } = useServices();
   const { t } = useTranslation();
-  const leaveAccount = useLeaveAccount();
+  const clearAccount = useClearAccount();
 
   const deletion = useMutation({
     async mutationFn() {
       // Copied first: once the account is gone, any other request's 401 unmounts their owners.
       const dataToClear = [...accountData];
       await client.delete("/me");
-      await leaveAccount(dataToClear);
+      await clearAccount(dataToClear);
     },
     onSuccess: () => showToast(t("settings.deleteAccount.done")),
     onError(error) {
