@@ -7,7 +7,7 @@ const downloadUrls: string[] = [];
 
 async function fetchBlob(url: string, headers?: Record<string, string>): Promise<Blob> {
   const response = await fetch(url, { headers });
-  if (!response.ok) throw new Error(`GET ${url} answered status ${response.status}`);
+  if (!response.ok) throw new Error(`GET ${url} returned status ${response.status}`);
   return response.blob();
 }
 

@@ -1,17 +1,15 @@
 import type { ExternalLinks, PhotoPicker, SecureStorage, Services } from "@/services";
-import { createDialogs } from "@/services/create-dialogs";
 import { pdfPicker } from "@/services/pdf-picker";
 import { photoPicker } from "@/services/photo-picker";
 
 import { BrowserDatePicker } from "./browser-date-picker";
+import { browserDialogs } from "./browser-dialogs";
 import { browserFileStorage } from "./browser-file-storage";
 import { BrowserPdfView } from "./browser-pdf-view";
 import { browserShareSheet } from "./browser-share-sheet";
 import { BrowserTabNavigator } from "./browser-tab-navigator";
 import { browserTextRecognizer } from "./browser-text-recognizer";
 import { showOverlay } from "./overlay";
-
-const dialogs = createDialogs((request) => showOverlay("alertdialog", request));
 
 const secureStorage: SecureStorage = {
   getItem: async (key) => localStorage.getItem(`secure:${key}`),
@@ -28,10 +26,10 @@ const externalLinks: ExternalLinks = {
   },
 
   async openSettings() {
-    await dialogs.confirm({
+    await showOverlay("alertdialog", {
       title: "Settings",
       message: "On a phone, this opens Consta's page in the system settings.",
-      confirmLabel: "OK",
+      choices: [{ value: "ok", label: "OK" }],
     });
   },
 };
@@ -56,7 +54,7 @@ export const browserServices: Services = {
   textRecognizer: browserTextRecognizer,
   shareSheet: browserShareSheet,
   externalLinks,
-  dialogs,
+  dialogs: browserDialogs,
   DatePicker: BrowserDatePicker,
   PdfView: BrowserPdfView,
   TabNavigator: BrowserTabNavigator,

@@ -1,11 +1,15 @@
 import "./overlay.css";
 
-import type { ChoiceDialogRequest } from "@/services";
+type OverlayContent<Value extends string> = {
+  title: string;
+  message?: string;
+  choices: { value: Value; label: string; style?: "default" | "cancel" | "destructive" }[];
+};
 
 /** Shows a modal `<dialog>`: centered for `alertdialog`, at the bottom edge for `dialog`. */
 export function showOverlay<Value extends string>(
   role: "alertdialog" | "dialog",
-  { title, message, choices }: ChoiceDialogRequest<Value>,
+  { title, message, choices }: OverlayContent<Value>,
 ): Promise<Value | null> {
   const dialog = document.createElement("dialog");
   dialog.className = "system-overlay";

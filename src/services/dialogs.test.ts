@@ -38,12 +38,11 @@ describe("dialogs", () => {
     ]);
   });
 
-  it("resolves to null when Android's back button dismisses the dialog", async () => {
+  it("resolves to false when Android's back button dismisses the dialog", async () => {
     jest
       .spyOn(Alert, "alert")
       .mockImplementation((_title, _message, _buttons, options) => options?.onDismiss?.());
 
-    const choices = [{ value: "save", label: "Save" }];
-    expect(await dialogs.choose({ title: "Leave?", choices })).toBeNull();
+    expect(await dialogs.confirm(REQUEST)).toBe(false);
   });
 });

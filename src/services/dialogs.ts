@@ -1,15 +1,18 @@
-import { Alert } from "react-native";
+import { Alert, type AlertButton } from "react-native";
 
-import { createDialogs } from "./create-dialogs";
+import type { Dialogs } from "./types";
 
-export const dialogs = createDialogs(
-  ({ title, message, choices }) =>
+export const dialogs: Dialogs = {
+  confirm: ({ title, message, cancelLabel, confirmLabel, isDestructive }) =>
     new Promise((resolve) => {
-      const buttons = choices.map(({ value, label, style }) => ({
-        text: label,
-        style,
-        onPress: () => resolve(value),
-      }));
-      Alert.alert(title, message, buttons, { cancelable: true, onDismiss: () => resolve(null) });
+      const buttons: AlertButton[] = [
+        { text: cancelLabel, style: "cancel", onPress: () => resolve(false) },
+        {
+          text: confirmLabel,
+          style: isDestructive ? "destructive" : "default",
+          onPress: () => resolve(true),
+        },
+      ];
+      Alert.alert(title, message, buttons, { cancelable: true, onDismiss: () => resolve(false) });
     }),
-);
+};

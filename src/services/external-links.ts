@@ -3,7 +3,7 @@ import * as Linking from "expo-linking";
 import type { ExternalLinks } from "./types";
 
 export const externalLinks: ExternalLinks = {
-  // `canOpenURL` answers false for any scheme that the manifest does not declare, so just try.
+  // `canOpenURL` returns false for any scheme that the manifest does not declare, so it is not called.
   async openUrl(url) {
     try {
       await Linking.openURL(url);

@@ -88,28 +88,12 @@ export type ExternalLinks = {
 export type DialogRequest = {
   title: string;
   message?: string;
-  /** Omit it for a notice with a single button. */
-  cancelLabel?: string;
+  cancelLabel: string;
   confirmLabel: string;
   isDestructive?: boolean;
 };
 
-export type DialogChoice<Value extends string> = {
-  value: Value;
-  label: string;
-  style?: "default" | "cancel" | "destructive";
-};
-
-export type ChoiceDialogRequest<Value extends string> = {
-  title: string;
-  message?: string;
-  /** Android shows at most three. */
-  choices: DialogChoice<Value>[];
-};
-
 export type Dialogs = {
-  /** Resolves to null when the dialog is dismissed without a choice. */
-  choose<Value extends string>(request: ChoiceDialogRequest<Value>): Promise<Value | null>;
   /** Resolves to true only when the user presses `confirmLabel`. */
   confirm(request: DialogRequest): Promise<boolean>;
 };

@@ -67,7 +67,7 @@ export function createFakeFileStorage(): FakeFileStorage {
       });
       const bytes = await buffer(response);
       if (response.statusCode !== 200) {
-        throw new Error(`GET ${url} answered status ${response.statusCode}`);
+        throw new Error(`GET ${url} returned status ${response.statusCode}`);
       }
       const uri = `${DOWNLOADS_URI}${randomUUID()}/${fileName}`;
       bytesByUri.set(uri, bytes);
