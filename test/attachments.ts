@@ -54,6 +54,6 @@ async function uploadFile(
     headers: { Authorization: `Bearer ${session.sessionToken}` },
     body: form,
   });
-  if (!response.ok) throw new Error(`Uploading ${fileName} answered ${response.status}`);
+  if (!response.ok) throw new Error(`Uploading ${fileName} returned status ${response.status}`);
   return id;
 }

@@ -61,7 +61,7 @@ export async function renderApp({
       </AppProviders>
     ),
   });
-  // `renderRouter` installs fake timers, under which `findBy` gives up before the server answers.
+  // `renderRouter` installs fake timers, under which `findBy` times out before the server responds.
   jest.useRealTimers();
   realTimers.resolve();
   await waitFor(() => expect(view.toJSON()).not.toBeNull());

@@ -46,7 +46,8 @@ export function createServerClient(
       body: body === undefined ? undefined : JSON.stringify(body),
     });
     const text = await response.text();
-    if (!response.ok) throw new Error(`${method} ${path} answered ${response.status}: ${text}`);
+    if (!response.ok)
+      throw new Error(`${method} ${path} returned status ${response.status}: ${text}`);
     return text ? JSON.parse(text) : (undefined as Body);
   }
 

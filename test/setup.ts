@@ -43,7 +43,7 @@ jest.mock("expo-crypto", () => {
 
 configure({ asyncUtilTimeout: 30_000 });
 
-// A real server answers whenever it is ready, so state updates outside `act` are expected.
+// A real server responds whenever it is ready, so state updates outside `act` are expected.
 beforeAll(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }));
 
 // Signed out, the router rightly leaves the tabs out of the stack, and warns on every start.

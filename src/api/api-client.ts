@@ -4,7 +4,7 @@ import axios, { isAxiosError, isCancel, type AxiosInstance } from "axios";
 import { ApiError, toApiError } from "./api-error";
 import { getApiUrl } from "./api-url";
 import type { ReceiptTokens } from "./receipt-tokens";
-import type { SessionStore } from "./session-store";
+import { getAuthorizationHeaders, type SessionStore } from "./session-store";
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -20,8 +20,7 @@ export function createApiClient(
   });
 
   function getAuthorization(): string | undefined {
-    const { session } = sessionStore.getState();
-    return session ? `Bearer ${session.sessionToken}` : undefined;
+    return getAuthorizationHeaders(sessionStore).Authorization;
   }
 
   client.interceptors.request.use((config) => {

@@ -38,7 +38,7 @@ export function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   if (!isAxiosError<Partial<Problem> | undefined>(error)) return new ApiError({ code: "unknown" });
   if (error.response) {
-    // A proxy in front of the server answers with a body that is not a problem.
+    // A proxy in front of the server responds with a body that is not a problem.
     const { data, status } = error.response;
     return new ApiError(data?.code ? { ...data, code: data.code } : { code: "unknown" }, status);
   }

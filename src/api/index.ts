@@ -12,10 +12,12 @@ export { ApiError, hasErrorCode, isRefusal, toApiError, type FieldError } from "
 export { getApiUrl } from "./api-url";
 export { subscribeToResume, useIsOnline, watchConnectivity } from "./connectivity";
 export { createApi, type AccountData, type Api } from "./create-api";
+export { downloadFile, type TransferDependencies } from "./download-file";
 export { getErrorMessage, getFieldErrorMessage } from "./error-messages";
 export { invalidateAgreement } from "./invalidation";
 export { useLiveUpdates } from "./live-updates/use-live-updates";
 export { queryKeys } from "./query-keys";
-export type { Session } from "./session-store";
+export { getAuthorizationHeaders, type Session } from "./session-store";
 export type * from "./types";
+export { useAgreementMutation, type AgreementMutation } from "./use-agreement-mutation";
 export { usePagedQuery, type PagedQuery } from "./use-paged-query";

@@ -37,8 +37,8 @@ export function persistQueries(queryClient: QueryClient, accountId: string): Que
   async function storeChange(event: QueryCacheNotifyEvent): Promise<void> {
     const { query } = event;
     const action = event.type === "updated" ? event.action : undefined;
-    const isGone = action?.type === "error" && toApiError(action.error).status === 404;
-    if (event.type === "removed" || isGone) {
+    const isNotFound = action?.type === "error" && toApiError(action.error).status === 404;
+    if (event.type === "removed" || isNotFound) {
       await storage.removeItem(`${prefix}-${query.queryHash}`);
     } else if (action?.type === "success" && query.meta?.persist !== false) {
       // Only a restored query arrives with its own timestamp, and it is stored already.

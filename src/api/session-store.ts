@@ -60,3 +60,8 @@ export function createSessionStore(secureStorage: SecureStorage): SessionStore {
     },
   }));
 }
+
+export function getAuthorizationHeaders(sessionStore: SessionStore): Record<string, string> {
+  const { session } = sessionStore.getState();
+  return session ? { Authorization: `Bearer ${session.sessionToken}` } : {};
+}

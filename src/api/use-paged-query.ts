@@ -26,7 +26,7 @@ type PagedQueryOptions = {
 /** `data` holds the items of every loaded page. */
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 
-/** Reads a route that answers with `items` and `nextCursor`. */
+/** Reads a route that responds with `items` and `nextCursor`. */
 export function usePagedQuery<Item>({
   queryKey,
   path,

@@ -51,11 +51,14 @@ describe("Activity tab", () => {
 
   test("offers a retry when it fails to load", async () => {
     const { author } = await createConfirmedAgreement(server);
-    const restore = interceptRequests("GET", "/activity", { status: 500, code: "internal" });
+    const removeInterception = interceptRequests("GET", "/activity", {
+      status: 500,
+      code: "internal",
+    });
     const app = await renderApp({ session: author, route: "/activity" });
 
     const retryButton = await screen.findByRole("button", { name: "Try again" });
-    restore();
+    removeInterception();
     await app.user.press(retryButton);
 
     expect(await screen.findByText("Diego Ramos confirmed")).toBeOnTheScreen();

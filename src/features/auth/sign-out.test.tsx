@@ -25,9 +25,9 @@ test("a session that was left offline is revoked on reconnection", async () => {
 test("a revocation that did not reach the server is repeated at the next start", async () => {
   const session = await server.createSession();
   const app = await renderApp({ session, route: "/settings" });
-  const restoreNetwork = interceptRequests("POST", "/auth/sign-out", "unreachable");
+  const removeInterception = interceptRequests("POST", "/auth/sign-out", "unreachable");
   await signOut(app);
-  restoreNetwork();
+  removeInterception();
 
   await app.restart();
 

@@ -131,14 +131,14 @@ describe("the author's changes", () => {
     expect(await getAgreement(server, author, agreement.id)).toMatchObject({ status: "pending" });
   });
 
-  test("replace the link once when a lost answer is retried", async () => {
+  test("replace the link once when a lost response is retried", async () => {
     const { app, author, agreement } = await openNewAgreement();
-    const recover = interceptRequests("POST", /rotate-share-token/, "lose-response");
+    const removeInterception = interceptRequests("POST", /rotate-share-token/, "lose-response");
     await chooseFromMenu(app, "Replace link");
     await app.services.dialogs.press("Replace link");
     await screen.findByText("You're offline — try again when connected.");
     const { shareToken } = await getAgreement(server, author, agreement.id);
-    recover();
+    removeInterception();
 
     await pressButton(app, "Try again");
 

@@ -20,11 +20,11 @@ function expectPlaceholder(text: string): Promise<void> {
 describe("loading", () => {
   test("shows a skeleton until the record arrives", async () => {
     const { author, agreement } = await createConfirmedAgreement(server);
-    const release = interceptRequests("GET", `/agreements/${agreement.id}`, "hang");
+    const removeInterception = interceptRequests("GET", `/agreements/${agreement.id}`, "hang");
     await openDetail(author, agreement);
     expect(await screen.findByRole("progressbar", { name: "Loading" })).toBeOnTheScreen();
 
-    release();
+    removeInterception();
 
     expect(await screen.findByText(agreement.body)).toBeOnTheScreen();
   });
@@ -49,9 +49,9 @@ describe("loading", () => {
   test("hides the cached record from someone whose slot was reset", async () => {
     const author = await server.createSession();
     const agreement = await createAgreement(server, author, { participants: GROUP });
-    const stranger = await server.createSession();
-    await respondToAgreement(server, stranger, agreement);
-    const app = await openDetail(stranger, agreement);
+    const wrongResponder = await server.createSession();
+    await respondToAgreement(server, wrongResponder, agreement);
+    const app = await openDetail(wrongResponder, agreement);
     await screen.findByText(agreement.body);
 
     await resetSlot(server, author, agreement);

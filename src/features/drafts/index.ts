@@ -1,4 +1,4 @@
 export { DraftsProvider } from "./components/drafts-provider";
 export { useCreateDraft, type DraftPrefill } from "./hooks/use-create-draft";
 export { useDeleteDraft } from "./hooks/use-delete-draft";
-export { useLocalDrafts, type LocalDraftSummary } from "./hooks/use-local-drafts";
+export { useLocalDrafts } from "./hooks/use-local-drafts";

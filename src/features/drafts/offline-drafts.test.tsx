@@ -36,10 +36,10 @@ async function renderOffline(session: Session): Promise<RenderedApp> {
 
 async function restartOffline(app: RenderedApp): Promise<RenderedApp> {
   // Starting the app asks the device for its connectivity again.
-  const restoreNetwork = interceptRequests("PUT", SAVE_PATH, "unreachable");
+  const removeInterception = interceptRequests("PUT", SAVE_PATH, "unreachable");
   const restarted = await app.restart();
   await setOnline(false);
-  restoreNetwork();
+  removeInterception();
   return restarted;
 }
 
@@ -115,7 +115,7 @@ test("a restart in mid-upload sends the file once, then frees its device copy", 
 test("a save whose response was lost is repeated after a restart, not duplicated", async () => {
   const session = await server.createSession();
   const app = await renderApp({ session });
-  const restoreNetwork = interceptRequests("PUT", SAVE_PATH, "lose-response");
+  const removeInterception = interceptRequests("PUT", SAVE_PATH, "lose-response");
   await writeDraft("First text");
   const [draft] = await waitForServerDrafts(session, [{ title: "First text" }]);
   await openEditor(`?id=${draft?.id}`);
@@ -123,7 +123,7 @@ test("a save whose response was lost is repeated after a restart, not duplicated
   await setOnline(false);
 
   await restartOffline(app);
-  restoreNetwork();
+  removeInterception();
   await setOnline(true);
 
   await waitUntilSynced();
@@ -133,10 +133,10 @@ test("a save whose response was lost is repeated after a restart, not duplicated
 test("returning to the foreground syncs a draft that could not reach the server", async () => {
   const session = await server.createSession();
   await renderApp({ session });
-  const restoreNetwork = interceptRequests("PUT", SAVE_PATH, "unreachable");
+  const removeInterception = interceptRequests("PUT", SAVE_PATH, "unreachable");
   await writeDraft("Car repair loan");
   await act(() => focusManager.setFocused(false));
-  restoreNetwork();
+  removeInterception();
 
   await act(() => focusManager.setFocused(true));
 

@@ -118,11 +118,11 @@ test("finalizing again after a lost response yields the same single agreement", 
   const session = await server.createSession();
   const app = await renderEditor(session);
   await fillValidAgreement();
-  const restoreNetwork = interceptRequests("POST", /finalize$/, "lose-response");
+  const removeInterception = interceptRequests("POST", /finalize$/, "lose-response");
   await pressControl("Finalize & share");
   await screen.findByText(OFFLINE_MESSAGE);
   const [firstResult] = await listServerAgreements(session, "mine");
-  restoreNetwork();
+  removeInterception();
 
   await finalizeAndRead(app, session);
 

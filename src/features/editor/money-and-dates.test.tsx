@@ -15,7 +15,7 @@ async function renderDraft(content?: ContentOverrides): Promise<[RenderedApp, Se
   return [await renderEditor(session, `?id=${id}`), session];
 }
 
-async function leaveAmountField(): Promise<void> {
+async function blurAmountField(): Promise<void> {
   await fireEvent(screen.getByLabelText(AMOUNT_LABEL), "blur", { nativeEvent: {} });
 }
 
@@ -35,7 +35,7 @@ describe("amount", () => {
 
     await fillField(AMOUNT_LABEL, text);
     expect(screen.getByText(reading, { exact: false })).toBeOnTheScreen();
-    await leaveAmountField();
+    await blurAmountField();
 
     expect(screen.getByLabelText(AMOUNT_LABEL)).toHaveDisplayValue(formatted);
   });
@@ -49,7 +49,7 @@ describe("amount", () => {
       ["1000000.01", "The amount can be one million at most."],
     ] as const) {
       await fillField(AMOUNT_LABEL, text);
-      await leaveAmountField();
+      await blurAmountField();
       expect(await screen.findByText(reason)).toBeOnTheScreen();
     }
   });

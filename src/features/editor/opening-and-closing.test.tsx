@@ -36,11 +36,11 @@ test("a draft shows a skeleton while it loads", async () => {
 test("a draft that failed to load can be tried again", async () => {
   const session = await server.createSession();
   const { id } = await saveDraft(server, session);
-  const restoreNetwork = interceptRequests("GET", `/agreements/${id}`, "unreachable");
+  const removeInterception = interceptRequests("GET", `/agreements/${id}`, "unreachable");
   await renderApp({ session });
   await navigateToEditor(`?id=${id}`);
   await screen.findByText("No connection");
-  restoreNetwork();
+  removeInterception();
 
   await pressControl("Try again");
 

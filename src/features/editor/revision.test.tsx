@@ -25,9 +25,9 @@ import { server, type RenderedApp } from "@test/render-app";
 const BODY_LABEL = "What was agreed";
 const NEW_BODY = "Diego pays it back in two parts.";
 
-type Revising = { app: RenderedApp; author: Session; agreement: Schemas["Agreement"] };
+type RenderedRevision = { app: RenderedApp; author: Session; agreement: Schemas["Agreement"] };
 
-async function renderRevision(content?: ContentOverrides): Promise<Revising> {
+async function renderRevision(content?: ContentOverrides): Promise<RenderedRevision> {
   const { author, agreement } = await createConfirmedAgreement(server, content);
   return { app: await renderEditor(author, `?id=${agreement.id}&revise=1`), author, agreement };
 }
@@ -144,10 +144,10 @@ test("a version shared meanwhile is replaced only after the author is told", asy
 test("submitting again after a lost response makes one version", async () => {
   const { app, author } = await renderRevision();
   await fillField(BODY_LABEL, NEW_BODY);
-  const restoreNetwork = interceptRequests("POST", /revise$/, "lose-response");
+  const removeInterception = interceptRequests("POST", /revise$/, "lose-response");
   await submitRevision(app);
   await screen.findByText("You're offline — try again when connected.");
-  restoreNetwork();
+  removeInterception();
 
   await pressControl("Share new version");
 

@@ -88,10 +88,13 @@ describe("opening a link", () => {
 
   test("is retried after a server error", async () => {
     const { shareToken } = await createAgreement(server, await server.createSession());
-    const recover = interceptRequests("GET", /^\/links/, { status: 500, code: "internal" });
+    const removeInterception = interceptRequests("GET", /^\/links/, {
+      status: 500,
+      code: "internal",
+    });
     const app = await renderApp({ route: `/a/${shareToken}` });
     await screen.findByText("That didn't load");
-    recover();
+    removeInterception();
 
     await pressButton(app, "Try again");
 

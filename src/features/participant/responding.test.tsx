@@ -130,13 +130,13 @@ describe("with a code", () => {
     expect(JSON.stringify(entries)).not.toContain(email);
   });
 
-  test("a lost answer is retried with the same code", async () => {
+  test("a lost response is retried with the same code", async () => {
     const { app } = await openNewLink();
     await enterCode(app, await enterEmail(app));
-    const recover = interceptRequests("POST", /response$/, "lose-response");
+    const removeInterception = interceptRequests("POST", /response$/, "lose-response");
     await pressButton(app, CONFIRM);
     await screen.findByText("You're offline — try again when connected.");
-    recover();
+    removeInterception();
 
     await pressButton(app, CONFIRM);
 

@@ -7,11 +7,5 @@ export {
   listInvalidProviders,
   toHandles,
   toHandleTexts,
-  type HandleTexts,
 } from "./lib/handles";
-export {
-  isCurrencySupported,
-  PAYMENT_PROVIDERS,
-  PROVIDER_NAMES,
-  type PaymentProvider,
-} from "./lib/providers";
+export { isCurrencySupported, PAYMENT_PROVIDERS, PROVIDER_NAMES } from "./lib/providers";

@@ -170,10 +170,10 @@ describe("the side that is paid", () => {
     await pressButton(app, "Record a payment");
     await enterAmount(app, "20");
     interceptRequests("GET", /agreements/, "unreachable");
-    const restore = interceptRequests("PUT", /payments/, "lose-response");
+    const removeInterception = interceptRequests("PUT", /payments/, "lose-response");
     await pressButton(app, "Record payment");
     await within(screen.getByText(/^For money that/).parent!).findByRole("alert");
-    restore();
+    removeInterception();
 
     await pressButton(app, "Close");
     await pressButton(app, "Record a payment");

@@ -51,24 +51,27 @@ describe("states", () => {
   });
 
   test("shows skeletons until the first response", async () => {
-    const resume = interceptRequests("GET", "/agreements", "hang");
+    const removeInterception = interceptRequests("GET", "/agreements", "hang");
     await renderApp({ session: await server.createSession() });
 
     const list = within(await screen.findByTestId("agreement-list"));
     expect(await list.findAllByRole("progressbar", { name: "Loading" })).not.toHaveLength(0);
-    resume();
+    removeInterception();
     expect(await screen.findByText("No agreements yet")).toBeOnTheScreen();
   });
 
   test("offers a retry when the list fails to load", async () => {
     const session = await server.createSession();
     await createAgreement(server, session);
-    const restore = interceptRequests("GET", "/agreements", { status: 500, code: "internal" });
+    const removeInterception = interceptRequests("GET", "/agreements", {
+      status: 500,
+      code: "internal",
+    });
     const app = await renderApp({ session });
 
     const retryButton = await screen.findByRole("button", { name: "Try again" });
     expect(screen.queryByText("No agreements yet")).toBeNull();
-    restore();
+    removeInterception();
     await app.user.press(retryButton);
     expect(await findRow("Car repair loan")).toBeOnTheScreen();
   });
@@ -76,11 +79,11 @@ describe("states", () => {
   test("renders the cached list before any response arrives", async () => {
     const app = await renderWithStoredList(await server.createSession());
 
-    const resume = interceptRequests("GET", /.*/, "hang");
+    const removeInterception = interceptRequests("GET", /.*/, "hang");
     await app.restart();
 
     expect(await findRow("Car repair loan")).toBeOnTheScreen();
-    resume();
+    removeInterception();
   });
 
   test("shows the cached list with a banner when started offline", async () => {
@@ -231,7 +234,7 @@ describe("summary card", () => {
 });
 
 describe("Shared with me", () => {
-  test("counts and marks the agreements that await an answer", async () => {
+  test("counts and marks the agreements that await a response", async () => {
     const { author, participants, agreement } = await createConfirmedAgreement(server);
     await reviseAgreement(server, author, agreement, { body: "New terms." });
     const app = await renderApp({ session: participants[0]! });

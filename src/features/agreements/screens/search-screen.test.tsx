@@ -53,11 +53,14 @@ test("returns to the prompt when the search is cleared", async () => {
 test("offers a retry when the search fails", async () => {
   const session = await server.createSession();
   await createAgreement(server, session);
-  const restore = interceptRequests("GET", "/agreements", { status: 500, code: "internal" });
+  const removeInterception = interceptRequests("GET", "/agreements", {
+    status: 500,
+    code: "internal",
+  });
   const app = await searchFor(session, "loan");
 
   const retryButton = await screen.findByRole("button", { name: "Try again" });
-  restore();
+  removeInterception();
   await app.user.press(retryButton);
 
   expect(await screen.findByText("Car repair loan")).toBeOnTheScreen();

@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { Banner, Icon, PressableScale, Spinner, Text, type IconName } from "@/components";
 import { useTranslation } from "@/i18n";
 
-import { PhotoProblemBanner } from "./photo-problem-banner";
+import { PhotoFailureBanner } from "./photo-failure-banner";
 import type { AttachmentPicker, AttachmentSource } from "../hooks/use-attachment-picker";
 import { maxAttachmentBytes, maxAttachmentCount } from "../lib/draft-attachment";
 import { formatFileSize } from "../lib/format-file-size";
@@ -18,7 +18,7 @@ const SOURCES: { source: AttachmentSource; icon: IconName }[] = [
 
 type AttachmentSourcesProps = { picker: AttachmentPicker; isFull: boolean };
 
-/** The buttons that add a file, with the limits and the problems of the last attempt. */
+/** The buttons that add a file, with the limits and the failures of the last attempt. */
 export function AttachmentSources({ picker, isFull }: AttachmentSourcesProps): ReactElement {
   const { t, locale } = useTranslation();
   const limits = {
@@ -53,7 +53,7 @@ export function AttachmentSources({ picker, isFull }: AttachmentSourcesProps): R
           {t(isFull ? "attachments.fullHint" : "attachments.limitsHint", limits)}
         </Text>
       </View>
-      {picker.photoProblem && <PhotoProblemBanner problem={picker.photoProblem} />}
+      {picker.photoFailure && <PhotoFailureBanner failure={picker.photoFailure} />}
       {errorMessages.length > 0 && (
         <Banner tone="danger" icon="alert-circle" message={errorMessages.join("\n")} />
       )}

@@ -39,11 +39,11 @@ export function AttachmentsField({
 
   function closeSheet(): void {
     setIsOpen(false);
-    picker.clearProblems();
+    picker.clearFailures();
   }
 
   function removeAttachment(attachment: DraftAttachment): void {
-    picker.clearProblems();
+    picker.clearFailures();
     onChange(value.filter(({ id }) => id !== attachment.id));
     void deleteDeviceCopies(files, [attachment]);
   }

@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from "react";
 
 import { useServices, type PhotoSource, type PickedFile } from "@/services";
 
-import { usePhotoPicker, type PhotoPickProblem } from "./use-photo-picker";
+import { usePhotoPicker, type PhotoPickFailure } from "./use-photo-picker";
 import {
   maxAttachmentCount,
   type AttachmentKind,
@@ -14,9 +14,9 @@ export type AttachmentSource = PhotoSource | "pdf";
 
 export type AttachmentPicker = {
   addFrom(source: AttachmentSource): Promise<void>;
-  clearProblems(): void;
+  clearFailures(): void;
   isBusy: boolean;
-  photoProblem: PhotoPickProblem | null;
+  photoFailure: PhotoPickFailure | null;
   hasPdfPickerFailed: boolean;
   refusals: ImportRefusal[];
 };
@@ -46,14 +46,14 @@ export function useAttachmentPicker(
 
   const photoPicker = usePhotoPicker(agreementId, (photos) => addFiles(photos, "image"));
 
-  function clearProblems(): void {
+  function clearFailures(): void {
     setRefusals([]);
     setPdfStatus("idle");
-    photoPicker.clearProblem();
+    photoPicker.clearFailure();
   }
 
   async function addFrom(source: AttachmentSource): Promise<void> {
-    clearProblems();
+    clearFailures();
     if (source !== "pdf") return photoPicker.pickPhotos(source, countRemaining());
 
     setPdfStatus("picking");
@@ -67,9 +67,9 @@ export function useAttachmentPicker(
 
   return {
     addFrom,
-    clearProblems,
+    clearFailures,
     isBusy: photoPicker.isPicking || pdfStatus === "picking",
-    photoProblem: photoPicker.problem,
+    photoFailure: photoPicker.failure,
     hasPdfPickerFailed: pdfStatus === "failed",
     refusals,
   };

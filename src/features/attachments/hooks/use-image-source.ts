@@ -2,10 +2,9 @@ import { skipToken, useQuery } from "@tanstack/react-query";
 import type { ImageSource } from "expo-image";
 import { useMemo } from "react";
 
-import { queryKeys, useApi } from "@/api";
+import { getAuthorizationHeaders, queryKeys, useApi } from "@/api";
 import { useServices } from "@/services";
 
-import { getAuthorizationHeaders } from "../lib/attachment-file";
 import type { DraftAttachment } from "../lib/draft-attachment";
 
 /** Prefers the device copy, which needs no connection. Returns null while it is looked up. */
@@ -13,7 +12,7 @@ export function useImageSource(
   { localName, url }: DraftAttachment,
   size: "thumbnail" | "full",
 ): ImageSource | null {
-  const api = useApi();
+  const { sessionStore } = useApi();
   const { files } = useServices();
   const { data: localUri, isLoading } = useQuery({
     queryKey: queryKeys.deviceCopy(localName),
@@ -26,6 +25,6 @@ export function useImageSource(
     if (localUri) return { uri: localUri };
     if (isLoading || !url) return null;
     const uri = size === "thumbnail" ? `${url}?size=thumbnail` : url;
-    return { uri, headers: getAuthorizationHeaders(api) };
-  }, [api, isLoading, localUri, size, url]);
+    return { uri, headers: getAuthorizationHeaders(sessionStore) };
+  }, [isLoading, localUri, sessionStore, size, url]);
 }

@@ -5,13 +5,13 @@ import { useServices, type PhotoPicker, type PhotoSource, type PickedFile } from
 
 const PENDING_OWNER_KEY = "pending-photo-owner";
 
-export type PhotoPickProblem = "cameraDenied" | "libraryDenied" | "failed";
+export type PhotoPickFailure = "cameraDenied" | "libraryDenied" | "failed";
 
 type PhotoPickerControl = {
   pickPhotos(source: PhotoSource, selectionLimit: number): Promise<void>;
-  clearProblem(): void;
+  clearFailure(): void;
   isPicking: boolean;
-  problem: PhotoPickProblem | null;
+  failure: PhotoPickFailure | null;
 };
 
 /**
@@ -24,32 +24,32 @@ export function usePhotoPicker(
 ): PhotoPickerControl {
   const { photoPicker } = useServices();
   const [isPicking, setIsPicking] = useState(false);
-  const [problem, setProblem] = useState<PhotoPickProblem | null>(null);
+  const [failure, setFailure] = useState<PhotoPickFailure | null>(null);
 
   const deliverRecovered = useEffectEvent(onPicked);
   useEffect(() => {
     recoverPhotos(photoPicker, ownerKey)
       .then((photos) => (photos.length > 0 ? deliverRecovered(photos) : undefined))
-      .catch(() => setProblem("failed"));
+      .catch(() => setFailure("failed"));
   }, [photoPicker, ownerKey]);
 
   async function pickPhotos(source: PhotoSource, selectionLimit: number): Promise<void> {
-    setProblem(null);
+    setFailure(null);
     setIsPicking(true);
     try {
       await AsyncStorage.setItem(PENDING_OWNER_KEY, ownerKey);
       const result = await photoPicker.pickPhotos(source, selectionLimit);
-      if (result.status === "denied") setProblem(`${source}Denied`);
+      if (result.status === "denied") setFailure(`${source}Denied`);
       if (result.status === "picked") await onPicked(result.photos);
       await AsyncStorage.removeItem(PENDING_OWNER_KEY);
     } catch {
-      setProblem("failed");
+      setFailure("failed");
     } finally {
       setIsPicking(false);
     }
   }
 
-  return { pickPhotos, clearProblem: () => setProblem(null), isPicking, problem };
+  return { pickPhotos, clearFailure: () => setFailure(null), isPicking, failure };
 }
 
 async function recoverPhotos(photoPicker: PhotoPicker, ownerKey: string): Promise<PickedFile[]> {

@@ -1,9 +1,8 @@
 import { isCancel } from "axios";
 
-import { ApiError, toApiError, type Schemas } from "@/api";
+import { ApiError, toApiError, type Schemas, type TransferDependencies } from "@/api";
 import { runWithStallTimeout } from "@/lib/stall-timeout";
 
-import type { TransferDependencies } from "./attachment-file";
 import type { DraftAttachment } from "./draft-attachment";
 import { setUploadState, useUploadStore } from "./upload-store";
 

@@ -6,7 +6,7 @@ import { showToast } from "@/components";
 import { useTranslation } from "@/i18n";
 import { playHaptic } from "@/lib/haptics";
 
-/** Returns the other people who confirmed since the screen opened, and announces each arrival. */
+/** Returns the other people who confirmed since the screen opened, and announces each unannounced. */
 export function useNewConfirmations(agreement: Schemas["Agreement"]): Schemas["Participant"][] {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
@@ -17,14 +17,14 @@ export function useNewConfirmations(agreement: Schemas["Agreement"]): Schemas["P
   const announcedKeys = useRef(new Set(initialKeys));
 
   useEffect(() => {
-    const arrival = confirmations.find(
+    const unannounced = confirmations.find(
       (participant) => !announcedKeys.current.has(getConfirmationKey(participant)),
     );
-    if (!arrival) return;
+    if (!unannounced) return;
     announcedKeys.current = new Set(confirmations.map(getConfirmationKey));
     if (!isFocused) return;
     playHaptic("success");
-    showToast(t("detail.people.justConfirmed", { name: arrival.name }), "success");
+    showToast(t("detail.people.justConfirmed", { name: unannounced.name }), "success");
   });
 
   return confirmations.filter((participant) => !initialKeys.has(getConfirmationKey(participant)));

@@ -17,7 +17,7 @@ export function DetailScreen(): ReactElement {
   if (agreement && isFinalized(agreement)) {
     return <DetailRecord key={id} agreement={agreement} query={query} />;
   }
-  // A cached draft may have been finalized since, so only a fresh answer redirects.
+  // A cached draft may have been finalized since, so only a fresh response redirects.
   if (agreement && !query.isFetching) return <Redirect href={`/editor?id=${id}`} />;
   return (
     <RecordPlaceholder

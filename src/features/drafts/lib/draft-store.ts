@@ -40,7 +40,7 @@ export function createDraftStore(accountId: string): DraftStore {
     hasWriteFailed: false,
   }));
   const dirtyIds = new Set<string>();
-  let loading: Promise<void> | undefined;
+  let loadPromise: Promise<void> | undefined;
   let lastWrite = Promise.resolve(true);
 
   const list = (): LocalDraft[] => Object.values(state.getState().drafts);
@@ -94,11 +94,11 @@ export function createDraftStore(accountId: string): DraftStore {
     flush,
 
     load() {
-      loading ??= readDrafts().catch((error: unknown) => {
-        loading = undefined;
+      loadPromise ??= readDrafts().catch((error: unknown) => {
+        loadPromise = undefined;
         throw error;
       });
-      return loading;
+      return loadPromise;
     },
 
     find(agreementId) {

@@ -33,8 +33,12 @@ async function saveWithFiles(context: DraftContext, localId: string): Promise<vo
 }
 
 async function saveContent(context: DraftContext, localId: string): Promise<void> {
-  // The first round may only repeat an earlier write, and edits can arrive during any round.
-  for (let round = 0; round < 2 && hasUnsavedContent(requireDraft(context, localId)); round++) {
+  // The first attempt may only repeat an earlier write, and edits can arrive during any attempt.
+  for (
+    let attempt = 0;
+    attempt < 2 && hasUnsavedContent(requireDraft(context, localId));
+    attempt++
+  ) {
     await sendContent(context, localId);
   }
 }

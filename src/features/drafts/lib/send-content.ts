@@ -34,7 +34,7 @@ export async function sendContent(context: DraftContext, localId: string): Promi
   const { data: agreement } = await runAsAccount(context, () =>
     api.client.request<Agreement>(request),
   ).catch((error: unknown) => {
-    if (isRefusal(error)) store.update(localId, (current) => withdrawWrite(current, error));
+    if (isRefusal(error)) store.update(localId, (current) => discardRefusedWrite(current, error));
     throw error;
   });
 
@@ -46,7 +46,7 @@ export async function sendContent(context: DraftContext, localId: string): Promi
   }));
   api.queryClient.setQueryData(queryKeys.agreement(agreement.id), agreement);
   void api.queryClient.invalidateQueries({ queryKey: queryKeys.collections });
-  await releaseDeviceCopies(context, localId, content.attachmentIds);
+  await deleteSavedDeviceCopies(context, localId, content.attachmentIds);
   return agreement;
 }
 
@@ -61,18 +61,18 @@ function buildRequest(
 }
 
 // The server removes uploads that no content names in time. Their device copies are sent again.
-function withdrawWrite({ attachments }: LocalDraft, error: unknown): Partial<LocalDraft> {
+function discardRefusedWrite({ attachments }: LocalDraft, error: unknown): Partial<LocalDraft> {
   const { fieldErrors } = toApiError(error);
-  const isUploadGone = fieldErrors.some(({ code }) => code === "attachment_not_uploaded");
+  const isUploadMissing = fieldErrors.some(({ code }) => code === "attachment_not_uploaded");
   return {
     pendingWrite: null,
     attachments: attachments.map((file) =>
-      isUploadGone && file.localName ? { ...file, url: undefined } : file,
+      isUploadMissing && file.localName ? { ...file, url: undefined } : file,
     ),
   };
 }
 
-async function releaseDeviceCopies(
+async function deleteSavedDeviceCopies(
   context: DraftContext,
   localId: string,
   attachmentIds: string[],

@@ -43,7 +43,7 @@ export function Invitation({ agreement, query, onRecorded }: InvitationProps): R
   });
   const terms = parseSnapshot(agreement.snapshot);
   const canRespond = form.slots.length > 0;
-  // A group must check its split, and a payee their own handles, before they answer.
+  // A group must check its split, and a payee their own handles, before they respond.
   const isPaymentTermsFirst = terms.participants.length > 1 || terms.payer === "author";
   const ViewerActions = agreement.viewerRole === "visitor" ? VisitorActions : PartyActions;
 

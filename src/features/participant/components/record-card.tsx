@@ -16,7 +16,7 @@ type Party = Pick<
   "name" | "status" | "respondedAt" | "typedName" | "verifiedEmail"
 >;
 
-/** Who answered what and when, with the fingerprint. */
+/** Who responded how and when, with the fingerprint. */
 export function RecordCard({ agreement }: { agreement: FinalizedAgreement }): ReactElement {
   const { status, participants, version, contentHash } = agreement;
   const { title, authorName } = parseSnapshot(agreement.snapshot);

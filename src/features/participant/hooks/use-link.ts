@@ -29,19 +29,22 @@ async function fetchLinkedAgreement(
   shareToken: string,
   signal: AbortSignal,
 ): Promise<FinalizedAgreement> {
-  const { data: linked } = await client.get<FinalizedAgreement>(`/links/${shareToken}`, { signal });
-  if (linked.viewerRole !== "visitor" || !(await receiptTokens.restore(linked.id))) return linked;
+  const { data: linkView } = await client.get<FinalizedAgreement>(`/links/${shareToken}`, {
+    signal,
+  });
+  if (linkView.viewerRole !== "visitor" || !(await receiptTokens.restore(linkView.id)))
+    return linkView;
 
   try {
-    const { data: own } = await client.get<FinalizedAgreement>(`/agreements/${linked.id}`, {
+    const { data: partyView } = await client.get<FinalizedAgreement>(`/agreements/${linkView.id}`, {
       signal,
     });
     // Someone who was removed and holds the new link may have been added again.
-    return own.viewerRemoved ? linked : own;
+    return partyView.viewerRemoved ? linkView : partyView;
   } catch (error) {
     if (!hasErrorCode(error, "not_found")) throw error;
     // Resetting a slot revokes its receipt.
-    await receiptTokens.remove(linked.id);
-    return linked;
+    await receiptTokens.remove(linkView.id);
+    return linkView;
   }
 }

@@ -9,13 +9,13 @@ import { playHaptic } from "@/lib/haptics";
 import type { LinkCode } from "./use-link-code";
 import { verifyContentHash } from "../lib/content-hash";
 
-type Response = Omit<Schemas["ResponseRequest"], "contentHash" | "language" | "timeZone">;
+type ResponseVariables = Omit<Schemas["ResponseRequest"], "contentHash" | "language" | "timeZone">;
 
 export function useSubmitResponse(
   agreement: FinalizedAgreement,
   code: LinkCode,
   onRecorded: () => void,
-): UseMutationResult<void, Error, Response> {
+): UseMutationResult<void, Error, ResponseVariables> {
   const { client, queryClient, receiptTokens } = useApi();
   const { language } = useTranslation();
   const [{ timeZone }] = useCalendars();
@@ -40,7 +40,7 @@ export function useSubmitResponse(
     async onError(error) {
       playHaptic("error");
       code.reportFailure(error);
-      // After a lost answer the form must stay as it is, so that the same response can be retried.
+      // After a lost response the form must stay as it is, so that the same response can be retried.
       if (toApiError(error).status !== undefined) await invalidateAgreement(queryClient, id);
     },
   });

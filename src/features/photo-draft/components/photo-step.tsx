@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { Button, EmptyState, Screen, Spinner, Text, useAnnouncement } from "@/components";
-import { PhotoProblemBanner } from "@/features/attachments/components/photo-problem-banner";
+import { PhotoFailureBanner } from "@/features/attachments/components/photo-failure-banner";
 import { useTranslation } from "@/i18n";
 
 import { ChatIllustration } from "./chat-illustration";
@@ -13,8 +13,8 @@ type PhotoStepProps = { reader: PhotoReader; onTypeInstead(): void };
 
 export function PhotoStep({ reader, onTypeInstead }: PhotoStepProps): ReactElement {
   const { t } = useTranslation();
-  const { readPhoto, isPicking, isRecognizing, pickProblem, recognitionProblem } = reader;
-  useAnnouncement(recognitionProblem ? t(`photoDraft.${recognitionProblem}.title`) : undefined);
+  const { readPhoto, isPicking, isRecognizing, pickFailure, recognitionFailure } = reader;
+  useAnnouncement(recognitionFailure ? t(`photoDraft.${recognitionFailure}.title`) : undefined);
 
   if (isRecognizing) {
     return (
@@ -50,13 +50,13 @@ export function PhotoStep({ reader, onTypeInstead }: PhotoStepProps): ReactEleme
 
   return (
     <Screen footer={footer}>
-      {pickProblem && <PhotoProblemBanner problem={pickProblem} />}
-      {recognitionProblem ? (
+      {pickFailure && <PhotoFailureBanner failure={pickFailure} />}
+      {recognitionFailure ? (
         <EmptyState
           icon="type"
           tone="neutral"
-          title={t(`photoDraft.${recognitionProblem}.title`)}
-          message={t(`photoDraft.${recognitionProblem}.message`)}
+          title={t(`photoDraft.${recognitionFailure}.title`)}
+          message={t(`photoDraft.${recognitionFailure}.message`)}
         >
           <Button variant="soft" label={t("photoDraft.typeInstead")} onPress={onTypeInstead} />
         </EmptyState>

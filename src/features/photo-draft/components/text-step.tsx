@@ -5,7 +5,7 @@ import { useKeyboardState } from "react-native-keyboard-controller";
 import type { Schemas } from "@/api";
 import constants from "@/api/constants.json";
 import { Banner, Button, ErrorBanner, Screen, Text, TextField } from "@/components";
-import { PhotoProblemBanner } from "@/features/attachments/components/photo-problem-banner";
+import { PhotoFailureBanner } from "@/features/attachments/components/photo-failure-banner";
 import { useTranslation } from "@/i18n";
 import { countCodePoints } from "@/lib/text";
 
@@ -97,12 +97,12 @@ export function TextStep({
         disabled={isDrafting}
         onPress={() => reader.readPhoto("library")}
       />
-      {reader.pickProblem && <PhotoProblemBanner problem={reader.pickProblem} />}
-      {reader.recognitionProblem && (
+      {reader.pickFailure && <PhotoFailureBanner failure={reader.pickFailure} />}
+      {reader.recognitionFailure && (
         <Banner
           tone="neutral"
-          title={t(`photoDraft.${reader.recognitionProblem}.title`)}
-          message={t(`photoDraft.${reader.recognitionProblem}.message`)}
+          title={t(`photoDraft.${reader.recognitionFailure}.title`)}
+          message={t(`photoDraft.${reader.recognitionFailure}.message`)}
         />
       )}
     </Screen>

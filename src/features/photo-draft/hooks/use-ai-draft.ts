@@ -21,7 +21,7 @@ export function useAiDraft(onDraft: (suggestion: Schemas["DraftSuggestion"]) => 
   const { dialogs } = useServices();
   const consentKey = getAccountStorageKey("drafting-consent", useCurrentUser().id);
 
-  async function obtainConsent(): Promise<boolean> {
+  async function requestConsent(): Promise<boolean> {
     if (await AsyncStorage.getItem(consentKey)) return true;
     const isGranted = await dialogs.confirm({
       title: t("photoDraft.consent.title"),
@@ -35,7 +35,7 @@ export function useAiDraft(onDraft: (suggestion: Schemas["DraftSuggestion"]) => 
 
   const { mutate, isPending, error } = useMutation({
     async mutationFn(text: string) {
-      if (!(await obtainConsent())) return null;
+      if (!(await requestConsent())) return null;
       const body = { text, language, defaultCurrency: getDefaultCurrencyCode() };
       return (await client.post<Schemas["DraftSuggestion"]>("/ai/draft", body)).data;
     },

@@ -3,7 +3,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useCurrentUser } from "@/api";
 import {
   usePhotoPicker,
-  type PhotoPickProblem,
+  type PhotoPickFailure,
 } from "@/features/attachments/hooks/use-photo-picker";
 import { useTranslation } from "@/i18n";
 import { useServices, type PhotoSource, type PickedFile } from "@/services";
@@ -12,11 +12,11 @@ import { buildTranscript } from "../lib/build-transcript";
 
 export type PhotoReader = {
   readPhoto(source: PhotoSource): void;
-  clearProblems(): void;
+  clearFailures(): void;
   isPicking: boolean;
   isRecognizing: boolean;
-  pickProblem: PhotoPickProblem | null;
-  recognitionProblem: "noText" | "recognitionFailed" | null;
+  pickFailure: PhotoPickFailure | null;
+  recognitionFailure: "noText" | "recognitionFailed" | null;
 };
 
 /** Picks a photo and recognizes its text on the device. */
@@ -35,17 +35,17 @@ export function usePhotoReader(onTranscript: (transcript: string) => void): Phot
   const picker = usePhotoPicker(`photo-draft:${useCurrentUser().id}`, ([photo]) => {
     if (photo) recognition.mutate(photo);
   });
-  const noTextProblem = recognition.data === "" ? "noText" : null;
+  const noTextFailure = recognition.data === "" ? "noText" : null;
 
   return {
     readPhoto: (source) => void picker.pickPhotos(source, 1),
     isPicking: picker.isPicking,
     isRecognizing: recognition.isPending,
-    pickProblem: picker.problem,
-    recognitionProblem: recognition.isError ? "recognitionFailed" : noTextProblem,
-    clearProblems() {
+    pickFailure: picker.failure,
+    recognitionFailure: recognition.isError ? "recognitionFailed" : noTextFailure,
+    clearFailures() {
       recognition.reset();
-      picker.clearProblem();
+      picker.clearFailure();
     },
   };
 }

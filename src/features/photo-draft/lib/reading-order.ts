@@ -39,13 +39,13 @@ function isSameRow(previous: TextFrame, next: TextFrame): boolean {
 
 function groupAdjacent(
   items: PositionedText[],
-  belongTogether: (previous: TextFrame, next: TextFrame) => boolean,
+  isSameGroup: (previous: TextFrame, next: TextFrame) => boolean,
 ): PositionedText[][] {
   const groups: PositionedText[][] = [];
   for (const item of items) {
     const group = groups.at(-1);
     const previous = group?.at(-1);
-    if (group && previous && belongTogether(previous.frame, item.frame)) group.push(item);
+    if (group && previous && isSameGroup(previous.frame, item.frame)) group.push(item);
     else groups.push([item]);
   }
   return groups;

@@ -37,7 +37,7 @@ export function PhotoDraftScreen(): ReactElement {
         <PhotoStep
           reader={reader}
           onTypeInstead={() => {
-            reader.clearProblems();
+            reader.clearFailures();
             editText("");
           }}
         />

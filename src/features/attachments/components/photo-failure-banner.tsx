@@ -4,22 +4,22 @@ import { Banner, useAnnouncement } from "@/components";
 import { useTranslation } from "@/i18n";
 import { useServices } from "@/services";
 
-import type { PhotoPickProblem } from "../hooks/use-photo-picker";
+import type { PhotoPickFailure } from "../hooks/use-photo-picker";
 
-export function PhotoProblemBanner({ problem }: { problem: PhotoPickProblem }): ReactElement {
+export function PhotoFailureBanner({ failure }: { failure: PhotoPickFailure }): ReactElement {
   const { t } = useTranslation();
   const { externalLinks } = useServices();
-  useAnnouncement(problem === "failed" ? undefined : t(`attachments.${problem}.title`));
+  useAnnouncement(failure === "failed" ? undefined : t(`attachments.${failure}.title`));
 
-  if (problem === "failed") {
+  if (failure === "failed") {
     return <Banner tone="danger" icon="alert-circle" message={t("attachments.photoFailed")} />;
   }
   return (
     <Banner
       tone="pending"
       icon="lock"
-      title={t(`attachments.${problem}.title`)}
-      message={t(`attachments.${problem}.message`)}
+      title={t(`attachments.${failure}.title`)}
+      message={t(`attachments.${failure}.message`)}
       action={{ label: t("common.openSettings"), onPress: () => void externalLinks.openSettings() }}
     />
   );
