@@ -1,13 +1,9 @@
-import {
-  BottomSheetBackdrop,
-  BottomSheetModal,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-} from "@gorhom/bottom-sheet";
+import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import {
   useEffect,
   useRef,
   useState,
+  type ComponentProps,
   type ComponentRef,
   type ReactElement,
   type ReactNode,
@@ -18,12 +14,15 @@ import { StyleSheet, useUnistyles } from "react-native-unistyles";
 
 import { useTranslation } from "@/i18n";
 import { useAndroidBack } from "@/lib/use-android-back";
+import { useServices } from "@/services";
 
 import { IconButton } from "./icon-button";
+import { SetSheetHasChangesContext } from "./sheet-discard-guard";
 import { useSheetRegistration } from "./sheet-host";
 import { Text } from "./text";
 
 const TALL_SNAP_POINTS = ["90%"];
+const OPEN_INDEX = 0;
 
 type SheetProps = {
   isOpen: boolean;
@@ -54,18 +53,34 @@ function OpenSheet({
 }: Omit<SheetProps, "isOpen">): ReactElement {
   const { t } = useTranslation();
   const { theme } = useUnistyles();
+  const { dialogs } = useServices();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const titleRef = useRef<ComponentRef<typeof NativeText>>(null);
   const hasOpened = useRef(false);
   const [isOnScreen, setIsOnScreen] = useState(false);
+  const [hasChanges, setHasChanges] = useState(false);
   useSheetRegistration(isOnScreen);
-  useAndroidBack(onClose);
+  useAndroidBack(requestClose);
 
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current?.present();
   }, []);
+
+  async function requestClose(): Promise<void> {
+    if (!hasChanges || (await confirmDiscard())) onClose();
+  }
+
+  function confirmDiscard(): Promise<boolean> {
+    Keyboard.dismiss();
+    return dialogs.confirm({
+      title: t("common.discardTitle"),
+      cancelLabel: t("common.keepEditing"),
+      confirmLabel: t("common.discard"),
+      isDestructive: true,
+    });
+  }
 
   function handleChange(index: number): void {
     setIsOnScreen(index >= 0);
@@ -82,7 +97,7 @@ function OpenSheet({
       <Text ref={titleRef} role="heading" variant="subheading" style={styles.title}>
         {title}
       </Text>
-      <IconButton icon="x" label={t("common.close")} onPress={() => onClose()} />
+      <IconButton icon="x" label={t("common.close")} onPress={requestClose} />
     </View>
   );
 
@@ -98,7 +113,12 @@ function OpenSheet({
       topInset={insets.top + theme.space.sm}
       keyboardBehavior={layout === "list" ? "extend" : "interactive"}
       keyboardBlurBehavior="restore"
-      backdropComponent={Backdrop}
+      enablePanDownToClose={!hasChanges}
+      backdropComponent={
+        hasChanges
+          ? (props) => <Backdrop {...props} pressBehavior={OPEN_INDEX} onPress={requestClose} />
+          : Backdrop
+      }
       backgroundStyle={{
         backgroundColor: theme.colors.background,
         borderRadius: theme.radius.sheet,
@@ -116,7 +136,7 @@ function OpenSheet({
           aria-modal
           role="dialog"
           aria-label={title}
-          onAccessibilityEscape={onClose}
+          onAccessibilityEscape={requestClose}
           style={styles.list}
         >
           {header}
@@ -124,9 +144,11 @@ function OpenSheet({
         </View>
       ) : (
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View aria-modal role="dialog" aria-label={title} onAccessibilityEscape={onClose}>
+          <View aria-modal role="dialog" aria-label={title} onAccessibilityEscape={requestClose}>
             {header}
-            <SheetContent>{children}</SheetContent>
+            <SetSheetHasChangesContext value={setHasChanges}>
+              <SheetContent>{children}</SheetContent>
+            </SetSheetHasChangesContext>
           </View>
         </BottomSheetScrollView>
       )}
@@ -139,9 +161,14 @@ function SheetContent({ children }: { children: ReactNode }): ReactElement {
   return <View style={styles.content(useSafeAreaInsets().bottom)}>{children}</View>;
 }
 
-function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+function Backdrop(props: ComponentProps<typeof BottomSheetBackdrop>): ReactElement {
   return (
-    <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} />
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={OPEN_INDEX}
+      disappearsOnIndex={-1}
+      accessible={false}
+    />
   );
 }
 

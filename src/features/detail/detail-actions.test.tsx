@@ -170,6 +170,17 @@ describe("the author's changes", () => {
     expect(screen.getByLabelText("Email or phone")).toHaveDisplayValue("diego@");
   });
 
+  test("ask before closing the sheet drops a typed contact", async () => {
+    const { app } = await openNewAgreement();
+    await pressButton(app, /Diego Ramos\s*Invited/);
+    await app.user.paste(screen.getByLabelText("Email or phone"), "diego@example.com");
+
+    await pressButton(app, "Close");
+    await app.services.dialogs.press("Discard");
+
+    expect(screen.queryByLabelText("Email or phone")).toBeNull();
+  });
+
   test("reset a slot that the wrong person took", async () => {
     const { app, agreement } = await openNewAgreement({ participants: ["Jo Walker", "Sam Kim"] });
     await respondAsNewUser(server, agreement);

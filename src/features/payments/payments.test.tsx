@@ -100,6 +100,28 @@ describe("the side that pays", () => {
     expect(screen.queryByText("You said it's paid")).toBeNull();
   });
 
+  test("is asked before closing the sheet drops a typed amount", async () => {
+    const loan = await createLoan();
+    const app = await renderDetail(loan, loan.participant);
+    await pressButton(app, "I've paid");
+    await enterAmount(app, "20");
+
+    await pressButton(app, "Close");
+    await app.services.dialogs.press("Keep editing");
+
+    expect(screen.getByLabelText("Amount paid")).toHaveDisplayValue("20.00");
+  });
+
+  test("closes an unchanged sheet without a question", async () => {
+    const loan = await createLoan();
+    const app = await renderDetail(loan, loan.participant);
+    await pressButton(app, "I've paid");
+
+    await pressButton(app, "Close");
+
+    expect(screen.queryByLabelText("Amount paid")).toBeNull();
+  });
+
   test("keeps the typed amount when offline", async () => {
     const loan = await createLoan();
     const app = await renderDetail(loan, loan.participant);
@@ -176,6 +198,7 @@ describe("the side that is paid", () => {
     removeInterception();
 
     await pressButton(app, "Close");
+    await app.services.dialogs.press("Discard");
     await pressButton(app, "Record a payment");
     await enterAmount(app, "20");
     await pressButton(app, "Record payment");

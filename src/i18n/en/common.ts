@@ -8,6 +8,7 @@ export const common = {
   delete: "Delete",
   done: "Done",
   discard: "Discard",
+  discardTitle: "Discard your changes?",
   keepEditing: "Keep editing",
   loading: "Loading",
   moreActions: "More actions",

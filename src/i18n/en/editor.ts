@@ -1,5 +1,5 @@
 export const editor = {
-  headers: { new: "New agreement", draft: "Draft", revision: "Revise" },
+  headers: { new: "New agreement", newShort: "New", draft: "Draft", revision: "Revise" },
   saveDraft: "Save draft",
   finalize: "Finalize & share",
   aiDraft: "AI draft — review before sharing",

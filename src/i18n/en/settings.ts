@@ -15,7 +15,6 @@ export const settings = {
     message:
       "These are filled in for you on new agreements where you get paid. Anyone with the agreement's link sees them.",
   },
-  discardTitle: "Discard your changes?",
   export: {
     label: "Export my data",
     description: "Profile, drafts, records and files",

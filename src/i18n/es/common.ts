@@ -10,6 +10,7 @@ export const common: typeof english = {
   delete: "Eliminar",
   done: "Listo",
   discard: "Descartar",
+  discardTitle: "¿Descartar los cambios?",
   keepEditing: "Seguir editando",
   loading: "Cargando",
   moreActions: "Más acciones",

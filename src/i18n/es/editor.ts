@@ -1,7 +1,7 @@
 import type { editor as english } from "../en/editor";
 
 export const editor: typeof english = {
-  headers: { new: "Nuevo acuerdo", draft: "Borrador", revision: "Modificar" },
+  headers: { new: "Nuevo acuerdo", newShort: "Nuevo", draft: "Borrador", revision: "Modificar" },
   saveDraft: "Guardar",
   finalize: "Finalizar y compartir",
   aiDraft: "Borrador de IA: revísalo antes de compartir",

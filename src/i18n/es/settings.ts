@@ -17,7 +17,6 @@ export const settings: typeof english = {
     message:
       "Se completan solas en los acuerdos nuevos en los que te pagan. Cualquiera con el enlace del acuerdo puede verlas.",
   },
-  discardTitle: "¿Descartar los cambios?",
   export: {
     label: "Exportar mis datos",
     description: "Perfil, borradores, registros y archivos",

@@ -1,16 +1,14 @@
 import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import type { Schemas } from "@/api";
-import { PressableScale, SectionLabel, Text } from "@/components";
+import { PressableScale, SectionLabel, Text, useIsNarrow } from "@/components";
 import { MoneyText } from "@/features/payments/components/money-text";
 import { useDateFormat, useTranslation } from "@/i18n";
 import { countDaysUntil } from "@/lib/calendar-date";
 import { getDefaultCurrencyCode } from "@/lib/money";
-
-const NARROW_WINDOW_WIDTH = 360;
 
 type Money = Schemas["Money"];
 
@@ -81,7 +79,7 @@ function NextDueLink({
 
 /** Smaller figures stay side by side on a narrow phone, which leaves room for the list. */
 function useFigureVariant(): "header" | "amountMedium" {
-  return useWindowDimensions().width < NARROW_WINDOW_WIDTH ? "header" : "amountMedium";
+  return useIsNarrow() ? "header" : "amountMedium";
 }
 
 function listAmounts(

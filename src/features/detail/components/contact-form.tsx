@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 
 import { getFieldErrorMessage, toApiError, type Schemas } from "@/api";
-import { Button, ErrorBanner, TextField } from "@/components";
+import { Button, ErrorBanner, TextField, useSheetDiscardGuard } from "@/components";
 import { useTranslation } from "@/i18n";
 
 import { useAuthorAction } from "../hooks/use-author-action";
@@ -17,6 +17,7 @@ export function ContactForm({ agreementId, participant, onDone }: ContactFormPro
   const update = useAuthorAction(agreementId, onDone);
   const [contact, setContact] = useState(participant.contact ?? "");
   const [fieldError] = toApiError(update.error).fieldErrors;
+  useSheetDiscardGuard(contact !== (participant.contact ?? ""));
 
   function saveContact(): void {
     update.mutate({

@@ -3,7 +3,7 @@ import { Redirect, useLocalSearchParams } from "expo-router";
 import { useId, useState, type ReactElement } from "react";
 
 import { hasErrorCode, queryKeys, useApi, useCurrentUser } from "@/api";
-import { Button, EmptyState, ErrorState, Screen, ScreenHeader } from "@/components";
+import { Button, EmptyState, ErrorState, Screen, ScreenHeader, useIsNarrow } from "@/components";
 import { useAgreement } from "@/features/detail/hooks/use-agreement";
 import { useDraftManager } from "@/features/drafts/hooks/use-draft-manager";
 import { createEmptyValues } from "@/features/drafts/lib/draft-values";
@@ -25,7 +25,9 @@ function NewDraftEditor(): ReactElement {
   const { t } = useTranslation();
   const author = useCurrentUser();
   const [draft] = useState(() => createLocalDraft(createEmptyValues(author)));
-  return <Editor title={t("editor.headers.new")} initialDraft={draft} />;
+  // The full title would reach "Save draft".
+  const title = t(useIsNarrow() ? "editor.headers.newShort" : "editor.headers.new");
+  return <Editor title={title} initialDraft={draft} />;
 }
 
 function RevisionEditor({ revision }: { revision: LocalDraft }): ReactElement {

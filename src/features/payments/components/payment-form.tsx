@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import type { Schemas } from "@/api";
-import { Button, Chip, ErrorBanner, Text } from "@/components";
+import { Button, Chip, ErrorBanner, Text, useSheetDiscardGuard } from "@/components";
 import { useTranslation } from "@/i18n";
 import { playHaptic } from "@/lib/haptics";
 import { formatMoney } from "@/lib/money";
@@ -38,6 +38,7 @@ export function PaymentForm({
   const { t, locale } = useTranslation();
   const input = useAmountInput(defaultMinor, currency);
   const { amountMinor } = input;
+  useSheetDiscardGuard(input.text !== "" && amountMinor !== defaultMinor);
   const mutation = usePaymentMutation<Schemas["NewPayment"]>(agreementId, {
     buildRequest: (data) => ({ method: "PUT", url: `/payments/${paymentId}`, data }),
     getSuccessKey: () => `payments.saved.${status}`,

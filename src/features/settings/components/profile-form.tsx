@@ -22,7 +22,7 @@ export function ProfileForm({
   children,
 }: ProfileFormProps): ReactElement {
   const { t } = useTranslation();
-  useDiscardGuard({ hasChanges: isDirty && !save.isSuccess, title: t("settings.discardTitle") });
+  useDiscardGuard({ hasChanges: isDirty && !save.isSuccess, title: t("common.discardTitle") });
 
   // In an effect, so that the guard above is already off.
   useEffect(() => {
