@@ -1,7 +1,9 @@
 import { existsSync } from "node:fs";
 import path from "node:path";
 
-import { defineConfig, type Project } from "@playwright/test";
+import { defineConfig, type PlaywrightTestOptions, type Project } from "@playwright/test";
+
+import type { ProjectOptions } from "./e2e/support/fixtures";
 
 const VIEWPORTS = [
   { width: 390, height: 844 },
@@ -28,7 +30,14 @@ const screenshotProjects: Project[] = ["en-US", "es-MX"].flatMap((locale) =>
   ),
 );
 
-export default defineConfig({
+const largeTextProject: Project<PlaywrightTestOptions & ProjectOptions> = {
+  name: "es-large-text",
+  testMatch: "screenshots/**/*.spec.ts",
+  testIgnore: ["emails.spec.ts", "web-pages.spec.ts"],
+  use: { locale: "es-MX", deviceScaleFactor: 2, isMobile: true, fontScale: 2 },
+};
+
+export default defineConfig<ProjectOptions>({
   testDir: "e2e",
   timeout: 240_000,
   expect: { timeout: 30_000 },
@@ -48,5 +57,6 @@ export default defineConfig({
     { name: "flows", testIgnore: ["screenshots/**", "benchmarks/**"] },
     { name: "benchmarks", testMatch: "benchmarks/*.spec.ts" },
     ...screenshotProjects,
+    largeTextProject,
   ],
 });

@@ -34,13 +34,12 @@ const externalLinks: ExternalLinks = {
   },
 };
 
-// Expo's web picker always reports access as granted, so the site's camera permission stands in.
+// Expo's web picker always reports access as granted, so the site's camera permission stands in
+// for both the camera's and the library's.
 const browserPhotoPicker: PhotoPicker = {
   ...photoPicker,
   async pickPhotos(source, selectionLimit) {
-    const isDenied =
-      source === "camera" &&
-      (await navigator.permissions.query({ name: "camera" })).state === "denied";
+    const isDenied = (await navigator.permissions.query({ name: "camera" })).state === "denied";
     return isDenied ? { status: "denied" } : photoPicker.pickPhotos(source, selectionLimit);
   },
 };

@@ -70,7 +70,7 @@ function FloatingTabBar({
             }}
           >
             <Icon name={icon} color={color} />
-            <Text variant="badge" color={color} style={{ fontSize: 11 }}>
+            <Text variant="badge" color={color} allowFontScaling={false} style={{ fontSize: 11 }}>
               {label}
             </Text>
           </PressableScale>

@@ -1,4 +1,7 @@
+import { captureTall } from "../support/capture-tall";
 import { expect, test } from "../support/fixtures";
+import { LOAN, LONGEST_CONTENT, LONGEST_NAME } from "../support/sample-content";
+import { waitForSheet } from "../support/sheets";
 
 test("sign-in", async ({ page, server, openApp, t, capture }) => {
   const email = server.createEmail("Maya Chen");
@@ -32,6 +35,10 @@ test("sign-in", async ({ page, server, openApp, t, capture }) => {
   await codeField.fill(code);
   await expect(page.getByLabel(t("auth.name.label"))).toBeVisible();
   await capture("sign-in-name");
+
+  await page.getByRole("button", { name: t("common.continue") }).click();
+  await expect(page.getByText(t("auth.name.required"))).toBeVisible();
+  await capture("sign-in-name-invalid");
 });
 
 test("settings", async ({ page, server, openApp, t, capture }) => {
@@ -52,6 +59,10 @@ test("settings", async ({ page, server, openApp, t, capture }) => {
   await capture("settings-delete-account");
   await press(t("common.cancel"));
 
+  await press(t("auth.signOut.action"));
+  await capture("settings-sign-out");
+  await press(t("common.cancel"));
+
   await press(t("settings.name.label"));
   await expect(page.getByText(t("settings.name.hint"))).toBeVisible();
   await capture("settings-name");
@@ -67,6 +78,34 @@ test("settings", async ({ page, server, openApp, t, capture }) => {
   await capture("settings-about");
 });
 
+test("settings with the longest content, and unsaved", async ({
+  page,
+  server,
+  openApp,
+  app,
+  t,
+  capture,
+}) => {
+  const session = await server.createSession({ displayName: LONGEST_NAME });
+  const defaultHandles = { ...LOAN.handles, ...LONGEST_CONTENT.handles, paypal: "mayachen" };
+  session.user = await server.request("PATCH", "/me", { session, body: { defaultHandles } });
+  await openApp("/settings", session);
+  await expect(page.getByText(session.user.email)).toBeVisible();
+  await captureTall(page, capture, "settings-longest");
+
+  await page.getByRole("button", { name: t("settings.handles.label") }).click();
+  await app.fillField("Venmo", "x");
+  await app.pressButton(t("common.save"));
+  await expect(page.getByText(t("editor.handles.venmo.invalid"))).toBeVisible();
+  await capture("settings-payment-methods-invalid");
+
+  await app.fillField("Venmo", "maria-fernandez");
+  await page.context().setOffline(true);
+  await app.pressButton(t("common.save"));
+  await expect(page.getByText(t("errors.codes.offline"))).toBeVisible();
+  await capture("settings-payment-methods-offline");
+});
+
 test("choosing an appearance overrides the system's", async ({
   page,
   server,
@@ -79,6 +118,8 @@ test("choosing an appearance overrides the system's", async ({
   await openApp("/settings", await server.createSession());
 
   await page.getByRole("button", { name: t("settings.appearance.label") }).click();
+  await waitForSheet(page);
+  await capture("settings-appearance");
   await page.getByRole("radio", { name: t(`settings.appearance.${appearance}`) }).click();
   await expect(page.getByRole("radio")).toHaveCount(0);
   await capture("settings-other-appearance");

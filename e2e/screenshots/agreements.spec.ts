@@ -4,6 +4,7 @@ import { toCalendarDate } from "@/lib/calendar-date";
 import { addPayment, cancelAgreement, createConfirmedAgreement } from "@test/agreements";
 
 import { expect, test } from "../support/fixtures";
+import { LONGEST_CONTENT, LONGEST_NAME } from "../support/sample-content";
 
 const SAMPLE_USER = { email: "maya@example.com" };
 const LIST_REQUESTS = /\/(agreements\?|overview)/;
@@ -75,6 +76,9 @@ test("agreements and activity without content", async ({ page, server, openApp, 
   await page.getByRole("tab", { name: t("agreements.scopes.shared") }).click();
   await capture("agreements-shared-empty");
 
+  await page.getByRole("tab", { name: t("agreements.scopes.drafts") }).click();
+  await capture("agreements-drafts-empty");
+
   await openApp("/activity");
   await expect(page.getByText(t("activity.empty.title"))).toBeVisible();
   await capture("activity-empty");
@@ -104,10 +108,52 @@ test("search", async ({ page, server, openApp, t, capture }) => {
   await page.getByRole("searchbox").fill("trombone");
   await expect(page.getByText(t("agreements.search.emptyTitle"))).toBeVisible();
   await capture("search-empty");
+
+  await page.route(LIST_REQUESTS, (route) => route.fulfill({ status: 500 }));
+  await page.getByRole("searchbox").fill("piano");
+  await expect(page.getByText(t("errors.title"), { exact: true })).toBeVisible();
+  await capture("search-error");
+
+  await page.route(LIST_REQUESTS, () => undefined);
+  await page.getByRole("searchbox").fill("violin");
+  await expect(page.getByRole("progressbar").last()).toBeVisible();
+  await capture("search-loading");
+
+  await page.context().setOffline(true);
+  await page.getByRole("searchbox").fill("car");
+  await expect(page.getByText(t("errors.codes.offline"))).toBeVisible();
+  await capture("search-offline");
 });
 
-test("activity", async ({ page, server, openApp, capture }) => {
+test("activity", async ({ page, server, openApp, t, capture }) => {
   await openApp("/activity", await server.createSession(SAMPLE_USER));
   await expect(page.getByTestId("activity-list").getByRole("heading").first()).toBeVisible();
   await capture("activity-filled");
+
+  await page.context().setOffline(true);
+  await expect(page.getByText(t("common.offlineBanner"))).toBeVisible();
+  await capture("activity-offline");
+});
+
+test("activity loading, failing and longest", async ({ page, server, openApp, t, capture }) => {
+  const { author, participants, agreement } = await createConfirmedAgreement(server, {
+    ...LONGEST_CONTENT,
+    participants: [LONGEST_NAME],
+  });
+  await addPayment(server, participants[0]!, agreement, { amountMinor: 99_999_999 });
+
+  await page.route(`${server.url}/activity*`, () => undefined);
+  await openApp("/activity", author);
+  await expect(page.getByRole("progressbar").first()).toBeVisible();
+  await capture("activity-loading");
+
+  await page.route(`${server.url}/activity*`, (route) => route.fulfill({ status: 500 }));
+  await page.reload();
+  await expect(page.getByText(t("errors.title"), { exact: true })).toBeVisible();
+  await capture("activity-error");
+
+  await page.unrouteAll();
+  await page.reload();
+  await expect(page.getByText(agreement.title).first()).toBeVisible();
+  await capture("activity-longest");
 });

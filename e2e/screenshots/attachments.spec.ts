@@ -1,5 +1,5 @@
 import { saveDraft } from "@test/agreements";
-import { createAgreementWithFiles } from "@test/attachments";
+import { createAgreementWithFiles, createPdfBytes, JPEG_BYTES } from "@test/attachments";
 
 import { expect, test } from "../support/fixtures";
 import { chooseFiles, createChatScreenshot, createPdf, createPhoto } from "../support/sample-files";
@@ -70,7 +70,43 @@ test("attachment viewers", async ({ browser, page, server, openApp, t, capture }
   await capture("attachments-8-pdf");
 });
 
-test("camera access denied", async ({ context, page, server, openApp, t, capture }) => {
+test("attachment viewers that fail", async ({ page, server, openApp, app, t, capture }) => {
+  const session = await server.createSession();
+  const { id } = await createAgreementWithFiles(server, session, [
+    { fileName: "quote.jpg", bytes: JPEG_BYTES },
+    { fileName: "truncated.pdf", bytes: createPdfBytes() },
+  ]);
+  await openApp(`/agreements/${id}`, session);
+
+  await page.getByRole("button", { name: "truncated.pdf" }).click();
+  await expect(page.getByText(t("attachments.viewer.pdfFailed.title"))).toBeVisible();
+  await capture("attachments-pdf-failed");
+  await app.pressButton(t("common.close"));
+
+  await page.route("**/attachments/*", (route) => route.abort());
+  await page.getByRole("button", { name: "quote.jpg" }).click();
+  await expect(page.getByText(t("errors.title"), { exact: true })).toBeVisible();
+  await capture("attachments-photo-failed");
+});
+
+test("the most attachments", async ({ browser, page, server, openApp, t, capture }) => {
+  const session = await server.createSession();
+  const pdf = await createPdf(browser, LONG_FILE_NAME);
+  await openApp(`/editor?id=${(await saveDraft(server, session)).id}`, session);
+  await page.getByRole("button", { name: t("attachments.title") }).click();
+  await waitForSheet(page);
+
+  const files = Array.from({ length: 10 }, (_, index) => ({
+    ...pdf,
+    name: `Page ${index + 1}.pdf`,
+  }));
+  await chooseFiles(page.getByRole("button", { name: t("attachments.sources.pdf") }), files);
+  await expect(page.getByText(t("attachments.fullHint", { maxCount: 10 }))).toBeVisible();
+  await waitForSheet(page);
+  await capture("attachments-full");
+});
+
+test("camera and photo access denied", async ({ context, page, server, openApp, t, capture }) => {
   // Chromium denies every permission that this list leaves out.
   await context.grantPermissions([]);
   const getButton = (name: string) => page.getByRole("button", { name });
@@ -81,10 +117,17 @@ test("camera access denied", async ({ context, page, server, openApp, t, capture
   await waitForSheet(page);
   await getButton(t("attachments.sources.camera")).click();
   await expect(getButton(t("common.openSettings"))).toBeInViewport();
-  await capture("attachments-9-denied");
+  await capture("attachments-camera-denied");
+  await getButton(t("attachments.sources.library")).click();
+  await expect(page.getByText(t("attachments.libraryDenied.title"))).toBeVisible();
+  await waitForSheet(page);
+  await capture("attachments-library-denied");
 
   await openApp("/photo-draft");
   await getButton(t("photoDraft.takePhoto")).click();
   await expect(getButton(t("common.openSettings"))).toBeInViewport();
-  await capture("photo-draft-7-denied");
+  await capture("photo-draft-camera-denied");
+  await getButton(t("photoDraft.chooseScreenshot")).click();
+  await expect(page.getByText(t("attachments.libraryDenied.title"))).toBeVisible();
+  await capture("photo-draft-library-denied");
 });

@@ -10,6 +10,7 @@ import {
 import { captureTall } from "../support/capture-tall";
 import { expect, test } from "../support/fixtures";
 import { LOAN, LONGEST_CONTENT, SHARED_BILL } from "../support/sample-content";
+import { waitForNoSheet, waitForSheet } from "../support/sheets";
 
 test("a pending group and its sheets", async ({ page, server, openApp, t, capture }) => {
   const author = await server.createSession();
@@ -19,7 +20,7 @@ test("a pending group and its sheets", async ({ page, server, openApp, t, captur
   await addPayment(server, author, agreement, { amountMinor: 16_000 });
   const press = (name: string | RegExp) => page.getByRole("button", { name }).first().click();
   const captureSheet = async (name: string) => {
-    await expect(page.getByRole("dialog")).toBeInViewport({ ratio: 0.9 });
+    await waitForSheet(page);
     await capture(name);
   };
 
@@ -74,6 +75,34 @@ test("a revision and its versions", async ({ page, server, openApp, t, capture }
   await page.getByRole("button", { name: t("detail.notices.openVersion", { version: 1 }) }).click();
   await expect(page.getByText(LOAN.body, { exact: true })).toBeVisible();
   await capture("detail-version");
+
+  await openApp(`/agreements/${agreement.id}/versions/9`);
+  await expect(page.getByText(t("detail.notFound.versionTitle"))).toBeVisible();
+  await capture("detail-version-not-found");
+});
+
+test("a refused contact and a cancellation", async ({ page, server, openApp, app, t, capture }) => {
+  const author = await server.createSession();
+  const agreement = await createAgreement(server, author, LOAN);
+  await openApp(`/agreements/${agreement.id}`, author);
+
+  await app.openSheet(/^Diego Ramos/);
+  await app.fillField(t("detail.contact.label"), "diego@");
+  await app.pressButton(t("common.save"));
+  await expect(page.getByText(t("errors.fields.contact_invalid"))).toBeVisible();
+  await waitForSheet(page);
+  await capture("detail-contact-invalid");
+
+  // The backdrop.
+  await page.touchscreen.tap(160, 30);
+  await expect(page.getByRole("alertdialog")).toBeVisible();
+  await capture("detail-contact-discard");
+  await app.acceptDialog(t("common.discard"));
+  await waitForNoSheet(page);
+
+  await app.openSheet(t("common.moreActions"));
+  await app.submitSheet(t("detail.menu.cancel"));
+  await capture("detail-cancel-confirm");
 });
 
 test("an attachment", async ({ page, server, openApp, t, capture }) => {

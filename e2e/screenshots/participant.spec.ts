@@ -3,6 +3,7 @@ import { createAgreement, createConfirmedAgreement, reviseAgreement } from "@tes
 import { captureTall } from "../support/capture-tall";
 import { expect, test } from "../support/fixtures";
 import { LOAN, LONGEST_CONTENT, SHARED_BILL } from "../support/sample-content";
+import { waitForSheet } from "../support/sheets";
 
 test("from link to receipt with a code", async ({ page, server, openApp, t, capture }) => {
   const author = await server.createSession();
@@ -18,11 +19,22 @@ test("from link to receipt with a code", async ({ page, server, openApp, t, capt
   await captureTall(page, capture, "participant-email-whole");
 
   await page.getByLabel(t("participant.email.label")).fill(email);
+  await page.context().setOffline(true);
+  await page.getByRole("button", { name: t("auth.welcome.sendCode") }).click();
+  await expect(page.getByText(t("errors.codes.offline")).last()).toBeVisible();
+  await capture("participant-offline");
+
+  await page.context().setOffline(false);
   await page.getByRole("button", { name: t("auth.welcome.sendCode") }).click();
   await expect(confirmButton).toBeVisible();
-  await page
-    .getByLabel(t("common.verificationCode"))
-    .fill(await server.readVerificationCode(email));
+  const code = await server.readVerificationCode(email);
+  const codeField = page.getByLabel(t("common.verificationCode"));
+  await codeField.fill(code === "000000" ? "111111" : "000000");
+  await confirmButton.click();
+  await expect(page.getByText(t("errors.codes.code_invalid"))).toBeVisible();
+  await capture("participant-code-wrong");
+
+  await codeField.fill(code);
   await capture("participant-code");
 
   await reviseAgreement(server, author, agreement, {
@@ -63,7 +75,7 @@ test("a signed-in decline in a group", async ({ page, server, openApp, t, captur
 
   await page.getByRole("radio", { name: "Jo Walker" }).click();
   await press(t("participant.decline.title"));
-  await expect(page.getByRole("dialog")).toBeInViewport({ ratio: 0.9 });
+  await waitForSheet(page);
   await page.getByLabel(t("participant.decline.reason")).fill("I'm only staying one night.");
   await capture("participant-decline");
 
@@ -81,7 +93,7 @@ test("a visitor after everyone confirmed", async ({ page, server, openApp, t, ca
   await capture("participant-closed");
 
   await page.getByRole("button", { name: t("participant.recovery.paid.title") }).click();
-  await expect(page.getByRole("dialog")).toBeInViewport({ ratio: 0.9 });
+  await waitForSheet(page);
   await capture("participant-recovery");
 });
 
@@ -93,8 +105,18 @@ test("the longest content", async ({ page, server, openApp, capture }) => {
   await captureTall(page, capture, "participant-longest");
 });
 
-test("a dead link", async ({ page, openApp, t, capture }) => {
+test("without a record", async ({ page, server, openApp, t, capture }) => {
   await openApp(`/a/${"x".repeat(32)}`);
   await expect(page.getByText(t("participant.deadLink.title"))).toBeVisible();
   await capture("participant-dead-link");
+
+  await page.route(`${server.url}/links/*`, () => undefined);
+  await page.reload();
+  await expect(page.getByRole("progressbar").last()).toBeVisible();
+  await capture("participant-loading");
+
+  await page.route(`${server.url}/links/*`, (route) => route.fulfill({ status: 500 }));
+  await page.reload();
+  await expect(page.getByRole("button", { name: t("common.retry") })).toBeVisible();
+  await capture("participant-error");
 });

@@ -49,6 +49,7 @@ test("payments for the side that is paid", async ({ page, server, openApp, t, ca
 
   const markPaid = { name: t("payments.markPaid.action") };
   await page.getByRole("button", markPaid).click();
+  await capture("payments-mark-paid-confirm");
   await page.getByRole("alertdialog").getByRole("button", markPaid).click();
   await expect(page.getByText(t("payments.markPaid.saved"), { exact: true })).toBeVisible();
   await scrollToTop(page.getByRole("heading", { name: agreement.title }));
@@ -80,6 +81,13 @@ test("payments for the side that pays", async ({ page, server, openApp, t, captu
   await waitUntilSettled(submitButton);
   await capture("payments-report");
 
+  await page.route("**/payments/*", (route) => route.abort());
+  await submitButton.click();
+  await expect(page.getByText(t("errors.codes.offline"))).toBeVisible();
+  await waitForSheet(page);
+  await capture("payments-report-offline");
+
+  await page.unrouteAll();
   await submitButton.click();
   await expect(page.getByText(t("payments.claim.byViewer"))).toBeVisible();
   await scrollToTop(page.getByRole("heading", { name: agreement.title }));

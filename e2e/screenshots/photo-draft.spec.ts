@@ -31,3 +31,26 @@ test("draft from photo", async ({ browser, page, server, openApp, t, capture }) 
   await expect(page.getByText(t("errors.codes.offline"))).toBeVisible();
   await capture("photo-draft-6-failed");
 });
+
+test("a failed recognition, then typing", async ({
+  browser,
+  page,
+  server,
+  openApp,
+  app,
+  t,
+  capture,
+}) => {
+  await page.context().route("**/worker.min.js", (route) => route.abort());
+  await openApp("/photo-draft", await server.createSession());
+
+  const chooseButton = page.getByRole("button", { name: t("photoDraft.chooseScreenshot") });
+  await chooseFiles(chooseButton, [await createChatScreenshot(browser)]);
+  await expect(page.getByText(t("photoDraft.recognitionFailed.title"))).toBeVisible();
+  await capture("photo-draft-recognition-failed");
+
+  await app.pressButton(t("photoDraft.typeInstead"));
+  await app.pressButton(t("photoDraft.draft"));
+  await expect(page.getByText(t("photoDraft.text.required"))).toBeVisible();
+  await capture("photo-draft-text-empty");
+});

@@ -1,6 +1,6 @@
 import path from "node:path";
 
-import { test as base, type Page } from "@playwright/test";
+import { expect, test as base, type Page } from "@playwright/test";
 
 import type { Session } from "@/api";
 import { createTranslation, type Translate } from "@/i18n/translation";
@@ -8,12 +8,20 @@ import { startDevServer } from "@test/dev-server";
 import { createServerClient, type ServerClient } from "@test/server-client";
 
 import { type AppSteps, createAppSteps } from "./app-steps";
+import { listControlProblems } from "./control-problems";
 import { createEmailSequence } from "./email-sequence";
+import { emulateFontScale } from "./font-scale";
 import { startPreviewServer } from "./preview-server";
+import { exposeReactProps } from "./react-props";
 
-export { expect } from "@playwright/test";
+export { expect };
 
 const SCREENSHOT_DIRECTORY = path.join(__dirname, "../../screenshots");
+
+export type ProjectOptions = {
+  /** The phone's text size setting, where 2 is 200%. */
+  fontScale: number;
+};
 
 type WorkerFixtures = {
   /** A seeded dev server, shared by the worker's tests. */
@@ -32,11 +40,13 @@ type TestFixtures = {
   openBrowser(url: string): Promise<Page>;
   /** Opens a share link in another person's app, signed in with `session`. */
   openLinkInApp(link: string, session: Session): Promise<Page>;
-  /** Saves `screenshots/<name>.<project>.png`. */
+  /** Saves `screenshots/<name>.<project>.png`, and checks the controls of an app screen. */
   capture(name: string, options?: { fullPage?: boolean }): Promise<void>;
 };
 
-export const test = base.extend<TestFixtures, WorkerFixtures>({
+export const test = base.extend<ProjectOptions & TestFixtures, WorkerFixtures>({
+  fontScale: [1, { option: true }],
+
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
     async ({}, provide) => {
@@ -56,7 +66,9 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     { scope: "worker" },
   ],
 
-  async openApp({ page, previewUrl }, provide) {
+  async openApp({ page, previewUrl, fontScale }, provide) {
+    await exposeReactProps(page);
+    if (fontScale !== 1) await emulateFontScale(page, fontScale);
     await provide((route = "/", session) => openPreview(page, previewUrl + route, session));
   },
 
@@ -87,7 +99,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     });
   },
 
-  async capture({ page }, provide, testInfo) {
+  async capture({ page, previewUrl }, provide, testInfo) {
     await provide(async (name, options) => {
       const fileName = `${name}.${testInfo.project.name}.png`;
       await page.screenshot({
@@ -95,6 +107,9 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
         path: path.join(SCREENSHOT_DIRECTORY, fileName),
         animations: "disabled",
       });
+      if (page.url().startsWith(previewUrl)) {
+        expect.soft(await listControlProblems(page), `Controls of ${name}`).toEqual([]);
+      }
     });
   },
 });

@@ -17,6 +17,9 @@ export const SHARED_BILL = {
   participants: ["Ana Núñez", "Jo Walker", "Sam Kim"],
 } satisfies ContentOverrides;
 
+export const LONGEST_NAME =
+  "María de los Ángeles Fernández de la Torre y Villaseñor Hernández-Quintanilla";
+
 export const LONGEST_CONTENT = {
   title:
     "Renovation of the shared kitchen, the upstairs bathroom and the garden wall that faces the street, in three stages",
@@ -26,7 +29,7 @@ export const LONGEST_CONTENT = {
   dueDate: "2031-09-30",
   handles: { mercadoPago: "https://link.mercadopago.com.mx/mayachenrenovaciones" },
   participants: [
-    "María de los Ángeles Fernández de la Torre y Villaseñor Hernández-Quintanilla",
+    LONGEST_NAME,
     { name: "張偉", contact: "a.very.long.address.for.a.narrow.screen@subdomain.example.com" },
     "محمد",
   ],
