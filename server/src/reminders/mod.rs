@@ -4,4 +4,4 @@ mod schedule;
 mod unsubscribe;
 
 pub use schedule::queue_due_reminders;
-pub use unsubscribe::{build_unsubscribe_url, configure};
+pub use unsubscribe::{build_unsubscribe_token, build_unsubscribe_url, configure};

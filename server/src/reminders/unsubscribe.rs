@@ -7,6 +7,7 @@ use uuid::Uuid;
 
 use crate::accounts::{ProfileUpdate, User, load_user, update_user};
 use crate::error::{ErrorCode, Result};
+use crate::keys::Keys;
 use crate::pages::{Page, get_or_head, redirect_to};
 use crate::state::AppState;
 
@@ -33,10 +34,13 @@ pub fn configure(config: &mut ServiceConfig) {
 }
 
 pub fn build_unsubscribe_url(state: &AppState, user_id: Uuid) -> String {
-    let signature = state.keys.sign_token(TOKEN_PURPOSE, user_id.as_bytes());
-    state
-        .config
-        .build_url(&format!("/reminders/{}.{signature}", user_id.simple()))
+    let token = build_unsubscribe_token(&state.keys, user_id);
+    state.config.build_url(&format!("/reminders/{token}"))
+}
+
+pub fn build_unsubscribe_token(keys: &Keys, user_id: Uuid) -> String {
+    let signature = keys.sign_token(TOKEN_PURPOSE, user_id.as_bytes());
+    format!("{}.{signature}", user_id.simple())
 }
 
 async fn show_setting(page: Page, token: web::Path<String>) -> Result<HttpResponse> {

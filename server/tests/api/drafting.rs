@@ -1,21 +1,16 @@
-use std::net::TcpListener;
-use std::sync::{Arc, Mutex};
+use std::sync::Arc;
 use std::time::Duration;
 
-use actix_web::http::StatusCode;
-use actix_web::{App, HttpRequest, HttpResponse, HttpServer, web};
 use chrono::TimeDelta;
 use consta_server::config::Environment;
 use consta_server::drafting::{DraftingSettings, OpenAiDraftingService};
 use consta_server::limits::{MAX_DRAFTING_REQUESTS_PER_HOUR, MAX_DRAFTING_TEXT_LENGTH};
+use consta_test_support::{DraftingEndpoint, EndpointAnswer};
 use serde_json::{Value, json};
 
 use crate::harness::{Client, TIMEOUT, TestApp, TestResponse};
 
 const CONVERSATION: &str = "Them: Can you lend me $19.99?\nMe: Sure";
-
-/// What the local endpoint answers, or `None` for no answer at all.
-type EndpointAnswer = Option<(u16, String)>;
 
 async fn request_draft(client: &Client, text: &str) -> TestResponse {
     let body = json!({ "text": text, "language": "es", "defaultCurrency": "MXN" });
@@ -29,42 +24,9 @@ async fn draft_through_endpoint(answer: EndpointAnswer) -> (TestResponse, Value)
     } else {
         Duration::from_millis(50)
     };
-    let received = Arc::new(Mutex::new(Value::Null));
-    let recorder = received.clone();
-    let handler = move |request: HttpRequest, body: web::Json<Value>| {
-        let authorization = request
-            .headers()
-            .get("authorization")
-            .unwrap()
-            .to_str()
-            .unwrap();
-        *recorder.lock().unwrap() = json!({ "authorization": authorization, "body": body });
-        let answer = answer.clone();
-        async move {
-            match answer {
-                Some((status, body)) => {
-                    HttpResponse::build(StatusCode::from_u16(status).unwrap()).body(body)
-                }
-                None => std::future::pending().await,
-            }
-        }
-    };
-    let listener = TcpListener::bind("127.0.0.1:0").unwrap();
-    let url = format!("http://{}/v1/", listener.local_addr().unwrap());
-    let endpoint = HttpServer::new(move || {
-        App::new().route("/v1/chat/completions", web::post().to(handler.clone()))
-    });
-    actix_web::rt::spawn(
-        endpoint
-            .workers(1)
-            .disable_signals()
-            .listen(listener)
-            .unwrap()
-            .run(),
-    );
-
+    let endpoint = DraftingEndpoint::start(answer);
     let environment = Environment::from_iter([
-        ("DRAFTING_URL", url.as_str()),
+        ("DRAFTING_URL", endpoint.url.as_str()),
         ("DRAFTING_MODEL", "test-model"),
         ("DRAFTING_API_KEY", "test-key"),
     ]);
@@ -75,7 +37,7 @@ async fn draft_through_endpoint(answer: EndpointAnswer) -> (TestResponse, Value)
     let app = TestApp::start_with(|_| {}, Some(Arc::new(service))).await;
     let response =
         request_draft(&app.sign_in("maya@example.com", "Maya").await, CONVERSATION).await;
-    (response, received.lock().unwrap().take())
+    (response, endpoint.get_last_request())
 }
 
 fn build_completion(message: Value, finish_reason: &str) -> EndpointAnswer {

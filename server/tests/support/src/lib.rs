@@ -2,6 +2,7 @@
 
 mod clock;
 mod drafting;
+mod drafting_endpoint;
 mod mailer;
 mod server_process;
 mod sessions;
@@ -9,6 +10,7 @@ mod smtp_listener;
 
 pub use clock::FakeClock;
 pub use drafting::FakeDraftingService;
+pub use drafting_endpoint::{DraftingEndpoint, EndpointAnswer};
 pub use mailer::{FakeMailer, MailFault, find_code};
 pub use server_process::{PUBLIC_URL, ServerProcess, build_server_command};
 pub use sessions::create_session;
