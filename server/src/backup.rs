@@ -1,6 +1,6 @@
 //! Copies a data directory consistently while a server is using it.
 
-use std::fs::{self, File};
+use std::fs;
 use std::io::{self, ErrorKind};
 use std::path::{Path, PathBuf};
 
@@ -9,8 +9,11 @@ use sqlx::sqlite::SqliteConnectOptions;
 use sqlx::{ConnectOptions, Connection, SqliteConnection};
 use uuid::Uuid;
 
-use crate::attachments::ATTACHMENT_DIRECTORY_NAME;
-use crate::keys::{KEY_DIRECTORY_NAME, create_private_directory};
+use crate::attachments::build_relative_path;
+use crate::file_system::{
+    create_private_directory, create_private_file, sync_parent_directories, sync_path,
+};
+use crate::keys::KEY_DIRECTORY_NAME;
 use crate::state::DATABASE_FILE_NAME;
 
 const PARTIAL_DATABASE_FILE_NAME: &str = "consta.db.partial";
@@ -52,9 +55,9 @@ pub async fn create_backup(data_directory: &Path, output_directory: &Path) -> an
         "the database names files that are missing or were just deleted: {missing_paths:?}"
     );
 
-    File::open(&partial_path)?.sync_all()?;
+    sync_path(&partial_path)?;
     fs::rename(&partial_path, output_directory.join(DATABASE_FILE_NAME))?;
-    Ok(File::open(output_directory)?.sync_all()?)
+    Ok(sync_path(output_directory)?)
 }
 
 async fn open_read_only(path: &Path) -> sqlx::Result<SqliteConnection> {
@@ -70,6 +73,7 @@ async fn copy_database(
     mut source: SqliteConnection,
     path: &Path,
 ) -> anyhow::Result<SqliteConnection> {
+    create_private_file(path)?;
     let absolute_path = std::path::absolute(path)?;
     sqlx::query("VACUUM INTO ?")
         .bind(
@@ -89,12 +93,7 @@ async fn list_attachment_paths(connection: &mut SqliteConnection) -> sqlx::Resul
     sqlx::query!(
         r#"SELECT agreement_id AS "agreement_id: Uuid", id AS "id: Uuid" FROM attachments"#
     )
-    .map(|row| {
-        PathBuf::from(format!(
-            "{ATTACHMENT_DIRECTORY_NAME}/{}/{}",
-            row.agreement_id, row.id
-        ))
-    })
+    .map(|row| build_relative_path(row.agreement_id, row.id))
     .fetch_all(connection)
     .await
 }
@@ -119,9 +118,6 @@ fn copy_file(source: &Path, target: &Path) -> io::Result<()> {
     let directory = target.parent().ok_or(ErrorKind::InvalidInput)?;
     create_private_directory(directory)?;
     fs::copy(source, target)?;
-    // The file, its directory, and the directory above, which may be new too.
-    target
-        .ancestors()
-        .take(3)
-        .try_for_each(|path| File::open(path)?.sync_all())
+    sync_path(target)?;
+    sync_parent_directories(target)
 }

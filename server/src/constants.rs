@@ -47,23 +47,3 @@ fn describe_currency(currency: Currency) -> Value {
         "names": { "en": currency.name(Language::En), "es": currency.name(Language::Es) },
     })
 }
-
-#[cfg(test)]
-mod tests {
-    use std::{env, fs};
-
-    use super::*;
-
-    #[test]
-    fn constants_file_is_current() {
-        let path = concat!(env!("CARGO_MANIFEST_DIR"), "/constants.json");
-        let expected = format!("{:#}\n", build_constants());
-        if env::var_os("UPDATE_GENERATED").is_some() {
-            fs::write(path, &expected).unwrap();
-        }
-        assert!(
-            fs::read_to_string(path).is_ok_and(|actual| actual == expected),
-            "constants.json is stale: run `UPDATE_GENERATED=1 cargo test` in server/"
-        );
-    }
-}

@@ -7,8 +7,7 @@ use tokio::task::JoinSet;
 
 use crate::error::Result;
 use crate::state::AppState;
-use crate::{attachments, auth};
-use crate::{email, reminders};
+use crate::{attachments, auth, email, reminders};
 
 const CLEANUP_INTERVAL: Duration = Duration::from_secs(10 * 60);
 const REMINDER_INTERVAL: Duration = Duration::from_secs(5 * 60);

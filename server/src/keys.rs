@@ -1,8 +1,7 @@
 //! Secrets that are generated on the first start and kept in `DATA_DIRECTORY/keys`.
 
-use std::fs::{self, DirBuilder, File};
+use std::fs;
 use std::io::{ErrorKind, Write};
-use std::os::unix::fs::DirBuilderExt;
 use std::path::Path;
 
 use anyhow::{Context, anyhow};
@@ -11,6 +10,8 @@ use base64::engine::general_purpose::URL_SAFE_NO_PAD;
 use hmac::{Hmac, KeyInit, Mac};
 use sha2::Sha256;
 use tempfile::NamedTempFile;
+
+use crate::file_system::{create_private_directory, sync_path};
 
 pub const KEY_DIRECTORY_NAME: &str = "keys";
 
@@ -68,13 +69,8 @@ fn generate_key(directory: &Path, path: &Path) -> anyhow::Result<[u8; 32]> {
     file.write_all(&key)?;
     file.as_file().sync_all()?;
     file.persist_noclobber(path)?;
-    File::open(directory)?.sync_all()?;
+    sync_path(directory)?;
     Ok(key)
-}
-
-/// Creates `path` and its missing parents with mode 700.
-pub fn create_private_directory(path: &Path) -> std::io::Result<()> {
-    DirBuilder::new().recursive(true).mode(0o700).create(path)
 }
 
 #[cfg(test)]

@@ -17,6 +17,9 @@ pub mod email;
 pub mod error;
 pub mod exports;
 pub mod file_name;
+pub mod file_system;
+#[cfg(test)]
+mod generated_files;
 pub mod health;
 pub mod http;
 pub mod i18n;

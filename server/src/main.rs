@@ -38,8 +38,8 @@ enum Command {
 async fn main() -> ExitCode {
     let environment = Environment::from_process();
     let result = match Arguments::parse().command {
-        None => serve(&environment).await,
-        Some(Command::Backup { directory }) => back_up(&environment, &directory).await,
+        None => run_server(&environment).await,
+        Some(Command::Backup { directory }) => run_backup(&environment, &directory).await,
     };
     match result {
         Ok(()) => ExitCode::SUCCESS,
@@ -50,12 +50,12 @@ async fn main() -> ExitCode {
     }
 }
 
-async fn back_up(environment: &Environment, output_directory: &Path) -> anyhow::Result<()> {
+async fn run_backup(environment: &Environment, output_directory: &Path) -> anyhow::Result<()> {
     let data_directory = environment.require("DATA_DIRECTORY", str::parse::<PathBuf>)?;
     create_backup(&data_directory, output_directory).await
 }
 
-async fn serve(environment: &Environment) -> anyhow::Result<()> {
+async fn run_server(environment: &Environment) -> anyhow::Result<()> {
     let config = Config::from_environment(environment)?;
     let dependencies = Dependencies {
         mailer: Arc::new(SmtpMailer::from_environment(environment)?),

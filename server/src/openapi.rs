@@ -76,23 +76,3 @@ fn describe_problem(description: &str) -> RefOr<openapi::Response> {
         )
         .into()
 }
-
-#[cfg(test)]
-mod tests {
-    use std::{env, fs};
-
-    use super::*;
-
-    #[test]
-    fn openapi_file_is_current() {
-        let path = concat!(env!("CARGO_MANIFEST_DIR"), "/openapi.json");
-        let expected = build_document().to_pretty_json().unwrap() + "\n";
-        if env::var_os("UPDATE_GENERATED").is_some() {
-            fs::write(path, &expected).unwrap();
-        }
-        assert!(
-            fs::read_to_string(path).is_ok_and(|actual| actual == expected),
-            "openapi.json is stale: run `UPDATE_GENERATED=1 cargo test` in server/"
-        );
-    }
-}

@@ -36,10 +36,7 @@ impl<K: Hash + Eq + Clone> RateLimiter<K> {
     pub fn check(&self, key: &K) -> Result<()> {
         self.0.check_key(key).map_err(|refusal| {
             let delay = refusal.wait_time_from(self.0.clock().now());
-            Error::Throttled {
-                code: ErrorCode::RateLimited,
-                retry_after_seconds: delay.as_secs_f64().ceil() as u64,
-            }
+            Error::throttled(ErrorCode::RateLimited, delay)
         })
     }
 

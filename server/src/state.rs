@@ -14,7 +14,8 @@ use crate::database::Database;
 use crate::drafting::{self, DraftingService};
 use crate::email::Mailer;
 use crate::exports::RecordSigner;
-use crate::keys::{Keys, create_private_directory};
+use crate::file_system::{create_private_directory, create_private_file};
+use crate::keys::Keys;
 use crate::live_updates::LiveUpdates;
 use crate::rate_limit::RateLimiter;
 
@@ -55,18 +56,18 @@ impl AppState {
         let clock = dependencies.clock;
         create_private_directory(directory)
             .with_context(|| format!("failed to create DATA_DIRECTORY {}", directory.display()))?;
+        let database_path = directory.join(DATABASE_FILE_NAME);
+        create_private_file(&database_path).with_context(|| {
+            format!("failed to write to DATA_DIRECTORY {}", directory.display())
+        })?;
         Ok(Self {
-            database: Database::open(
-                &directory.join(DATABASE_FILE_NAME),
-                &config.pinned_cores,
-                clock.clone(),
-            )
-            .await
-            .context("failed to open the database in DATA_DIRECTORY")?,
+            database: Database::open(&database_path, &config.pinned_cores, clock.clone())
+                .await
+                .context("failed to open the database in DATA_DIRECTORY")?,
             keys: Keys::load(directory)?,
             record_signer: Arc::new(RecordSigner::load(directory)?),
             pdf_queue: BlockingQueue::default(),
-            attachment_store: AttachmentStore::open(directory)
+            attachment_store: AttachmentStore::open(directory, config.min_free_disk_bytes)
                 .context("failed to create the attachment directories in DATA_DIRECTORY")?,
             drafting_service: dependencies.drafting_service,
             drafting_limiter: drafting::create_rate_limiter(clock.clone()),

@@ -5,11 +5,10 @@ use std::time::Duration;
 use std::{fs, io};
 
 use chrono::TimeDelta;
-use sqlx::SqliteExecutor;
 use uuid::Uuid;
 
+use super::StoredAttachment;
 use super::repository::load_attachments;
-use super::store::ignore_not_found;
 use crate::blocking::run_blocking;
 use crate::database::WriteTransaction;
 use crate::error::Result;
@@ -83,21 +82,19 @@ async fn expire_rows(transaction: &mut WriteTransaction, first_row_id: i64) -> R
 /// Deletes the agreement's files that have no row. Call it after a deletion of rows has committed.
 pub async fn delete_orphaned_files(state: &AppState, agreement_id: Uuid) -> Result<()> {
     let directory = state.attachment_store.get_directory(agreement_id);
-    if find_orphaned_files(
-        &mut *state.database.acquire_reader().await?,
-        agreement_id,
-        &directory,
-    )
-    .await?
-    .is_empty()
-    {
+    let listed_directory = directory.clone();
+    let mut paths = run_blocking(move || Ok(list_files(&listed_directory)?)).await?;
+    let attachments =
+        load_attachments(&mut *state.database.acquire_reader().await?, agreement_id).await?;
+    paths.retain(|path| is_orphaned(path, &attachments));
+    if paths.is_empty() {
         return Ok(());
     }
-    // Checked again as the writer, because an upload's file appears before its row commits.
+    // Checked again as the writer, because an upload's file appears before its row commits. That
+    // check alone would not do: the writer also sees deletions of rows that may yet roll back.
     let delete_files = async move |transaction: &mut WriteTransaction| {
-        for path in
-            find_orphaned_files(&mut transaction.connection, agreement_id, &directory).await?
-        {
+        let attachments = load_attachments(&mut transaction.connection, agreement_id).await?;
+        for path in paths.iter().filter(|path| is_orphaned(path, &attachments)) {
             ignore_not_found(fs::remove_file(path))?;
         }
         // Fails, as intended, while the directory holds a file.
@@ -107,23 +104,9 @@ pub async fn delete_orphaned_files(state: &AppState, agreement_id: Uuid) -> Resu
     state.database.run_write_transaction(delete_files).await
 }
 
-/// Lists the originals and thumbnails in `directory` that have no row.
-async fn find_orphaned_files(
-    executor: impl SqliteExecutor<'_>,
-    agreement_id: Uuid,
-    directory: &Path,
-) -> Result<Vec<PathBuf>> {
-    let attachments = load_attachments(executor, agreement_id).await?;
-    let directory = directory.to_owned();
-    run_blocking(move || {
-        let mut paths = list_files(&directory)?;
-        paths.retain(|path| {
-            parse_id(path)
-                .is_some_and(|id| attachments.iter().all(|attachment| attachment.id != id))
-        });
-        Ok(paths)
-    })
-    .await
+/// Whether `path` is the original or the thumbnail of none of `attachments`.
+fn is_orphaned(path: &Path, attachments: &[StoredAttachment]) -> bool {
+    parse_id(path).is_some_and(|id| attachments.iter().all(|attachment| attachment.id != id))
 }
 
 fn delete_stale_files(directory: &Path) -> io::Result<()> {
@@ -148,4 +131,11 @@ fn list_files(directory: &Path) -> io::Result<Vec<PathBuf>> {
 
 fn parse_id(path: &Path) -> Option<Uuid> {
     path.file_stem()?.to_str()?.parse().ok()
+}
+
+fn ignore_not_found(result: io::Result<()>) -> io::Result<()> {
+    match result {
+        Err(error) if error.kind() == io::ErrorKind::NotFound => Ok(()),
+        other => other,
+    }
 }

@@ -14,4 +14,4 @@ pub use cleanup::{CLEANUP_INTERVAL, delete_orphaned_files, delete_unreferenced_f
 pub use file_type::ensure_extension;
 pub use model::{Attachment, AttachmentKind, StoredAttachment};
 pub use routes::configure;
-pub use store::{ATTACHMENT_DIRECTORY_NAME, AttachmentStore};
+pub use store::{AttachmentStore, build_relative_path};

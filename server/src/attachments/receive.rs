@@ -1,7 +1,5 @@
 //! Reads an upload into a temporary file, one chunk at a time.
 
-use std::time::Duration;
-
 use actix_multipart::{Field, Multipart, MultipartError};
 use futures_util::stream::Fuse;
 use futures_util::{Stream, StreamExt, TryStreamExt};
@@ -14,11 +12,10 @@ use super::file_type::{SIGNATURE_LENGTH, detect_content_type};
 use super::{AttachmentStore, StoredAttachment};
 use crate::error::{Error, ErrorCode, FieldErrorCode, Result};
 use crate::file_name::sanitize_file_name;
-use crate::limits::{MAX_ATTACHMENT_BYTES, MIN_FREE_DISK_BYTES};
+use crate::limits::MAX_ATTACHMENT_BYTES;
 
 const MAX_TEXT_FIELD_BYTES: usize = 2048;
 const WRITE_BUFFER_BYTES: usize = 256 * 1024;
-const STALL_TIMEOUT: Duration = Duration::from_secs(60);
 
 /// Dropping it deletes the file.
 pub struct Upload {
@@ -76,10 +73,7 @@ pub async fn receive_upload(store: &AttachmentStore, mut form: Multipart) -> Res
 }
 
 async fn receive_file(store: &AttachmentStore, field: &mut Fuse<Field>) -> Result<ReceivedFile> {
-    let (file, path) = store
-        .create_temporary_file(MIN_FREE_DISK_BYTES)
-        .await?
-        .into_parts();
+    let (file, path) = store.create_temporary_file().await?.into_parts();
     let mut writer = BufWriter::with_capacity(WRITE_BUFFER_BYTES, tokio::fs::File::from(file));
     let mut hasher = Sha256::new();
     let mut signature = Vec::new();
@@ -133,12 +127,10 @@ async fn read_text(field: &mut Field, name: &str) -> Result<String> {
     String::from_utf8(bytes).map_err(|_| Error::invalid_field(name, FieldErrorCode::Invalid))
 }
 
-/// A malformed, interrupted or stalled body is a validation failure.
+/// A malformed or interrupted body is a validation failure.
 async fn read_next<T>(
     stream: &mut (impl Stream<Item = Result<T, MultipartError>> + Unpin),
 ) -> Result<Option<T>> {
-    match tokio::time::timeout(STALL_TIMEOUT, stream.try_next()).await {
-        Ok(Ok(item)) => Ok(item),
-        _ => Err(ErrorCode::ValidationFailed.into()),
-    }
+    let item = stream.try_next().await;
+    item.map_err(|_| ErrorCode::ValidationFailed.into())
 }

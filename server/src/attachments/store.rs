@@ -1,6 +1,5 @@
 //! The layout of attachments on disk.
 
-use std::fs::{self, File};
 use std::io::{self, ErrorKind};
 use std::path::{Path, PathBuf};
 
@@ -9,14 +8,16 @@ use uuid::Uuid;
 
 use crate::blocking::{BlockingQueue, run_blocking};
 use crate::error::{ErrorCode, Result};
-use crate::keys::create_private_directory;
+use crate::file_system::{create_private_directory, sync_parent_directories};
 
-pub const ATTACHMENT_DIRECTORY_NAME: &str = "attachments";
+const ATTACHMENT_DIRECTORY_NAME: &str = "attachments";
 const TEMPORARY_DIRECTORY_NAME: &str = "uploads";
 const THUMBNAIL_EXTENSION: &str = "thumbnail";
 
-/// Files are at `attachments/{agreement_id}/{attachment_id}`, and never change once there.
+/// A file never changes once it is stored.
 pub struct AttachmentStore {
+    data_directory: PathBuf,
+    min_free_bytes: u64,
     pub(super) root_directory: PathBuf,
     /// On the same volume as `root_directory`, so that a finished file moves by a rename.
     pub(super) temporary_directory: PathBuf,
@@ -24,8 +25,10 @@ pub struct AttachmentStore {
 }
 
 impl AttachmentStore {
-    pub fn open(data_directory: &Path) -> io::Result<Self> {
+    pub fn open(data_directory: &Path, min_free_bytes: u64) -> io::Result<Self> {
         let store = Self {
+            data_directory: data_directory.to_owned(),
+            min_free_bytes,
             root_directory: data_directory.join(ATTACHMENT_DIRECTORY_NAME),
             temporary_directory: data_directory.join(TEMPORARY_DIRECTORY_NAME),
             thumbnail_queue: BlockingQueue::default(),
@@ -36,8 +39,8 @@ impl AttachmentStore {
     }
 
     pub fn get_file_path(&self, agreement_id: Uuid, attachment_id: Uuid) -> PathBuf {
-        self.get_directory(agreement_id)
-            .join(attachment_id.to_string())
+        self.data_directory
+            .join(build_relative_path(agreement_id, attachment_id))
     }
 
     pub(super) fn get_thumbnail_path(&self, agreement_id: Uuid, attachment_id: Uuid) -> PathBuf {
@@ -49,11 +52,11 @@ impl AttachmentStore {
         self.root_directory.join(agreement_id.to_string())
     }
 
-    /// Fails with `disk_full` while the volume has less than `reserve_bytes` free.
-    pub(super) async fn create_temporary_file(&self, reserve_bytes: u64) -> Result<NamedTempFile> {
-        let directory = self.temporary_directory.clone();
+    /// Fails with `disk_full` while the volume has less than `min_free_bytes` free.
+    pub(super) async fn create_temporary_file(&self) -> Result<NamedTempFile> {
+        let (directory, min_free_bytes) = (self.temporary_directory.clone(), self.min_free_bytes);
         run_blocking(move || {
-            if fs4::available_space(&directory)? < reserve_bytes {
+            if fs4::available_space(&directory)? < min_free_bytes {
                 return Err(ErrorCode::DiskFull.into());
             }
             Ok(NamedTempFile::new_in(directory)?)
@@ -62,35 +65,14 @@ impl AttachmentStore {
     }
 }
 
+/// The path of an attachment within a data directory.
+pub fn build_relative_path(agreement_id: Uuid, attachment_id: Uuid) -> PathBuf {
+    format!("{ATTACHMENT_DIRECTORY_NAME}/{agreement_id}/{attachment_id}").into()
+}
+
 /// Moves a synced file to `path`, and syncs the directories that name it.
 pub(super) fn persist_file(file: TempPath, path: &Path) -> io::Result<()> {
-    let directory = path.parent().ok_or(ErrorKind::InvalidInput)?;
-    fs::create_dir_all(directory)?;
+    create_private_directory(path.parent().ok_or(ErrorKind::InvalidInput)?)?;
     file.persist(path)?;
-    directory
-        .ancestors()
-        .take(2)
-        .try_for_each(|ancestor| File::open(ancestor)?.sync_all())
-}
-
-pub(super) fn ignore_not_found(result: io::Result<()>) -> io::Result<()> {
-    match result {
-        Err(error) if error.kind() == ErrorKind::NotFound => Ok(()),
-        other => other,
-    }
-}
-
-#[cfg(test)]
-mod tests {
-    use super::*;
-
-    #[tokio::test]
-    async fn no_file_is_created_below_the_disk_reserve() {
-        let directory = tempfile::tempdir().unwrap();
-        let store = AttachmentStore::open(directory.path()).unwrap();
-
-        let error = store.create_temporary_file(u64::MAX).await.unwrap_err();
-
-        assert_eq!(error.code(), ErrorCode::DiskFull);
-    }
+    sync_parent_directories(path)
 }

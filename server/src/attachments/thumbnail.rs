@@ -17,7 +17,8 @@ const JPEG_QUALITY: u8 = 78;
 /// Fits a photo of 20 megapixels.
 const MAX_DECODED_BYTES: u64 = 64 * 1024 * 1024;
 
-/// Returns `None` for an image that is damaged or too large to decode.
+/// Returns `None` for an image that is damaged or too large to decode, and while no thumbnail can
+/// be stored, as on a full disk.
 pub async fn prepare_thumbnail(
     store: &AttachmentStore,
     agreement_id: Uuid,
@@ -42,7 +43,10 @@ pub async fn prepare_thumbnail(
             file.persist(path).map_err(|failure| failure.error)?;
             Ok(())
         };
-        store.thumbnail_queue.run(write_thumbnail).await?;
+        if let Err(error) = store.thumbnail_queue.run(write_thumbnail).await {
+            tracing::warn!(%error, "failed to store a thumbnail");
+            return Ok(None);
+        }
     }
     let is_usable = tokio::fs::metadata(&path).await?.len() > 0;
     Ok(is_usable.then_some(path))

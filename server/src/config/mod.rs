@@ -1,20 +1,25 @@
 //! Settings, read from environment variables.
 
-use std::fmt::Display;
+mod environment;
+
 use std::net::{IpAddr, Ipv4Addr, SocketAddr};
 use std::num::NonZeroU32;
 use std::path::PathBuf;
 use std::str::FromStr;
 use std::time::Duration;
 
-use anyhow::{Context, anyhow, ensure};
+use anyhow::ensure;
 use url::{Host, Url};
 
 use crate::cores::list_dedicated_cores;
-use crate::limits::{MAX_CODE_REQUESTS_PER_ADDRESS, MAX_UNUSED_CODES_PER_ADDRESS};
+use crate::limits::{
+    MAX_CODE_REQUESTS_PER_ADDRESS, MAX_UNUSED_CODES_PER_ADDRESS, MIN_FREE_DISK_BYTES,
+};
+pub use environment::Environment;
 
 const DEFAULT_BIND_ADDRESS: SocketAddr = SocketAddr::new(IpAddr::V4(Ipv4Addr::LOCALHOST), 8080);
 const REQUEST_BODY_TIMEOUT: Duration = Duration::from_secs(30);
+const SOCKET_PING_INTERVAL: Duration = Duration::from_secs(25);
 
 #[derive(Debug, Clone)]
 pub struct Config {
@@ -26,12 +31,17 @@ pub struct Config {
     pub android_certificate_sha256: Option<String>,
     /// The peers whose `X-Forwarded-For` header counts.
     pub trusted_proxies: Vec<IpAddr>,
-    /// Per 10 minutes. No environment variable changes it.
+
+    // No environment variable sets the fields below.
+    /// Per 10 minutes.
     pub max_code_requests_per_address: NonZeroU32,
-    /// Per email and day. No environment variable changes it.
+    /// Per email and day.
     pub max_unused_codes_per_address: usize,
-    /// The longest pause within a request body. No environment variable changes it.
+    /// The longest pause within a request body.
     pub request_body_timeout: Duration,
+    pub socket_ping_interval: Duration,
+    /// Uploads are refused while the data directory's volume has less free space.
+    pub min_free_disk_bytes: u64,
     /// The cores that request and database threads are pinned to. Empty leaves them to the scheduler.
     pub pinned_cores: Vec<usize>,
 }
@@ -49,6 +59,8 @@ impl Config {
             max_code_requests_per_address: MAX_CODE_REQUESTS_PER_ADDRESS,
             max_unused_codes_per_address: MAX_UNUSED_CODES_PER_ADDRESS,
             request_body_timeout: REQUEST_BODY_TIMEOUT,
+            socket_ping_interval: SOCKET_PING_INTERVAL,
+            min_free_disk_bytes: MIN_FREE_DISK_BYTES,
             pinned_cores: Vec::new(),
         }
     }
@@ -78,52 +90,6 @@ impl Config {
     /// The absolute URL of `path`, which starts with a slash.
     pub fn build_url(&self, path: &str) -> String {
         format!("{}{path}", self.public_url.as_str().trim_end_matches('/'))
-    }
-}
-
-/// Environment variables. Its errors name the variable and omit the value, which may be a secret.
-pub struct Environment(Vec<(String, String)>);
-
-impl Environment {
-    pub fn from_process() -> Self {
-        std::env::vars_os()
-            .filter_map(|(name, value)| Some((name.into_string().ok()?, value.into_string().ok()?)))
-            .collect()
-    }
-
-    /// Parses the variable `name`. An empty value counts as unset.
-    pub fn get<T, E: Display>(
-        &self,
-        name: &str,
-        parse: impl FnOnce(&str) -> Result<T, E>,
-    ) -> anyhow::Result<Option<T>> {
-        self.0
-            .iter()
-            .rfind(|(key, _)| key == name)
-            .map(|(_, value)| value.trim())
-            .filter(|value| !value.is_empty())
-            .map(|value| parse(value).map_err(|error| anyhow!("{name} is malformed: {error}")))
-            .transpose()
-    }
-
-    pub fn require<T, E: Display>(
-        &self,
-        name: &str,
-        parse: impl FnOnce(&str) -> Result<T, E>,
-    ) -> anyhow::Result<T> {
-        self.get(name, parse)?
-            .with_context(|| format!("{name} is required"))
-    }
-}
-
-impl<S: Into<String>> FromIterator<(S, S)> for Environment {
-    fn from_iter<I: IntoIterator<Item = (S, S)>>(variables: I) -> Self {
-        let variables = variables.into_iter();
-        Self(
-            variables
-                .map(|(name, value)| (name.into(), value.into()))
-                .collect(),
-        )
     }
 }
 

@@ -195,7 +195,7 @@ fn extract_answer(completion: Completion) -> anyhow::Result<DraftingAnswer> {
     );
     if let Some(reason @ ("length" | "content_filter")) = choice.finish_reason.as_deref() {
         return Err(anyhow!(
-            "the answer was cut off with finish_reason {reason}"
+            "the answer was truncated with finish_reason {reason}"
         ));
     }
     let content = choice

@@ -3,6 +3,7 @@
 mod codes;
 
 use std::io;
+use std::time::Duration;
 
 use actix_web::http::{StatusCode, header};
 use actix_web::{HttpResponse, ResponseError};
@@ -57,6 +58,14 @@ impl Error {
             field: field.into(),
             code,
         }])
+    }
+
+    /// A refusal that ends after `delay`, which is rounded up to whole seconds.
+    pub fn throttled(code: ErrorCode, delay: Duration) -> Self {
+        Self::Throttled {
+            code,
+            retry_after_seconds: delay.as_secs_f64().ceil() as u64,
+        }
     }
 
     pub fn code(&self) -> ErrorCode {

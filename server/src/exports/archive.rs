@@ -55,12 +55,12 @@ impl Archive {
     }
 }
 
-/// Answers with the archive that `fill` writes. If `fill` fails, the connection is cut, so that the
-/// client cannot take a partial archive for a whole one.
+/// Answers with the archive that `write_entries` writes. If `write_entries` fails, the connection is
+/// aborted, so that the client cannot mistake a partial archive for a complete one.
 pub fn stream_archive(
     file_name: &str,
     created_at: DateTime<Utc>,
-    fill: impl AsyncFnOnce(&mut Archive) -> anyhow::Result<()> + 'static,
+    write_entries: impl AsyncFnOnce(&mut Archive) -> anyhow::Result<()> + 'static,
 ) -> HttpResponse {
     let (pipe_writer, pipe_reader) = tokio::io::duplex(BUFFER_BYTES);
     let task = actix_web::rt::spawn(async move {
@@ -68,7 +68,7 @@ pub fn stream_archive(
             writer: ZipFileWriter::with_tokio(pipe_writer),
             created_at,
         };
-        fill(&mut archive).await?;
+        write_entries(&mut archive).await?;
         archive.writer.close().await?;
         anyhow::Ok(())
     });

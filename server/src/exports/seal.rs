@@ -65,13 +65,13 @@ mod tests {
     }
 
     #[test]
-    fn untouched_file_yields_its_seal() {
+    fn unmodified_file_yields_its_seal() {
         let (signer, pdf) = create_sealed_pdf();
         assert_eq!(read_seal(&signer, &pdf), Some(SEAL));
     }
 
     #[test]
-    fn one_changed_byte_at_any_index_breaks_the_seal() {
+    fn one_changed_byte_at_any_index_invalidates_the_seal() {
         let (signer, pdf) = create_sealed_pdf();
         for index in 0..pdf.len() {
             let mut changed = pdf.clone();
@@ -81,7 +81,7 @@ mod tests {
     }
 
     #[test]
-    fn added_or_removed_bytes_break_the_seal() {
+    fn added_or_removed_bytes_invalidate_the_seal() {
         let (signer, pdf) = create_sealed_pdf();
         for changed in [
             &[&pdf[..], b"\n"].concat()[..],

@@ -1,4 +1,4 @@
-//! Ends requests whose body stalls or trickles. Actix times only the request head.
+//! Ends requests whose body stalls or arrives below 1 kB/s. Actix times only the request head.
 
 use std::cell::Cell;
 use std::io;
@@ -77,12 +77,12 @@ mod tests {
     const ONE_SECOND: Duration = Duration::from_secs(1);
 
     #[test]
-    fn client_below_the_minimum_rate_runs_out_of_time() {
+    fn allowed_wait_decreases_below_the_minimum_rate() {
         assert!(compute_allowed_wait(ALLOWED_WAIT, ONE_SECOND, 999) < ALLOWED_WAIT);
     }
 
     #[test]
-    fn client_at_the_minimum_rate_keeps_its_time() {
+    fn allowed_wait_is_constant_at_the_minimum_rate() {
         assert_eq!(
             compute_allowed_wait(ALLOWED_WAIT, ONE_SECOND, 1000),
             ALLOWED_WAIT

@@ -3,6 +3,7 @@ use std::time::Duration;
 
 use actix_web::{HttpRequest, HttpResponse, get, rt, web};
 use actix_ws::{CloseCode, Closed, Message, MessageStream, Session};
+use chrono::TimeDelta;
 use serde::{Deserialize, Serialize};
 use tokio::time::{Instant, interval_at, timeout};
 use utoipa::ToSchema;
@@ -16,8 +17,7 @@ use crate::state::AppState;
 
 const MAX_FRAME_BYTES: usize = 1024;
 const AUTHENTICATION_TIMEOUT: Duration = Duration::from_secs(10);
-const PING_INTERVAL: Duration = Duration::from_secs(25);
-const IDLE_TIMEOUT: Duration = Duration::from_secs(60);
+const IDLE_TIMEOUT: TimeDelta = TimeDelta::seconds(60);
 const SEND_TIMEOUT: Duration = Duration::from_secs(10);
 const SESSION_INVALID: CloseCode = CloseCode::Other(4401);
 
@@ -92,10 +92,11 @@ async fn relay_signals(
     let mut subscription = state.live_updates.subscribe(user_id);
     // A revocation between the first check and the subscription sent no signal to this socket.
     authenticate(state, &token).await?;
+    let mut last_frame_time = state.clock.now();
     send_message(session, ServerMessage::Ready).await?;
 
-    let mut ping_timer = interval_at(Instant::now() + PING_INTERVAL, PING_INTERVAL);
-    let mut last_frame_time = Instant::now();
+    let ping_interval = state.config.socket_ping_interval;
+    let mut ping_timer = interval_at(Instant::now() + ping_interval, ping_interval);
     loop {
         tokio::select! {
             signal = subscription.receiver.recv() => match signal {
@@ -108,7 +109,7 @@ async fn relay_signals(
                 Err(_) => return Err(Disconnect(CloseCode::Again)),
             },
             frame = stream.recv() => {
-                last_frame_time = Instant::now();
+                last_frame_time = state.clock.now();
                 match frame {
                     Some(Ok(Message::Ping(bytes))) => send_frame(session.pong(&bytes)).await?,
                     Some(Ok(Message::Close(_))) | None => return Err(Disconnect(CloseCode::Normal)),
@@ -117,7 +118,7 @@ async fn relay_signals(
                 }
             }
             _ = ping_timer.tick() => {
-                if last_frame_time.elapsed() > IDLE_TIMEOUT {
+                if state.clock.now() - last_frame_time > IDLE_TIMEOUT {
                     return Err(Disconnect(CloseCode::Away));
                 }
                 send_frame(session.ping(b"")).await?;

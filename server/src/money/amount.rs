@@ -144,7 +144,7 @@ mod tests {
     }
 
     #[test]
-    fn remainder_is_given_out_in_order() {
+    fn remainder_goes_to_the_first_allocations() {
         assert_eq!(split_equally(1000, 3), [334, 333, 333]);
     }
 

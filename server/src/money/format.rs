@@ -73,30 +73,45 @@ fn split_digits(amount_minor: i64, currency: Currency) -> (String, Option<String
 mod tests {
     use super::*;
 
-    fn format_in(amount_minor: i64, code: &str, language: Language) -> String {
+    fn format_with_code(amount_minor: i64, code: &str, language: Language) -> String {
         format_amount_with_code(amount_minor, Currency::parse(code).unwrap(), language)
     }
 
     #[test]
     fn decimals_follow_the_exponent() {
-        assert_eq!(format_in(165_984, "USD", Language::En), "$1,659.84 USD");
-        assert_eq!(format_in(1_000_000, "JPY", Language::En), "¥1,000,000 JPY");
-        assert_eq!(format_in(5, "KWD", Language::En), "0.005 KWD");
+        assert_eq!(
+            format_with_code(165_984, "USD", Language::En),
+            "$1,659.84 USD"
+        );
+        assert_eq!(
+            format_with_code(1_000_000, "JPY", Language::En),
+            "¥1,000,000 JPY"
+        );
+        assert_eq!(format_with_code(5, "KWD", Language::En), "0.005 KWD");
     }
 
     #[test]
     fn spanish_separators_follow_the_region_of_the_currency() {
-        assert_eq!(format_in(123_450, "MXN", Language::Es), "$1,234.50 MXN");
-        assert_eq!(format_in(123_450, "ARS", Language::Es), "$1.234,50 ARS");
+        assert_eq!(
+            format_with_code(123_450, "MXN", Language::Es),
+            "$1,234.50 MXN"
+        );
+        assert_eq!(
+            format_with_code(123_450, "ARS", Language::Es),
+            "$1.234,50 ARS"
+        );
     }
 
     #[test]
     fn alphabetic_symbol_is_set_apart_from_the_digits() {
-        assert_eq!(format_in(500, "SEK", Language::En), "kr\u{a0}5.00 SEK");
+        assert_eq!(
+            format_with_code(500, "SEK", Language::En),
+            "kr\u{a0}5.00 SEK"
+        );
     }
 
     #[test]
     fn negative_amount_keeps_its_sign() {
-        assert_eq!(format_in(-50, "USD", Language::En), "-$0.50 USD");
+        assert_eq!(format_with_code(-50, "USD", Language::En), "-$0.50 USD");
     }
 }

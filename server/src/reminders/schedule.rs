@@ -66,7 +66,7 @@ async fn list_candidates(state: &AppState, utc_date: NaiveDate) -> Result<Vec<Ca
     .await?)
 }
 
-/// Returns the `days_before` of the reminder that `payer` should get at `now`.
+/// Returns the `days_before` of the reminder that `candidate` should get at `now`.
 fn find_due_reminder(candidate: &Candidate, now: DateTime<Utc>) -> Option<i64> {
     let time_zone: Tz = candidate.time_zone.parse().unwrap_or_default();
     let to_local =
@@ -145,7 +145,7 @@ mod tests {
         }
     }
 
-    fn find_at(candidate: &Candidate, now: &str) -> Option<i64> {
+    fn find_reminder_at(candidate: &Candidate, now: &str) -> Option<i64> {
         find_due_reminder(candidate, now.parse().unwrap())
     }
 
@@ -154,7 +154,7 @@ mod tests {
         let candidate = build_candidate("UTC");
 
         let reminders = ["08-28", "08-29", "08-30", "08-31", "09-01", "09-02"]
-            .map(|date| find_at(&candidate, &format!("2027-{date}T09:00:00Z")));
+            .map(|date| find_reminder_at(&candidate, &format!("2027-{date}T09:00:00Z")));
 
         assert_eq!(reminders, [None, Some(3), None, None, Some(0), None]);
     }
@@ -168,11 +168,11 @@ mod tests {
             let candidate = build_candidate(time_zone);
 
             assert_eq!(
-                find_at(&candidate, &format!("2027-09-01T08:59:59{offset}")),
+                find_reminder_at(&candidate, &format!("2027-09-01T08:59:59{offset}")),
                 None
             );
             assert_eq!(
-                find_at(&candidate, &format!("2027-09-01T09:00:00{offset}")),
+                find_reminder_at(&candidate, &format!("2027-09-01T09:00:00{offset}")),
                 Some(0)
             );
         }
@@ -182,8 +182,11 @@ mod tests {
     fn missed_reminder_is_sent_later_that_day_but_not_at_night() {
         let candidate = build_candidate("UTC");
 
-        assert_eq!(find_at(&candidate, "2027-09-01T19:59:59Z"), Some(0));
-        assert_eq!(find_at(&candidate, "2027-09-01T20:00:00Z"), None);
+        assert_eq!(
+            find_reminder_at(&candidate, "2027-09-01T19:59:59Z"),
+            Some(0)
+        );
+        assert_eq!(find_reminder_at(&candidate, "2027-09-01T20:00:00Z"), None);
     }
 
     #[test]
@@ -194,6 +197,6 @@ mod tests {
             ..build_candidate("UTC")
         };
 
-        assert_eq!(find_at(&candidate, "2027-09-01T15:05:00Z"), None);
+        assert_eq!(find_reminder_at(&candidate, "2027-09-01T15:05:00Z"), None);
     }
 }

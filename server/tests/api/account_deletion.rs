@@ -84,7 +84,7 @@ async fn deleted_authors_email_stays_only_as_a_handle_in_agreed_terms() {
 }
 
 #[actix_web::test]
-async fn deletion_ends_every_session() {
+async fn deletion_revokes_every_session() {
     let app = TestApp::start().await;
     let (first_device, second_device) = (app.sign_in_author().await, app.sign_in_author().await);
 
@@ -199,7 +199,7 @@ async fn nobody_can_take_a_slot_that_was_reserved_for_a_deleted_email() {
 }
 
 #[actix_web::test]
-async fn deleted_participants_receipt_ends() {
+async fn deleted_participants_receipt_is_revoked() {
     let app = TestApp::start().await;
     let agreement = app.create_agreement(build_content(&["Jo"])).await;
     let holder = Client::from_receipt(

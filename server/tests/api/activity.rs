@@ -35,13 +35,9 @@ async fn code_requests_log_one_anonymous_view_per_version() {
         .await
         .expect_status(204);
 
-    let page = agreement
-        .author
-        .get(&agreement.build_path("/events"))
-        .await
-        .expect_json();
+    let events = agreement.list_events().await;
     assert_eq!(
-        collect_field(&page["items"], "actor"),
+        collect_field(&events, "actor"),
         [json!(null), json!("Maya Chen")]
     );
 }
@@ -58,12 +54,8 @@ async fn signed_in_view_is_logged_once_by_name() {
             .expect_status(204);
     }
 
-    let page = agreement
-        .author
-        .get(&agreement.build_path("/events"))
-        .await
-        .expect_json();
-    assert_eq!(collect_field(&page["items"], "actor"), ["Jo", "Maya Chen"]);
+    let events = agreement.list_events().await;
+    assert_eq!(collect_field(&events, "actor"), ["Jo", "Maya Chen"]);
 }
 
 #[actix_web::test]

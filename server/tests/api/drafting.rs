@@ -4,7 +4,6 @@ use std::time::Duration;
 use chrono::TimeDelta;
 use consta_server::config::Environment;
 use consta_server::drafting::{DraftingSettings, OpenAiDraftingService};
-use consta_server::limits::{MAX_DRAFTING_REQUESTS_PER_HOUR, MAX_DRAFTING_TEXT_LENGTH};
 use consta_test_support::{DraftingEndpoint, EndpointAnswer};
 use serde_json::{Value, json};
 
@@ -45,7 +44,7 @@ fn build_completion(message: Value, finish_reason: &str) -> EndpointAnswer {
     Some((200, completion.to_string()))
 }
 
-fn build_content() -> String {
+fn build_answer_json() -> String {
     json!({ "title": "Loan", "body": "I lend it.", "amount": 19.99, "currency": "USD", "participantNames": ["Ana"] })
         .to_string()
 }
@@ -58,7 +57,7 @@ async fn expect_drafting_failure(answer: EndpointAnswer) {
 #[actix_web::test]
 async fn answer_of_the_endpoint_becomes_a_suggestion() {
     let (response, _) = draft_through_endpoint(build_completion(
-        json!({ "content": build_content() }),
+        json!({ "content": build_answer_json() }),
         "stop",
     ))
     .await;
@@ -72,7 +71,7 @@ async fn answer_of_the_endpoint_becomes_a_suggestion() {
 #[actix_web::test]
 async fn endpoint_receives_the_text_apart_from_the_instructions() {
     let (_, received) = draft_through_endpoint(build_completion(
-        json!({ "content": build_content() }),
+        json!({ "content": build_answer_json() }),
         "stop",
     ))
     .await;
@@ -97,7 +96,7 @@ async fn endpoint_receives_the_text_apart_from_the_instructions() {
 
 #[actix_web::test]
 async fn answer_in_a_code_block_is_accepted() {
-    let message = json!({ "content": format!("```json\n{}\n```", build_content()) });
+    let message = json!({ "content": format!("```json\n{}\n```", build_answer_json()) });
     let (response, _) = draft_through_endpoint(build_completion(message, "stop")).await;
 
     assert_eq!(response.expect_json()["title"], "Loan");
@@ -105,7 +104,7 @@ async fn answer_in_a_code_block_is_accepted() {
 
 #[actix_web::test]
 async fn refusal_is_a_failure() {
-    let message = json!({ "content": build_content(), "refusal": "I can't help with that." });
+    let message = json!({ "content": build_answer_json(), "refusal": "I can't help with that." });
     expect_drafting_failure(build_completion(message, "stop")).await;
 }
 
@@ -115,10 +114,10 @@ async fn null_content_is_a_failure() {
 }
 
 #[actix_web::test]
-async fn cut_off_answer_is_a_failure_even_when_it_parses() {
+async fn truncated_answer_is_a_failure_even_when_it_parses() {
     for finish_reason in ["length", "content_filter"] {
         expect_drafting_failure(build_completion(
-            json!({ "content": build_content() }),
+            json!({ "content": build_answer_json() }),
             finish_reason,
         ))
         .await;
@@ -137,7 +136,7 @@ async fn malformed_json_is_a_failure() {
 
 #[actix_web::test]
 async fn oversized_response_is_a_failure() {
-    let message = json!({ "content": format!("{}{}", build_content(), " ".repeat(300_000)) });
+    let message = json!({ "content": format!("{}{}", build_answer_json(), " ".repeat(300_000)) });
     expect_drafting_failure(build_completion(message, "stop")).await;
 }
 
@@ -153,7 +152,7 @@ async fn rate_limit_of_the_endpoint_is_a_failure() {
 }
 
 #[actix_web::test]
-async fn silent_endpoint_times_out() {
+async fn stalled_endpoint_times_out() {
     expect_drafting_failure(None).await;
 }
 
@@ -186,10 +185,10 @@ async fn drafting_needs_a_session() {
 }
 
 #[actix_web::test]
-async fn text_length_is_checked_in_code_points() {
+async fn text_holds_1_to_10000_code_points() {
     let app = TestApp::start().await;
     let maya = app.sign_in("maya@example.com", "Maya").await;
-    let longest_text = "🤝".repeat(MAX_DRAFTING_TEXT_LENGTH);
+    let longest_text = "🤝".repeat(10_000);
 
     request_draft(&maya, &longest_text).await.expect_status(200);
     request_draft(&maya, &format!("{longest_text}a"))
@@ -201,11 +200,11 @@ async fn text_length_is_checked_in_code_points() {
 }
 
 #[actix_web::test]
-async fn hourly_limit_applies_per_account() {
+async fn each_account_makes_30_requests_an_hour() {
     let app = TestApp::start().await;
     let maya = app.sign_in("maya@example.com", "Maya").await;
     let diego = app.sign_in("diego@example.com", "Diego").await;
-    for _ in 0..MAX_DRAFTING_REQUESTS_PER_HOUR {
+    for _ in 0..30 {
         request_draft(&maya, CONVERSATION).await.expect_status(200);
     }
 

@@ -1,5 +1,9 @@
+use std::time::Duration;
+
+use chrono::TimeDelta;
 use futures_util::{SinkExt, StreamExt};
 use serde_json::{Value, json};
+use tokio::io::AsyncReadExt;
 use tokio::net::TcpStream;
 use tokio::time::timeout;
 use tokio_tungstenite::tungstenite::Message;
@@ -8,17 +12,21 @@ use uuid::Uuid;
 
 use crate::harness::{Client, TIMEOUT, TestApp};
 
-pub struct LiveSocket(WebSocketStream<MaybeTlsStream<TcpStream>>);
+const IDLE_TIMEOUT: TimeDelta = TimeDelta::seconds(60);
+/// A close frame with code 1001.
+const GOING_AWAY_FRAME: &[u8] = b"\x88\x02\x03\xe9";
+
+struct LiveSocket(WebSocketStream<MaybeTlsStream<TcpStream>>);
 
 impl LiveSocket {
     /// Connects with the session of `client` and waits for `ready`.
-    pub async fn open(client: &Client) -> Self {
+    async fn open(client: &Client) -> Self {
         let mut socket = Self::connect(client).await;
         assert_eq!(socket.receive_json().await, json!({ "type": "ready" }));
         socket
     }
 
-    pub async fn receive_json(&mut self) -> Value {
+    async fn receive_json(&mut self) -> Value {
         serde_json::from_str(self.receive_message().await.to_text().unwrap()).unwrap()
     }
 
@@ -40,18 +48,29 @@ impl LiveSocket {
         }
     }
 
+    async fn receive_frame(&mut self) -> Message {
+        let frame = timeout(TIMEOUT, self.0.next()).await.unwrap();
+        frame.unwrap().unwrap()
+    }
+
+    /// Skips pings.
     async fn receive_message(&mut self) -> Message {
         loop {
-            let message = timeout(TIMEOUT, self.0.next())
-                .await
-                .unwrap()
-                .unwrap()
-                .unwrap();
+            let message = self.receive_frame().await;
             if !message.is_ping() {
                 return message;
             }
         }
     }
+}
+
+async fn open_frequently_pinged_socket() -> (TestApp, LiveSocket) {
+    let app = TestApp::start_with_config(|config| {
+        config.socket_ping_interval = Duration::from_millis(10)
+    })
+    .await;
+    let socket = LiveSocket::open(&app.sign_in_as("Ana").await).await;
+    (app, socket)
 }
 
 async fn get_user_id(client: &Client) -> Uuid {
@@ -142,6 +161,32 @@ async fn client_ping_is_answered() {
     socket.0.send(Message::Ping("1".into())).await.unwrap();
 
     assert_eq!(socket.receive_message().await, Message::Pong("1".into()));
+}
+
+#[actix_web::test]
+async fn socket_that_is_idle_for_over_a_minute_is_disconnected() {
+    let (app, mut socket) = open_frequently_pinged_socket().await;
+
+    app.clock.advance(IDLE_TIMEOUT + TimeDelta::milliseconds(1));
+
+    // Reading the TCP stream directly keeps the client library from answering pings.
+    let mut bytes = Vec::new();
+    let read = socket.0.get_mut().read_to_end(&mut bytes);
+    timeout(TIMEOUT, read).await.unwrap().unwrap();
+    assert!(bytes.ends_with(GOING_AWAY_FRAME), "{bytes:?}");
+}
+
+#[actix_web::test]
+async fn each_frame_of_the_client_restarts_the_idle_timeout() {
+    let (app, mut socket) = open_frequently_pinged_socket().await;
+
+    for _ in 0..3 {
+        app.clock.advance(IDLE_TIMEOUT);
+        socket.0.send(Message::Ping("1".into())).await.unwrap();
+
+        assert!(socket.receive_message().await.is_pong());
+        assert!(socket.receive_frame().await.is_ping());
+    }
 }
 
 #[actix_web::test]

@@ -20,7 +20,7 @@ pub async fn add_agreements(api: &SeedApi, maya: &Person) -> Result<()> {
     add_partly_paid_cabin_weekend(api, maya).await
 }
 
-fn get_date_in(api: &SeedApi, day_count: i64) -> NaiveDate {
+fn get_date_after_days(api: &SeedApi, day_count: i64) -> NaiveDate {
     (api.start_time + TimeDelta::days(day_count)).date_naive()
 }
 
@@ -32,7 +32,7 @@ async fn add_declined_parking_spot(api: &SeedApi, maya: &Person) -> Result<()> {
         "participants": ["Tom Becker"],
         "amountMinor": 6000, "currency": "USD", "handles": build_handles(),
     });
-    let agreement = api.share(maya, content).await?;
+    let agreement = api.create_agreement(maya, content).await?;
     api.set_age(TimeDelta::days(13));
     let reason = "I only need it on weekdays. Could we make it $45?";
     api.respond(&api.sign_in("Tom Becker").await?, &agreement, Some(reason))
@@ -46,9 +46,9 @@ async fn add_confirmed_camera_loan(api: &SeedApi, maya: &Person) -> Result<()> {
         "title": "Camera on loan",
         "body": "Sam borrows my camera, the 35 mm lens and two batteries for his trip, and brings them back in the same shape.",
         "participants": ["Sam Kim"],
-        "dueDate": get_date_in(api, 30),
+        "dueDate": get_date_after_days(api, 30),
     });
-    let agreement = api.share(maya, content).await?;
+    let agreement = api.create_agreement(maya, content).await?;
     api.set_age(TimeDelta::days(7));
     api.respond(&api.sign_in("Sam Kim").await?, &agreement, None)
         .await?;
@@ -63,10 +63,10 @@ async fn add_revised_shared_bill(api: &SeedApi, maya: &Person) -> Result<()> {
         "title": "Concert tickets",
         "body": "I bought our two tickets for the Friday show. Maya pays me back for hers.",
         "participants": ["Maya Chen"],
-        "amountMinor": 8500, "currency": "USD", "dueDate": get_date_in(api, 26),
+        "amountMinor": 8500, "currency": "USD", "dueDate": get_date_after_days(api, 26),
         "handles": { "venmo": "ana-nunez-sample", "paypal": "ananunezsample" },
     });
-    let agreement = api.share(&ana, content).await?;
+    let agreement = api.create_agreement(&ana, content).await?;
     api.set_age(TimeDelta::days(6));
     api.respond(maya, &agreement, None).await?;
     api.set_age(TimeDelta::days(4));
@@ -84,13 +84,13 @@ async fn add_pending_logo_job(api: &SeedApi, maya: &Person) -> Result<()> {
         "participants": ["Lucía Ortega"],
         "amountMinor": 40000, "currency": "USD", "handles": build_handles(),
     });
-    api.share(maya, content).await?;
+    api.create_agreement(maya, content).await?;
     Ok(())
 }
 
 async fn add_confirmed_car_loan(api: &SeedApi, maya: &Person) -> Result<()> {
     api.set_age(TimeDelta::days(1) + TimeDelta::minutes(2));
-    let due_date = get_date_in(api, 22);
+    let due_date = get_date_after_days(api, 22);
     let body = format!(
         "I lend Diego the money for the new clutch. He pays it back by {}, no interest.",
         due_date.format("%B %-d")
@@ -130,10 +130,10 @@ async fn add_partly_paid_cabin_weekend(api: &SeedApi, maya: &Person) -> Result<(
         "title": "Cabin weekend",
         "body": "I booked the cabin for next weekend. Each of you pays me back $160.",
         "participants": ["Ana Núñez", "Jo Walker", "Sam Kim"],
-        "amountMinor": 48000, "currency": "USD", "dueDate": get_date_in(api, 12),
+        "amountMinor": 48000, "currency": "USD", "dueDate": get_date_after_days(api, 12),
         "handles": build_handles(),
     });
-    let agreement = api.share(maya, content).await?;
+    let agreement = api.create_agreement(maya, content).await?;
     let (ana, jo) = (
         api.sign_in("Ana Núñez").await?,
         api.sign_in("Jo Walker").await?,

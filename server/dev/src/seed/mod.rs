@@ -37,13 +37,13 @@ pub async fn seed_database(config: Config) -> Result<()> {
 
     let maya = api.sign_in("Maya Chen").await?;
     let page = api
-        .call(&maya, Method::GET, "/agreements?scope=mine", json!({}))
+        .send_json(&maya, Method::GET, "/agreements?scope=mine", json!({}))
         .await?;
     if page["items"] != json!([]) {
         return Ok(());
     }
     let profile = json!({ "defaultHandles": agreements::build_handles() });
-    api.call(&maya, Method::PATCH, "/me", profile).await?;
+    api.send_json(&maya, Method::PATCH, "/me", profile).await?;
     agreements::add_agreements(&api, &maya).await?;
 
     // The mailbox starts empty, so that it shows only what the developer causes.

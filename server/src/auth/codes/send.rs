@@ -39,7 +39,7 @@ pub async fn send_code(
         client_address: client_address.to_string(),
         max_unused_codes_per_address: state.config.max_unused_codes_per_address,
     };
-    // This spares a refused request the hash. `insert_code` repeats the check atomically.
+    // This check avoids hashing for a refused request. `insert_code` repeats the check atomically.
     check_limits(
         &mut *state.database.acquire_reader().await?,
         &request,
@@ -96,10 +96,13 @@ async fn check_limits(
         .map(|code| code.created_at)
         .max()
     {
-        return Err(throttle(ErrorCode::RateLimited, created_at - period_start));
+        return Err(build_throttled_error(
+            ErrorCode::RateLimited,
+            created_at - period_start,
+        ));
     }
     match codes.iter().find(|code| code.scope == request.scope) {
-        Some(code) if now < code.created_at + COOLDOWN => Err(throttle(
+        Some(code) if now < code.created_at + COOLDOWN => Err(build_throttled_error(
             ErrorCode::CodeCooldown,
             code.created_at + COOLDOWN - now,
         )),
@@ -107,11 +110,8 @@ async fn check_limits(
     }
 }
 
-fn throttle(code: ErrorCode, delay: TimeDelta) -> Error {
-    Error::Throttled {
-        code,
-        retry_after_seconds: delay.as_seconds_f64().ceil() as u64,
-    }
+fn build_throttled_error(code: ErrorCode, delay: TimeDelta) -> Error {
+    Error::throttled(code, delay.to_std().unwrap_or_default())
 }
 
 async fn insert_code(
@@ -135,7 +135,7 @@ async fn insert_code(
     Ok(result.last_insert_rowid())
 }
 
-/// A code that has been guessed at stays, so that a mail outage gives no unlimited attempts.
+/// A code with a failed attempt stays, so that a mail outage gives no unlimited attempts.
 async fn delete_code(state: &AppState, code_id: i64) -> Result<()> {
     state
         .database

@@ -11,7 +11,7 @@ pub enum Viewer {
     ReceiptHolder,
     LinkHolder,
     OtherUser,
-    Nobody,
+    Anonymous,
 }
 
 use Viewer::*;
@@ -23,7 +23,7 @@ pub const VIEWERS: [Viewer; 7] = [
     ReceiptHolder,
     LinkHolder,
     OtherUser,
-    Nobody,
+    Anonymous,
 ];
 
 const PAGE_PREFIXES: [&str; 4] = ["/a/", "/r/", "/account/", "/reminders/"];
@@ -84,7 +84,7 @@ impl Scenario {
             RemovedParticipant => self.sam.clone(),
             ReceiptHolder => Client::from_receipt(&app.base_url, &self.ana_receipt),
             OtherUser => app.sign_in_as("Eve").await,
-            LinkHolder | Nobody => Client::new(&app.base_url, None),
+            LinkHolder | Anonymous => Client::new(&app.base_url, None),
         };
         let request =
             client.build_request(method.parse().unwrap(), &self.fill_path(viewer, pattern));
@@ -102,20 +102,20 @@ impl Scenario {
         .await
     }
 
-    /// Each viewer uses the tokens that they would have, and a guess in place of the others.
+    /// Each viewer uses the tokens that they would have, and an invalid token for the others.
     fn fill_path(&self, viewer: Viewer, pattern: &str) -> String {
         let share_token = match viewer {
             Author | BoundParticipant | ReceiptHolder | LinkHolder => {
                 self.agreement.view["shareToken"].as_str()
             }
             RemovedParticipant => self.replaced_share_token.as_str(),
-            OtherUser | Nobody => None,
+            OtherUser | Anonymous => None,
         };
         let ana_receipt_token = self.ana_receipt["receiptToken"].as_str().unwrap();
         let receipt_token = match viewer {
             BoundParticipant | ReceiptHolder => ana_receipt_token,
             RemovedParticipant => self.sam_receipt["receiptToken"].as_str().unwrap(),
-            Author | LinkHolder | OtherUser | Nobody => {
+            Author | LinkHolder | OtherUser | Anonymous => {
                 &ana_receipt_token[..ana_receipt_token.len() - 4]
             }
         };

@@ -1,5 +1,5 @@
 /// The expected status for each viewer, in the order of `VIEWERS`:
-/// author, bound participant, removed participant, receipt holder, link holder, other user, nobody.
+/// author, bound participant, removed participant, receipt holder, link holder, other user, anonymous.
 ///
 /// No viewer has requested a verification code, so the steps that need one refuse them all.
 const TABLE: &str = include_str!("table.txt");

@@ -1,4 +1,3 @@
-use consta_server::limits::MAX_DRAFT_COUNT;
 use futures_util::{StreamExt, stream};
 use serde_json::json;
 use uuid::Uuid;
@@ -31,13 +30,7 @@ async fn save_increments_the_lock_version() {
     let app = TestApp::start().await;
     let draft = app.create_draft(build_content(&["Jo"])).await;
 
-    let saved = draft
-        .author
-        .put(
-            &draft.build_path(""),
-            build_save_request(json!({ "title": "New" }), 1),
-        )
-        .await;
+    let saved = draft.try_save(json!({ "title": "New" }), 1).await;
 
     assert_eq!(saved.expect_json()["lockVersion"], 2);
 }
@@ -60,37 +53,27 @@ async fn save_over_a_newer_lock_version_is_a_conflict() {
     let app = TestApp::start().await;
     let draft = app.create_draft(build_content(&["Jo"])).await;
 
-    let response = draft
-        .author
-        .put(&draft.build_path(""), build_save_request(json!({}), 0))
-        .await;
+    let response = draft.try_save(json!({}), 0).await;
 
     response.expect_problem(409, "draft_conflict");
 }
 
 #[actix_web::test]
-async fn finalized_agreement_cannot_be_saved_over() {
+async fn finalized_agreement_cannot_be_overwritten_by_a_save() {
     let app = TestApp::start().await;
     let agreement = app.create_agreement(build_content(&["Jo"])).await;
 
-    let response = agreement
-        .author
-        .put(&agreement.build_path(""), build_save_request(json!({}), 1))
-        .await;
+    let response = agreement.try_save(json!({}), 1).await;
 
     response.expect_problem(409, "agreement_finalized");
 }
 
 #[actix_web::test]
-async fn deleted_draft_is_gone() {
+async fn deleted_draft_is_not_found() {
     let app = TestApp::start().await;
     let draft = app.create_draft(build_content(&["Jo"])).await;
 
-    draft
-        .author
-        .delete(&draft.build_path(""))
-        .await
-        .expect_status(204);
+    draft.try_delete().await.expect_status(204);
 
     draft
         .author
@@ -103,33 +86,18 @@ async fn deleted_draft_is_gone() {
 async fn repeated_deletion_answers_the_same() {
     let app = TestApp::start().await;
     let draft = app.create_draft(build_content(&["Jo"])).await;
-    draft
-        .author
-        .delete(&draft.build_path(""))
-        .await
-        .expect_status(204);
+    draft.try_delete().await.expect_status(204);
 
-    draft
-        .author
-        .delete(&draft.build_path(""))
-        .await
-        .expect_status(204);
+    draft.try_delete().await.expect_status(204);
 }
 
 #[actix_web::test]
 async fn late_save_does_not_restore_a_deleted_draft() {
     let app = TestApp::start().await;
     let draft = app.create_draft(build_content(&["Jo"])).await;
-    draft
-        .author
-        .delete(&draft.build_path(""))
-        .await
-        .expect_status(204);
+    draft.try_delete().await.expect_status(204);
 
-    let response = draft
-        .author
-        .put(&draft.build_path(""), build_save_request(json!({}), 0))
-        .await;
+    let response = draft.try_save(json!({}), 0).await;
 
     response.expect_problem(404, "not_found");
 }
@@ -140,8 +108,7 @@ async fn finalized_agreement_cannot_be_deleted() {
     let agreement = app.create_agreement(build_content(&["Jo"])).await;
 
     agreement
-        .author
-        .delete(&agreement.build_path(""))
+        .try_delete()
         .await
         .expect_problem(409, "agreement_finalized");
 }
@@ -181,7 +148,7 @@ async fn refused_save_does_not_undo_the_saves_that_share_its_commit() {
 async fn account_holds_at_most_1000_drafts() {
     let app = TestApp::start().await;
     let author = app.sign_in_author().await;
-    stream::iter(0..MAX_DRAFT_COUNT)
+    stream::iter(0..1000)
         .for_each_concurrent(16, async |_| {
             drop(TestAgreement::create_draft(&author, json!({})).await)
         })

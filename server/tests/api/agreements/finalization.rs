@@ -104,11 +104,7 @@ async fn finalize_of_an_outdated_lock_version_is_a_conflict() {
     let app = TestApp::start().await;
     let draft = app.create_draft(build_content(&["Jo"])).await;
     draft
-        .author
-        .put(
-            &draft.build_path(""),
-            build_save_request(build_content(&["Sam"]), 1),
-        )
+        .try_save(build_content(&["Sam"]), 1)
         .await
         .expect_status(200);
 

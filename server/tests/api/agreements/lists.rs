@@ -132,7 +132,7 @@ async fn malformed_cursor_is_refused() {
 }
 
 #[actix_web::test]
-async fn shared_fills_in_for_an_email_that_responded_before_signing_in() {
+async fn shared_list_includes_responses_from_before_the_first_sign_in() {
     let app = TestApp::start().await;
     let agreement = app.create_agreement(build_content(&["Jo"])).await;
     agreement.confirm_with_code(&app, 0, "jo@example.com").await;

@@ -1,6 +1,7 @@
 mod cancellation;
 mod drafts;
 mod finalization;
+mod link_replacement;
 mod lists;
 mod random_actions;
 mod revisions;

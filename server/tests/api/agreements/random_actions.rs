@@ -142,12 +142,8 @@ async fn history_only_grows() {
     let mut events_by_agreement = std::collections::HashMap::<_, Vec<Value>>::new();
     run_sequences(async |simulation, view| {
         let agreement = &simulation.agreement;
-        let page = agreement
-            .author
-            .get(&agreement.build_path("/events"))
-            .await
-            .expect_json();
-        let events = page["items"].as_array().unwrap();
+        let events = agreement.list_events().await;
+        let events = events.as_array().unwrap();
         let earlier_events = events_by_agreement
             .insert(agreement.id, events.clone())
             .unwrap_or_default();

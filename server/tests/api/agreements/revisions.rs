@@ -1,4 +1,3 @@
-use consta_server::limits::MAX_VERSION_COUNT;
 use serde_json::json;
 
 use crate::harness::*;
@@ -123,7 +122,7 @@ async fn second_revision_does_not_hide_what_the_first_changed() {
 }
 
 #[actix_web::test]
-async fn revision_must_change_something() {
+async fn unchanged_revision_is_refused() {
     let app = TestApp::start().await;
     let agreement = app.create_agreement(build_content(&["Jo"])).await;
 
@@ -198,7 +197,7 @@ async fn removing_an_unbound_participant_keeps_the_link() {
 async fn agreement_has_at_most_100_versions() {
     let app = TestApp::start().await;
     let mut agreement = app.create_agreement(build_content(&["Jo"])).await;
-    for number in 2..=MAX_VERSION_COUNT {
+    for number in 2..=100 {
         agreement
             .revise(json!({ "body": number.to_string() }))
             .await;

@@ -49,7 +49,7 @@ async fn search_needs_every_word() {
 }
 
 #[actix_web::test]
-async fn search_takes_punctuation_literally() {
+async fn search_matches_punctuation_literally() {
     let app = TestApp::start().await;
     let author = app
         .create_agreement(build_searchable_content())

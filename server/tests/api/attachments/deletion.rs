@@ -47,7 +47,7 @@ fn assert_no_files(app: &TestApp) {
 }
 
 #[actix_web::test]
-async fn upload_that_outlasts_its_draft_leaves_no_file() {
+async fn upload_during_the_deletion_of_its_draft_leaves_no_file() {
     let app = TestApp::start().await;
     let draft = app.create_draft(build_content(&["Diego"])).await;
 
@@ -58,7 +58,7 @@ async fn upload_that_outlasts_its_draft_leaves_no_file() {
 }
 
 #[actix_web::test]
-async fn upload_that_outlasts_its_account_adds_no_file_to_a_record_that_stays() {
+async fn upload_during_account_deletion_adds_no_file_to_a_retained_record() {
     let app = TestApp::start().await;
     let agreement = app.create_agreement(build_content(&["Diego"])).await;
     agreement.confirm(&app, 0).await;

@@ -2,9 +2,7 @@ use image::{GenericImageView, ImageFormat};
 use reqwest::Method;
 use serde_json::{Value, json};
 
-use crate::harness::{
-    SAMPLE_PDF, TestApp, build_content, build_mutation, encode_image, send_request,
-};
+use crate::harness::{SAMPLE_PDF, TestApp, build_content, encode_image, send_request};
 
 fn get_url(attachment: &Value) -> &str {
     attachment["url"].as_str().unwrap()
@@ -83,7 +81,7 @@ async fn link_and_receipt_holders_get_urls_that_need_no_session() {
 }
 
 #[actix_web::test]
-async fn stranger_gets_no_file() {
+async fn other_user_gets_no_file() {
     let app = TestApp::start().await;
     let (_agreement, attachment) = app
         .create_agreement_with_file(build_content(&["Diego"]))
@@ -106,14 +104,7 @@ async fn replaced_link_gets_no_file() {
     let (agreement, attachment) = app
         .create_agreement_with_file(build_content(&["Diego"]))
         .await;
-    agreement
-        .author
-        .post(
-            &agreement.build_path("/rotate-share-token"),
-            build_mutation(),
-        )
-        .await
-        .expect_status(200);
+    agreement.rotate_share_token().await;
 
     app.anonymous
         .get(&agreement.build_link_path(&build_suffix(&attachment)))

@@ -206,11 +206,9 @@ async fn unverified_email_is_deleted_after_a_day() {
 
     delete_expired_credentials(&app.state).await.unwrap();
 
-    let query = sqlx::query_scalar("SELECT count(*) FROM verification_codes");
-    let row_count: i64 = query
-        .fetch_one(&mut *app.state.database.acquire_reader().await.unwrap())
-        .await
-        .unwrap();
+    let row_count: i64 = app
+        .query_scalar("SELECT count(*) FROM verification_codes")
+        .await;
     assert_eq!(row_count, 0);
 }
 

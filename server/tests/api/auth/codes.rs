@@ -16,7 +16,7 @@ async fn submit_wrong_codes(app: &TestApp, code: &str, attempt_count: usize) {
     }
 }
 
-async fn use_code(
+async fn verify_and_consume_code(
     app: &TestApp,
     scope: CodeScope,
     code: &str,
@@ -124,11 +124,9 @@ async fn code_is_stored_only_as_an_argon2id_hash() {
     let app = TestApp::start().await;
     receive_code(&app).await;
 
-    let query = sqlx::query_scalar("SELECT code_hash FROM verification_codes");
-    let hash: String = query
-        .fetch_one(&mut *app.state.database.acquire_reader().await.unwrap())
-        .await
-        .unwrap();
+    let hash: String = app
+        .query_scalar("SELECT code_hash FROM verification_codes")
+        .await;
 
     assert!(
         hash.starts_with("$argon2id$v=19$m=19456,t=2,p=1$"),
@@ -146,7 +144,7 @@ async fn right_code_is_accepted_after_four_wrong_ones() {
 }
 
 #[actix_web::test]
-async fn acceptance_5_five_wrong_codes_lock_the_code_until_a_new_one_is_sent() {
+async fn five_wrong_codes_lock_the_code_until_a_new_one_is_sent() {
     let app = TestApp::start().await;
     let code = receive_code(&app).await;
     submit_wrong_codes(&app, &code, 4).await;
@@ -268,11 +266,11 @@ async fn attempts_still_count_on_a_used_code() {
 async fn used_code_is_refused_for_another_purpose() {
     let app = TestApp::start().await;
     let code = receive_code(&app).await;
-    use_code(&app, CodeScope::SignIn, &code, "decline")
+    verify_and_consume_code(&app, CodeScope::SignIn, &code, "decline")
         .await
         .unwrap();
 
-    let result = use_code(&app, CodeScope::SignIn, &code, "confirm").await;
+    let result = verify_and_consume_code(&app, CodeScope::SignIn, &code, "confirm").await;
 
     assert_eq!(result.unwrap_err().code(), ErrorCode::CodeExpired);
 }
@@ -282,7 +280,7 @@ async fn code_is_valid_only_in_its_scope() {
     let app = TestApp::start().await;
     let code = receive_code(&app).await;
 
-    let result = use_code(&app, CodeScope::Deletion, &code, "delete").await;
+    let result = verify_and_consume_code(&app, CodeScope::Deletion, &code, "delete").await;
 
     assert_eq!(result.unwrap_err().code(), ErrorCode::CodeExpired);
 }

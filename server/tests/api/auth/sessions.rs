@@ -36,11 +36,7 @@ async fn secret_is_stored_only_as_an_argon2_hash() {
     let app = TestApp::start().await;
     app.sign_in(EMAIL, "Ana").await;
 
-    let query = sqlx::query_scalar("SELECT secret_hash FROM sessions");
-    let hash: String = query
-        .fetch_one(&mut *app.state.database.acquire_reader().await.unwrap())
-        .await
-        .unwrap();
+    let hash: String = app.query_scalar("SELECT secret_hash FROM sessions").await;
 
     assert!(hash.starts_with("$argon2id$"), "{hash}");
 }

@@ -60,9 +60,9 @@ async fn file_that_two_versions_name_is_archived_once() {
         .create_agreement_with_file(build_content(&["Diego"]))
         .await;
     let diego = agreement.confirm(&app, 0).await;
-    let namesake = agreement.upload("Préstamo 🏠.pdf", b"%PDF-1.7 other").await;
+    let same_name_attachment = agreement.upload("Préstamo 🏠.pdf", b"%PDF-1.7 other").await;
     agreement
-        .revise(json!({ "attachmentIds": [attachment["id"], namesake["id"]] }))
+        .revise(json!({ "attachmentIds": [attachment["id"], same_name_attachment["id"]] }))
         .await;
 
     let directory = download_and_unzip(&diego, &agreement.build_path("/record.zip")).await;

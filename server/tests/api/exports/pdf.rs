@@ -237,13 +237,13 @@ async fn draft_has_no_record() {
 }
 
 #[actix_web::test]
-async fn stranger_gets_no_record() {
+async fn other_user_gets_no_record() {
     let app = TestApp::start().await;
     let agreement = app.create_agreement(build_content(&["Diego"])).await;
-    let stranger = app.sign_in_as("Sam").await;
+    let other_user = app.sign_in_as("Sam").await;
 
     for suffix in ["/record.pdf", "/record.zip"] {
-        stranger
+        other_user
             .get(&agreement.build_path(suffix))
             .await
             .expect_problem(404, "not_found");
@@ -251,7 +251,7 @@ async fn stranger_gets_no_record() {
 }
 
 #[actix_web::test]
-async fn superseded_version_is_not_named_the_last_confirmed_for_a_reader_who_missed_that_one() {
+async fn no_version_is_named_the_last_confirmed_for_a_reader_who_was_not_a_party_to_it() {
     let app = TestApp::start().await;
     let mut agreement = app.create_agreement(build_content(&["Diego", "Ana"])).await;
     let diego = agreement.confirm(&app, 0).await;

@@ -35,7 +35,7 @@ async fn download_pdf(agreement: &TestAgreement) -> Vec<u8> {
 }
 
 #[actix_web::test]
-async fn documented_commands_pass_only_while_every_file_is_untouched() {
+async fn documented_commands_pass_only_while_every_file_is_unmodified() {
     let app = TestApp::start().await;
     let (agreement, _) = app
         .create_agreement_with_file(build_content(&["Diego"]))

@@ -72,7 +72,7 @@ async fn every_answer_is_a_documented_success_or_refusal() {
     }
 }
 
-/// Goes on until a request has succeeded, which shows that the requests reach the handler.
+/// Continues until a request has succeeded, which shows that the requests reach the handler.
 async fn check_operation(
     generator: &mut Generator<'_>,
     clients: &[Client],
@@ -109,7 +109,7 @@ async fn check_operation(
     panic!("no request succeeded for {method} {path}");
 }
 
-/// Returns the clients to take turns, and the values that are valid for them on `path`.
+/// Returns the clients to cycle through, and the values that are valid for them on `path`.
 async fn create_scenario(app: &TestApp, path: &str) -> ([Client; 5], Value) {
     let [author_email, email] = [(); 2].map(|()| format!("{}@example.com", Uuid::new_v4()));
     let author = app.sign_in(&author_email, "Maya").await;

@@ -139,14 +139,15 @@ impl TestAgreement {
         client.get(&self.build_path("")).await.expect_json()
     }
 
+    /// The first page of events, newest first.
+    pub async fn list_events(&self) -> Value {
+        let response = self.author.get(&self.build_path("/events")).await;
+        response.expect_json()["items"].take()
+    }
+
     /// The types of the first page of events, oldest first.
     pub async fn list_event_types(&self) -> Vec<Value> {
-        let page = self
-            .author
-            .get(&self.build_path("/events"))
-            .await
-            .expect_json();
-        collect_field(&page["items"], "type")
+        collect_field(&self.list_events().await, "type")
             .into_iter()
             .rev()
             .collect()
@@ -189,6 +190,24 @@ impl TestAgreement {
         self.author
             .post(&self.build_path("/cancel"), json!({}))
             .await
+    }
+
+    pub async fn rotate_share_token(&self) {
+        let path = self.build_path("/rotate-share-token");
+        self.author
+            .post(&path, build_mutation())
+            .await
+            .expect_status(200);
+    }
+
+    /// Saves `content` over the draft, as an edit of `lock_version`.
+    pub async fn try_save(&self, content: Value, lock_version: i64) -> TestResponse {
+        let request = build_save_request(content, lock_version);
+        self.author.put(&self.build_path(""), request).await
+    }
+
+    pub async fn try_delete(&self) -> TestResponse {
+        self.author.delete(&self.build_path("")).await
     }
 
     pub async fn reset_slot(&self, index: usize) -> TestResponse {

@@ -11,6 +11,7 @@ use consta_server::drafting::DraftingService;
 use consta_server::startup::build_application;
 use consta_server::state::{AppState, Dependencies};
 use consta_test_support::{FakeClock, FakeDraftingService, FakeMailer, create_session};
+use sqlx::{AssertSqlSafe, Decode, Sqlite, Type};
 use tempfile::TempDir;
 use tokio::task::JoinHandle;
 
@@ -70,6 +71,10 @@ impl TestApp {
 
     /// Stops the server, and starts another on a new port with the same data, mailer and clock.
     pub async fn restart(self) -> Self {
+        self.restart_with_config(|_| {}).await
+    }
+
+    pub async fn restart_with_config(self, edit_config: impl FnOnce(&mut Config)) -> Self {
         self.state.shutdown.cancel();
         self.server.await.unwrap().unwrap();
         let drafting_service = self.state.drafting_service.clone();
@@ -77,7 +82,7 @@ impl TestApp {
             self.data_directory,
             self.mailer,
             self.clock,
-            |_| {},
+            edit_config,
             drafting_service,
         )
         .await
@@ -115,24 +120,31 @@ impl TestApp {
     pub async fn flush_outbox(&self) {
         self.state.outbox_signal.notify_one();
         wait_until("no outbox row is due", async || {
-            let query =
-                sqlx::query_scalar("SELECT count(*) FROM outbox WHERE next_attempt_at <= ?");
-            let query = query.bind(self.state.clock.now());
-            let due_count: i64 = query
-                .fetch_one(&mut *self.state.database.acquire_reader().await.unwrap())
-                .await
-                .unwrap();
+            let sql = format!(
+                "SELECT count(*) FROM outbox WHERE next_attempt_at <= '{}'",
+                self.state.clock.now().to_rfc3339()
+            );
+            let due_count: i64 = self.query_scalar(&sql).await;
             (due_count == 0).then_some(())
         })
         .await;
     }
 
-    /// Runs `sql` on the writer's connection, to inject a fault.
-    pub async fn execute_sql(&self, sql: &'static str) {
+    /// Returns the first column of the first row of `sql`.
+    pub async fn query_scalar<T>(&self, sql: &str) -> T
+    where
+        T: Send + Unpin + Type<Sqlite> + for<'r> Decode<'r, Sqlite>,
+    {
+        let mut reader = self.state.database.acquire_reader().await.unwrap();
+        let query = sqlx::query_scalar(AssertSqlSafe(sql));
+        query.fetch_one(&mut *reader).await.unwrap()
+    }
+
+    /// Runs `sql` on the writer's connection, to inject a fault or to insert many rows at once.
+    pub async fn execute_sql(&self, sql: &str) {
+        let query = sqlx::query(AssertSqlSafe(sql));
         let operation = async move |transaction: &mut WriteTransaction| {
-            Ok(sqlx::query(sql)
-                .execute(&mut transaction.connection)
-                .await?)
+            Ok(query.execute(&mut transaction.connection).await?)
         };
         self.state
             .database

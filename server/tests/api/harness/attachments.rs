@@ -8,9 +8,7 @@ use reqwest::multipart::{Form, Part};
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use super::{
-    Client, TestAgreement, TestApp, TestResponse, build_save_request, merge_json, send_request,
-};
+use super::{Client, TestAgreement, TestApp, TestResponse, merge_json, send_request};
 
 pub const SAMPLE_PDF: &[u8] = b"%PDF-1.7\nThe garage's quote\n%%EOF";
 
@@ -59,13 +57,9 @@ impl TestAgreement {
             .map(|attachment| &attachment["id"])
             .collect();
         self.content = merge_json(self.content.take(), json!({ "attachmentIds": ids }));
-        let request = build_save_request(
-            self.content.clone(),
-            self.view["lockVersion"].as_i64().unwrap(),
-        );
+        let lock_version = self.view["lockVersion"].as_i64().unwrap();
         self.view = self
-            .author
-            .put(&self.build_path(""), request)
+            .try_save(self.content.clone(), lock_version)
             .await
             .expect_json();
     }

@@ -1,4 +1,5 @@
 use std::fs;
+use std::os::unix::fs::PermissionsExt;
 use std::path::Path;
 use std::process::Output;
 
@@ -119,4 +120,21 @@ async fn backup_that_lacks_an_attachment_fails_and_cannot_be_mistaken_for_comple
     );
 
     assert!(!restored.get_path().join("consta.db").exists());
+}
+
+#[actix_web::test]
+async fn database_and_its_backup_are_readable_only_by_their_owner() {
+    let (original, restored) = (Installation::create().await, Installation::create().await);
+    let _server = original.start_server().await;
+
+    run_backup(&original, restored.get_path()).await;
+
+    for path in [
+        original.get_path().join("consta.db"),
+        original.get_path().join("consta.db-wal"),
+        restored.get_path().join("consta.db"),
+    ] {
+        let mode = fs::metadata(&path).unwrap().permissions().mode();
+        assert_eq!(mode & 0o777, 0o600, "{path:?}");
+    }
 }

@@ -1,6 +1,7 @@
 //! Kills the server under write traffic. `CRASH_TEST_KILL_COUNT` and `CRASH_TEST_SEED` change the run.
 
 use std::cell::RefCell;
+use std::collections::HashSet;
 use std::time::Duration;
 use std::{env, fs};
 
@@ -11,6 +12,7 @@ use reqwest::{Method, RequestBuilder};
 use serde_json::{Value, json};
 use sha2::{Digest, Sha256};
 use uuid::Uuid;
+use uuid::fmt::Hyphenated;
 
 use super::installation::Installation;
 use crate::harness::{
@@ -33,6 +35,34 @@ enum Write {
 }
 
 type Journal = RefCell<Vec<(Uuid, Write)>>;
+
+/// The ids of the agreements for which each kind of email arrived.
+struct MailIndex {
+    author_completions: HashSet<Uuid>,
+    participant_completions: HashSet<Uuid>,
+    payment_claims: HashSet<Uuid>,
+}
+
+impl MailIndex {
+    /// An email names its agreement's id, because the test uses that as the title.
+    fn build(installation: &Installation) -> Self {
+        let collect_ids = |recipient, phrase| {
+            let messages = installation.smtp.list_messages_to(recipient);
+            messages
+                .iter()
+                .filter_map(|message| Some(message.split_once("Content-Type: text/html")?.0))
+                .filter(|text| text.contains(phrase))
+                .flat_map(|text| text.as_bytes().windows(Hyphenated::LENGTH))
+                .filter_map(|window| Uuid::try_parse_ascii(window).ok())
+                .collect()
+        };
+        Self {
+            author_completions: collect_ids(AUTHOR_EMAIL, "Confirmed by everyone"),
+            participant_completions: collect_ids(PARTICIPANT_EMAIL, "Confirmed by everyone"),
+            payment_claims: collect_ids(AUTHOR_EMAIL, "says they paid"),
+        }
+    }
+}
 
 #[actix_web::test]
 async fn acknowledged_writes_and_their_emails_survive_sigkill() {
@@ -78,8 +108,9 @@ async fn acknowledged_writes_and_their_emails_survive_sigkill() {
     wait_until_outbox_is_empty(&installation).await;
     let writes = journal.into_inner();
     println!("checking {} acknowledged writes", writes.len());
+    let mail_index = MailIndex::build(&installation);
     for (agreement_id, write) in &writes {
-        check_write(&installation, &author, *agreement_id, write).await;
+        check_write(&mail_index, &author, *agreement_id, write).await;
     }
     check_storage(&installation).await;
 }
@@ -184,14 +215,8 @@ async fn wait_until_outbox_is_empty(installation: &Installation) {
     }
 }
 
-async fn check_write(installation: &Installation, author: &Client, id: Uuid, write: &Write) {
+async fn check_write(mail_index: &MailIndex, author: &Client, id: Uuid, write: &Write) {
     let agreement = author.get(&format!("/agreements/{id}")).await.expect_json();
-    let has_email = |recipient, phrase| {
-        let messages = installation.smtp.list_messages_to(recipient);
-        messages
-            .iter()
-            .any(|message| message.contains(&id.to_string()) && message.contains(phrase))
-    };
     match write {
         Write::Draft => assert_eq!(agreement["title"], json!(id)),
         Write::Upload { path, content_hash } => {
@@ -203,12 +228,15 @@ async fn check_write(installation: &Installation, author: &Client, id: Uuid, wri
         Write::Finalize { content_hash } => assert_eq!(&agreement["contentHash"], content_hash),
         Write::Confirm { responded_at } => {
             assert_eq!(&agreement["participants"][0]["respondedAt"], responded_at);
-            assert!(has_email(AUTHOR_EMAIL, "Confirmed by everyone"));
-            assert!(has_email(PARTICIPANT_EMAIL, "Confirmed by everyone"));
+            assert!(mail_index.author_completions.contains(&id));
+            assert!(mail_index.participant_completions.contains(&id));
         }
-        Write::Payment { id } => {
-            assert_eq!(collect_field(&agreement["payments"], "id"), [json!(id)]);
-            assert!(has_email(AUTHOR_EMAIL, "says they paid"));
+        Write::Payment { id: payment_id } => {
+            assert_eq!(
+                collect_field(&agreement["payments"], "id"),
+                [json!(payment_id)]
+            );
+            assert!(mail_index.payment_claims.contains(&id));
         }
     }
 }

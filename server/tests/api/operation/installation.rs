@@ -13,7 +13,7 @@ use tokio::time::timeout;
 
 use crate::harness::{Client, TIMEOUT};
 
-/// What outlives a server process: its data directory and its mail server.
+/// What persists across server processes: its data directory and its mail server.
 pub struct Installation {
     pub data_directory: TempDir,
     pub smtp: Arc<SmtpListener>,
@@ -51,9 +51,12 @@ impl Installation {
     }
 
     pub async fn start_server(&self) -> RunningServer {
+        self.start_command(&mut self.build_command()).await
+    }
+
+    pub async fn start_command(&self, command: &mut Command) -> RunningServer {
         let log_file = NamedTempFile::new().unwrap();
-        let mut command = self.build_command();
-        let start = ServerProcess::start(&mut command, log_file.path());
+        let start = ServerProcess::start(command, log_file.path());
         let process = timeout(TIMEOUT, start).await.unwrap().unwrap();
         RunningServer {
             anonymous: Client::new(&process.base_url, None),

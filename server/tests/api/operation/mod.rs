@@ -5,3 +5,4 @@ mod crash;
 mod installation;
 mod lifecycle;
 mod logs;
+mod smtp_tls;

@@ -25,14 +25,7 @@ async fn receipt_keeps_working_after_the_link_is_replaced() {
         &agreement.confirm_with_code(&app, 0, "jo@example.com").await,
     );
 
-    agreement
-        .author
-        .post(
-            &agreement.build_path("/rotate-share-token"),
-            build_mutation(),
-        )
-        .await
-        .expect_status(200);
+    agreement.rotate_share_token().await;
 
     assert_eq!(
         agreement.read_as(&holder).await["viewerParticipantId"],

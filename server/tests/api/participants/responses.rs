@@ -129,7 +129,7 @@ async fn retry_after_a_revision_answers_the_same_and_confirms_nothing_new() {
 }
 
 #[actix_web::test]
-async fn used_code_does_not_carry_a_different_decision() {
+async fn used_code_is_refused_for_a_different_decision() {
     let app = TestApp::start().await;
     let agreement = app.create_agreement(build_content(&["Jo"])).await;
     let path = agreement.build_link_path("/response");
@@ -150,7 +150,7 @@ async fn used_code_does_not_carry_a_different_decision() {
 }
 
 #[actix_web::test]
-async fn confirmation_of_revised_terms_is_refused_without_using_up_the_code() {
+async fn confirmation_of_revised_terms_is_refused_without_consuming_the_code() {
     let app = TestApp::start().await;
     let mut agreement = app.create_agreement(build_content(&["Jo"])).await;
     let path = agreement.build_link_path("/response");

@@ -149,7 +149,7 @@ async fn reset_slot_can_be_taken_by_the_right_person_and_history_keeps_both() {
 }
 
 #[actix_web::test]
-async fn reset_takes_the_agreement_from_the_wrong_person() {
+async fn reset_revokes_the_access_of_the_previous_holder() {
     let app = TestApp::start().await;
     let agreement = app.create_agreement(build_content(&["Jo", "Sam"])).await;
     let eve = app.sign_in_as("Eve").await;
@@ -216,7 +216,7 @@ async fn late_retry_does_not_take_a_reset_slot_again() {
 }
 
 #[actix_web::test]
-async fn guesses_at_a_reserved_email_count_as_code_requests() {
+async fn refused_emails_for_a_reserved_slot_count_as_code_requests() {
     let app = TestApp::start_with_config(|config| {
         config.max_code_requests_per_address = 1.try_into().unwrap();
     })

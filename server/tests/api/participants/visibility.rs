@@ -3,7 +3,7 @@ use serde_json::json;
 use crate::harness::*;
 
 /// Ana, whose phone number the author typed, has declined and reported a payment. Jo has confirmed.
-async fn create_busy_agreement(app: &TestApp) -> (TestAgreement, Client) {
+async fn create_agreement_with_private_data(app: &TestApp) -> (TestAgreement, Client) {
     let mut content = build_loan_content(&["Ana", "Jo"], 5000);
     content["participants"][0]["contact"] = json!("555 010 0199");
     let agreement = app.create_agreement(content).await;
@@ -23,7 +23,7 @@ async fn create_busy_agreement(app: &TestApp) -> (TestAgreement, Client) {
 #[actix_web::test]
 async fn link_holder_sees_no_contacts_emails_reasons_or_payments() {
     let app = TestApp::start().await;
-    let (agreement, _) = create_busy_agreement(&app).await;
+    let (agreement, _) = create_agreement_with_private_data(&app).await;
 
     let response = app.anonymous.get(&agreement.build_link_path("")).await;
 
@@ -48,7 +48,7 @@ async fn link_holder_sees_no_contacts_emails_reasons_or_payments() {
 #[actix_web::test]
 async fn link_holder_sees_a_masked_email() {
     let app = TestApp::start().await;
-    let (agreement, _) = create_busy_agreement(&app).await;
+    let (agreement, _) = create_agreement_with_private_data(&app).await;
 
     let view = app
         .anonymous
@@ -62,7 +62,7 @@ async fn link_holder_sees_a_masked_email() {
 #[actix_web::test]
 async fn participant_sees_verified_emails_but_no_contacts() {
     let app = TestApp::start().await;
-    let (agreement, jo) = create_busy_agreement(&app).await;
+    let (agreement, jo) = create_agreement_with_private_data(&app).await;
 
     let ana = &agreement.read_as(&jo).await["participants"][0];
 
@@ -75,7 +75,7 @@ async fn participant_sees_verified_emails_but_no_contacts() {
 #[actix_web::test]
 async fn removed_participant_keeps_their_version_and_nothing_later() {
     let app = TestApp::start().await;
-    let (mut agreement, jo) = create_busy_agreement(&app).await;
+    let (mut agreement, jo) = create_agreement_with_private_data(&app).await;
     agreement.remove_participant(1).await;
 
     agreement.revise(json!({ "title": "Confidential" })).await;
@@ -120,7 +120,7 @@ async fn participant_added_later_cannot_read_earlier_versions() {
 #[actix_web::test]
 async fn replacement_link_does_not_reveal_earlier_terms() {
     let app = TestApp::start().await;
-    let (mut agreement, _) = create_busy_agreement(&app).await;
+    let (mut agreement, _) = create_agreement_with_private_data(&app).await;
 
     agreement.remove_participant(1).await;
 

@@ -1,11 +1,10 @@
-use consta_server::limits::MAX_PAYMENT_COUNT;
 use serde_json::json;
 use uuid::Uuid;
 
 use crate::harness::*;
 
 /// Maya owes Jo 500.00 USD, and both have confirmed.
-async fn create_borrowed_loan(app: &TestApp) -> (TestAgreement, Client) {
+async fn create_loan_owed_by_author(app: &TestApp) -> (TestAgreement, Client) {
     let agreement = app
         .create_agreement(merge_json(
             build_loan_content(&["Jo"], 50_000),
@@ -184,7 +183,7 @@ async fn pending_currency_change_cannot_be_confirmed_over_a_later_payment() {
 #[actix_web::test]
 async fn borrower_who_is_the_author_cannot_lower_the_balance_by_revising() {
     let app = TestApp::start().await;
-    let (mut agreement, jo) = create_borrowed_loan(&app).await;
+    let (mut agreement, jo) = create_loan_owed_by_author(&app).await;
 
     agreement.revise(json!({ "amountMinor": 100 })).await;
 
@@ -194,7 +193,7 @@ async fn borrower_who_is_the_author_cannot_lower_the_balance_by_revising() {
 #[actix_web::test]
 async fn borrower_who_is_the_author_cannot_replace_the_lender() {
     let app = TestApp::start().await;
-    let (agreement, _) = create_borrowed_loan(&app).await;
+    let (agreement, _) = create_loan_owed_by_author(&app).await;
 
     let response = agreement
         .try_revise(json!({ "participants": [build_participant("Accomplice")] }))
@@ -206,7 +205,7 @@ async fn borrower_who_is_the_author_cannot_replace_the_lender() {
 #[actix_web::test]
 async fn borrower_who_is_the_author_cannot_mark_paid() {
     let app = TestApp::start().await;
-    let (agreement, _) = create_borrowed_loan(&app).await;
+    let (agreement, _) = create_loan_owed_by_author(&app).await;
 
     agreement
         .author
@@ -218,7 +217,7 @@ async fn borrower_who_is_the_author_cannot_mark_paid() {
 #[actix_web::test]
 async fn lower_amount_sets_the_balance_once_the_lender_confirms() {
     let app = TestApp::start().await;
-    let (mut agreement, _) = create_borrowed_loan(&app).await;
+    let (mut agreement, _) = create_loan_owed_by_author(&app).await;
     agreement.revise(json!({ "amountMinor": 100 })).await;
 
     agreement.confirm(&app, 0).await;
@@ -232,27 +231,19 @@ async fn agreement_has_at_most_500_payments() {
     let agreement = app
         .create_agreement(build_loan_content(&["Jo"], 5000))
         .await;
-    // Going through the API would reload a growing record 500 times.
-    let (agreement_id, participant_id) = (
-        agreement.id,
-        agreement.get_participant_id(0).parse::<Uuid>().unwrap(),
-    );
-    let insert_payments = sqlx::query(
-        "WITH RECURSIVE counter (number) AS (SELECT 1 UNION ALL SELECT number + 1 FROM counter WHERE number < ?4)
-         INSERT INTO payments
-         SELECT ?1, randomblob(16), ?2, 'Jo', 1, 'USD', 'participants', 'received', ?3, ?3 FROM counter",
-    )
-    .bind(agreement_id)
-    .bind(participant_id)
-    .bind(START_TIME)
-    .bind(MAX_PAYMENT_COUNT as i64 - 1);
-    let database = &app.state.database;
-    database
-        .run_write_transaction(async |transaction| {
-            Ok(insert_payments.execute(&mut transaction.connection).await?)
-        })
+    agreement
+        .pay(&agreement.author, 0, 1)
         .await
-        .unwrap();
+        .expect_status(200);
+    // Going through the API would reload a growing record 500 times.
+    app.execute_sql(
+        "WITH RECURSIVE counter (number) AS (SELECT 1 UNION ALL SELECT number + 1 FROM counter WHERE number < 498)
+         INSERT INTO payments
+         SELECT agreement_id, randomblob(16), participant_id, participant_name, amount_minor,
+                currency, payer, status, created_at, updated_at
+         FROM payments, counter",
+    )
+    .await;
 
     agreement
         .pay(&agreement.author, 0, 1)

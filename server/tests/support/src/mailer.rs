@@ -2,14 +2,13 @@ use std::collections::HashMap;
 use std::sync::Mutex;
 
 use consta_server::email::{Email, MailError, Mailer};
-use futures_util::future::BoxFuture;
-use tokio::sync::watch;
+use futures_util::future::{self, BoxFuture};
 
 #[derive(Clone, Copy, PartialEq, Eq)]
 pub enum MailFault {
     /// The mail server answers with a permanent refusal.
     Refused,
-    /// The mail server does not answer until the fault is cleared.
+    /// The mail server never answers.
     Stalled,
 }
 
@@ -17,12 +16,12 @@ pub enum MailFault {
 #[derive(Default)]
 pub struct FakeMailer {
     mailbox: Mutex<Mailbox>,
-    faults_by_recipient: watch::Sender<HashMap<String, MailFault>>,
 }
 
 #[derive(Default)]
 struct Mailbox {
     is_down: bool,
+    faults_by_recipient: HashMap<String, MailFault>,
     attempted_recipients: Vec<String>,
     sent_emails: Vec<Email>,
 }
@@ -34,13 +33,8 @@ impl FakeMailer {
     }
 
     pub fn set_fault(&self, recipient: &str, fault: MailFault) {
-        self.faults_by_recipient.send_modify(|faults| {
-            faults.insert(recipient.to_owned(), fault);
-        });
-    }
-
-    pub fn clear_faults(&self) {
-        self.faults_by_recipient.send_modify(HashMap::clear);
+        let faults = &mut self.mailbox.lock().unwrap().faults_by_recipient;
+        faults.insert(recipient.to_owned(), fault);
     }
 
     /// Oldest first.
@@ -79,27 +73,20 @@ impl FakeMailer {
 
 impl Mailer for FakeMailer {
     fn send(&self, email: Email) -> BoxFuture<'_, Result<(), MailError>> {
-        Box::pin(async move {
-            let recipient = email.to.as_str().to_owned();
-            let is_down = {
-                let mut mailbox = self.mailbox.lock().unwrap();
-                mailbox.attempted_recipients.push(recipient.clone());
-                mailbox.is_down
-            };
-            if is_down {
-                return Err(MailError::Unreachable("simulated outage"));
+        let mut mailbox = self.mailbox.lock().unwrap();
+        let recipient = email.to.as_str().to_owned();
+        let fault = mailbox.faults_by_recipient.get(&recipient).copied();
+        mailbox.attempted_recipients.push(recipient);
+        let result = match fault {
+            _ if mailbox.is_down => Err(MailError::Unreachable("simulated outage")),
+            Some(MailFault::Stalled) => return Box::pin(future::pending()),
+            Some(MailFault::Refused) => Err(MailError::Refused(550)),
+            None => {
+                mailbox.sent_emails.push(email);
+                Ok(())
             }
-            let mut receiver = self.faults_by_recipient.subscribe();
-            let faults = receiver
-                .wait_for(|faults| faults.get(&recipient) != Some(&MailFault::Stalled))
-                .await
-                .unwrap();
-            if faults.contains_key(&recipient) {
-                return Err(MailError::Refused(550));
-            }
-            self.mailbox.lock().unwrap().sent_emails.push(email);
-            Ok(())
-        })
+        };
+        Box::pin(future::ready(result))
     }
 }
 

@@ -1,5 +1,6 @@
 //! A minimal SMTP server on loopback.
 
+use std::collections::HashMap;
 use std::io;
 use std::sync::{Arc, Mutex};
 
@@ -14,7 +15,7 @@ pub struct SmtpListener {
     pub url: String,
     /// While true, a message is recorded and not yet acknowledged.
     pub is_paused: watch::Sender<bool>,
-    messages: Mutex<Vec<String>>,
+    messages_by_recipient: Mutex<HashMap<String, Vec<String>>>,
 }
 
 impl SmtpListener {
@@ -23,7 +24,7 @@ impl SmtpListener {
         let listener = Arc::new(Self {
             url: format!("smtp://{}", socket.local_addr().unwrap()),
             is_paused: watch::Sender::new(false),
-            messages: Mutex::default(),
+            messages_by_recipient: Mutex::default(),
         });
         let shared = listener.clone();
         tokio::spawn(async move {
@@ -36,13 +37,8 @@ impl SmtpListener {
 
     /// The raw messages, oldest first, with soft line breaks removed.
     pub fn list_messages_to(&self, recipient: &str) -> Vec<String> {
-        let header = format!("\r\nTo: {recipient}\r\n");
-        let messages = self.messages.lock().unwrap();
-        messages
-            .iter()
-            .filter(|message| message.contains(&header))
-            .cloned()
-            .collect()
+        let messages = self.messages_by_recipient.lock().unwrap();
+        messages.get(recipient).cloned().unwrap_or_default()
     }
 
     pub fn get_last_code(&self, recipient: &str) -> String {
@@ -61,10 +57,13 @@ impl SmtpListener {
         let (reader, mut writer) = stream.into_split();
         let mut lines = BufReader::new(reader).lines();
         writer.write_all(b"220 localhost\r\n").await?;
+        let mut recipient = String::new();
         while let Some(command) = lines.next_line().await? {
             let mut reply = "250 OK\r\n".to_owned();
             if command.contains(UNKNOWN_RECIPIENT) {
                 reply = format!("550 <{UNKNOWN_RECIPIENT}>: no such user\r\n");
+            } else if let Some(address) = command.strip_prefix("RCPT TO:") {
+                recipient = address.trim_matches(['<', '>']).to_owned();
             } else if command == "DATA" {
                 writer.write_all(b"354 Continue\r\n").await?;
                 let mut message = String::new();
@@ -75,9 +74,11 @@ impl SmtpListener {
                         .ok_or(io::ErrorKind::UnexpectedEof)?;
                     message += "\r\n";
                 }
-                self.messages
+                self.messages_by_recipient
                     .lock()
                     .unwrap()
+                    .entry(recipient.clone())
+                    .or_default()
                     .push(message.replace("=\r\n", ""));
                 self.is_paused
                     .subscribe()
