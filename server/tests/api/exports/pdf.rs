@@ -194,7 +194,7 @@ async fn markup_and_other_scripts_stay_intact_text() {
     assert_contains(&text, &[title, "張偉", "Núñez", "🤝"]);
     assert!(
         !text.contains("[U+"),
-        "install the fonts that docs/record-format.md names: {text}"
+        "install the fonts that docs/deployment.md names: {text}"
     );
 }
 
