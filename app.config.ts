@@ -1,6 +1,7 @@
 import type { ExpoConfig } from "expo/config";
 
-const APP_ID = "app.consta";
+import { appId } from "./src/api/constants.json";
+
 const SHARE_TOKEN_LENGTH = 32;
 // In Android's patterns "." is any character. The web pages below a link have no screen in the app.
 const SHARE_LINK_PATTERN = `/a/${".".repeat(SHARE_TOKEN_LENGTH)}`;
@@ -39,12 +40,12 @@ const config: ExpoConfig = {
   icon: "./assets/icon.png",
   locales: { en: { ios: PERMISSION_TEXTS.en }, es: { ios: PERMISSION_TEXTS.es } },
   ios: {
-    bundleIdentifier: APP_ID,
+    bundleIdentifier: appId,
     associatedDomains: appLinkHost ? [`applinks:${appLinkHost}`] : [],
     config: { usesNonExemptEncryption: false },
   },
   android: {
-    package: APP_ID,
+    package: appId,
     // A backup would restore cached records and drafts without the session that owns them.
     allowBackup: false,
     adaptiveIcon: {

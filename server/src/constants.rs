@@ -1,4 +1,4 @@
-//! The limits and currency tables that the app's copies are generated from, as `constants.json`.
+//! The app id, limits and currency tables that the app's copies are generated from, as `constants.json`.
 
 use serde_json::{Map, Value, json};
 
@@ -6,12 +6,16 @@ use crate::language::Language;
 use crate::limits::*;
 use crate::money::{Currency, PaymentProvider};
 
+/// The Android package name and the iOS bundle identifier.
+pub const APP_ID: &str = "app.consta";
+
 pub fn build_constants() -> Value {
     let provider_currencies: Map<_, _> = PaymentProvider::ALL
         .into_iter()
         .map(|provider| (provider.key().to_owned(), provider.currency_codes().into()))
         .collect();
     json!({
+        "appId": APP_ID,
         "limits": {
             "maxRequestBodyBytes": MAX_REQUEST_BODY_BYTES,
             "maxTitleLength": MAX_TITLE_LENGTH,

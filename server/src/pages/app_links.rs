@@ -4,11 +4,9 @@ use actix_web::{HttpResponse, web};
 use serde_json::json;
 
 use super::get_or_head;
+use crate::constants::APP_ID;
 use crate::error::{ErrorCode, Result};
 use crate::state::AppState;
-
-/// Must equal `android.package` in `app.config.ts`.
-const ANDROID_PACKAGE_NAME: &str = "app.consta";
 
 pub fn configure(config: &mut web::ServiceConfig) {
     config
@@ -41,7 +39,7 @@ async fn get_android_asset_links(state: web::Data<AppState>) -> Result<HttpRespo
         "relation": ["delegate_permission/common.handle_all_urls"],
         "target": {
             "namespace": "android_app",
-            "package_name": ANDROID_PACKAGE_NAME,
+            "package_name": APP_ID,
             "sha256_cert_fingerprints": [certificate_digest.ok_or(ErrorCode::NotFound)?],
         },
     }])))
