@@ -20,6 +20,10 @@ pub struct Mailbox(FakeMailer);
 
 impl Mailer for Mailbox {
     fn send(&self, email: Email) -> BoxFuture<'_, Result<(), MailError>> {
+        // Shows how the app and the pages handle a mail failure.
+        if email.to.as_str().ends_with(".invalid") {
+            return Box::pin(async { Err(MailError::Refused(550)) });
+        }
         if let Some(code) = find_code(&email) {
             println!("code for {}: {code}", email.to.as_str());
         }

@@ -21,7 +21,7 @@ response-decline = Decline as { $name }
 response-reason = What should change? (optional)
 response-reason-hint = { $author } and anyone else who responded will see this. You can still confirm later.
 response-revised-title = The terms just changed
-response-revised-text = { $author } changed them while you had this page open, so nothing is recorded yet. Read the changes, then respond with the code we emailed you.
+response-revised-text = { $author } changed them while you had this page open, so nothing is recorded yet. Read the changes before you respond.
 
 recovery-back = Back to the agreement
 recovery-receipt-title = Open your record

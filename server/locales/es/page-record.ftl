@@ -21,7 +21,7 @@ response-decline = Rechazar como { $name }
 response-reason = ¿Qué debería cambiar? (opcional)
 response-reason-hint = Lo verán { $author } y quienes hayan respondido. Podrás confirmar más adelante.
 response-revised-title = Los términos acaban de cambiar
-response-revised-text = { $author } los cambió mientras tenías esta página abierta, así que aún no se registró nada. Lee los cambios y responde con el código que te enviamos por correo.
+response-revised-text = { $author } los cambió mientras tenías esta página abierta, así que aún no se registró nada. Lee los cambios antes de responder.
 
 recovery-back = Volver al acuerdo
 recovery-receipt-title = Abre tu registro

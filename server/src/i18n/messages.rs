@@ -40,27 +40,14 @@ impl<T: Argument + ?Sized> Argument for &T {
 
 /// Returns the plain, unescaped text of the message `key`.
 pub fn translate(language: Language, key: &str, arguments: &[(&str, &dyn Argument)]) -> String {
-    let message = Translator(language).get(key);
+    let message = Message::new(language, key);
     arguments
         .iter()
         .fold(message, |message, (name, value)| message.with(name, value))
         .render()
 }
 
-/// The form for templates: `{{ t.get("greeting").with("name", name) }}`.
-#[derive(Debug, Clone, Copy)]
-pub struct Translator(pub Language);
-
-impl Translator {
-    pub fn get(self, key: &str) -> Message<'_> {
-        Message {
-            language: self.0,
-            key,
-            arguments: HashMap::new(),
-        }
-    }
-}
-
+/// The form for templates, which add each argument with `with` and then print it.
 pub struct Message<'a> {
     language: Language,
     key: &'a str,
@@ -68,6 +55,14 @@ pub struct Message<'a> {
 }
 
 impl<'a> Message<'a> {
+    pub fn new(language: Language, key: &'a str) -> Self {
+        Self {
+            language,
+            key,
+            arguments: HashMap::new(),
+        }
+    }
+
     pub fn with(mut self, name: &'a str, value: impl Argument) -> Self {
         self.arguments.insert(name, value.to_fluent_value());
         self
@@ -158,19 +153,14 @@ mod tests {
     #[test]
     fn templates_escape_arguments() {
         #[derive(Template)]
-        #[template(
-            ext = "html",
-            source = r#"{{ t.get("format-timestamp").with("date", date).with("time", time) }}"#
-        )]
-        struct Page {
-            t: Translator,
-            date: String,
-            time: usize,
+        #[template(ext = "html", source = "{{ message }}")]
+        struct Page<'a> {
+            message: Message<'a>,
         }
+        let message = Message::new(Language::En, "format-timestamp");
+
         let page = Page {
-            t: Translator(Language::En),
-            date: "<b>".to_owned(),
-            time: 6,
+            message: message.with("date", "<b>").with("time", 6),
         };
 
         assert_eq!(page.render().unwrap(), "&#60;b&#62; at 6");

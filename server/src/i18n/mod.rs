@@ -4,4 +4,4 @@ mod format;
 mod messages;
 
 pub use format::{format_date, format_file_size, format_timestamp};
-pub use messages::{Argument, Message, Translator, translate};
+pub use messages::{Argument, Message, translate};

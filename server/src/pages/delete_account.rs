@@ -76,9 +76,9 @@ async fn submit_email(
     client_address: ClientAddress,
     form: Form<EmailForm>,
 ) -> Result<HttpResponse> {
-    let send_result = request_code(&page, &form.email, client_address).await;
-    match Verification::start(&page, &form.email, Deletion, send_result) {
-        Ok(verification) => Ok(verification.redirect_to_code_step(&page, PATH).finish()),
+    let request = request_code(&page, &form.email, client_address);
+    match Verification::start(&page, &form.email, CodeScope::Deletion, Deletion, request).await {
+        Ok(verification) => Ok(verification.redirect_to_code_step(&page, PATH)),
         Err(error) => render_email_step(&page, &form.email, Feedback::from_error(error)?),
     }
 }
@@ -96,23 +96,17 @@ async fn submit_code(
     form: Form<CodeForm>,
 ) -> Result<HttpResponse> {
     let mut verification = Verification::<Deletion>::decode(&form.verification)?;
+    let typed_code = &form.verification_code;
     let result = match form.action {
         None => Ok(redirect_to("/account/delete/code").finish()),
-        Some(CodeAction::Resend) => request_code(&page, &verification.email, client_address)
-            .await
-            .map(|()| {
-                verification.mark_resent(&page);
-                verification.redirect_to_code_step(&page, PATH).finish()
-            }),
-        Some(CodeAction::Submit) => {
-            delete_account(&page, &verification.email, &form.verification_code).await
-        }
+        Some(CodeAction::Resend) => resend_code(&page, &mut verification, client_address).await,
+        Some(CodeAction::Submit) => delete_account(&page, &verification, typed_code).await,
     };
     result.or_else(|error| {
         render_code_step(
             &page,
             verification,
-            &form.verification_code,
+            typed_code,
             Feedback::from_error(error)?,
         )
     })
@@ -134,23 +128,35 @@ async fn request_code(page: &Page, typed_email: &str, client_address: ClientAddr
     .await
 }
 
-async fn delete_account(page: &Page, typed_email: &str, typed_code: &str) -> Result<HttpResponse> {
-    let email = EmailAddress::parse_field("email", typed_email)?;
+async fn resend_code(
+    page: &Page,
+    verification: &mut Verification<Deletion>,
+    client_address: ClientAddress,
+) -> Result<HttpResponse> {
+    request_code(page, &verification.email, client_address).await?;
+    verification.mark_resent(page);
+    Ok(verification.redirect_to_code_step(page, PATH))
+}
+
+async fn delete_account(
+    page: &Page,
+    verification: &Verification<Deletion>,
+    typed_code: &str,
+) -> Result<HttpResponse> {
+    let email = EmailAddress::parse_field("email", &verification.email)?;
     delete_account_with_code(page.state(), &email, typed_code).await?;
     Ok(redirect_to("/account/deleted")
-        .cookie(Verification::<Deletion>::build_removal_cookie(page, PATH))
+        .cookie(verification.build_removal_cookie(page, PATH))
         .finish())
 }
 
 fn render_email_step(page: &Page, email: &str, feedback: Feedback) -> Result<HttpResponse> {
-    page.render_with_status(
-        feedback.status(),
-        &EmailPage {
-            page,
-            email,
-            feedback,
-        },
-    )
+    let template = EmailPage {
+        page,
+        email,
+        feedback,
+    };
+    page.render_with_status(template.feedback.status(), &template)
 }
 
 fn render_code_step(
@@ -159,13 +165,11 @@ fn render_code_step(
     typed_code: &str,
     feedback: Feedback,
 ) -> Result<HttpResponse> {
-    page.render_with_status(
-        feedback.status(),
-        &CodePage {
-            page,
-            verification,
-            typed_code,
-            feedback,
-        },
-    )
+    let template = CodePage {
+        page,
+        verification,
+        typed_code,
+        feedback,
+    };
+    page.render_with_status(template.feedback.status(), &template)
 }

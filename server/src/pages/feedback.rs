@@ -31,14 +31,6 @@ impl Feedback {
         self.code().map_or(StatusCode::OK, ErrorCode::http_status)
     }
 
-    /// Whether only a new verification code can help.
-    pub fn needs_new_code(&self) -> bool {
-        matches!(
-            self.code(),
-            Some(ErrorCode::CodeExpired | ErrorCode::CodeLocked)
-        )
-    }
-
     pub fn find_field_message(&self, page: &Page, field: &str) -> Option<Message<'static>> {
         let error = self.0.as_ref()?;
         if find_field_of_refusal(error.code()) == Some(field) {

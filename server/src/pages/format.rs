@@ -7,13 +7,13 @@ use chrono::{DateTime, NaiveDate, SecondsFormat, Utc};
 use chrono_tz::Tz;
 
 use super::Page;
-use crate::i18n::{Message, Translator, format_date, format_timestamp};
+use crate::i18n::{Message, format_date, format_timestamp};
 use crate::language::Language;
 use crate::money::{Currency, format_amount, format_amount_with_code};
 
 impl Page {
     pub fn translate<'a>(&self, key: &'a str) -> Message<'a> {
-        Translator(self.language).get(key)
+        Message::new(self.language, key)
     }
 
     /// For a message that holds a time, which is an element.

@@ -3,7 +3,8 @@ use std::future::{Ready, ready};
 use actix_web::dev::Payload;
 use actix_web::http::StatusCode;
 use actix_web::http::header::{self, ContentType};
-use actix_web::{FromRequest, HttpMessage, HttpRequest, HttpResponse};
+use actix_web::web::Data;
+use actix_web::{FromRequest, HttpMessage, HttpRequest, HttpResponse, HttpResponseBuilder};
 use askama::Template;
 
 use super::cross_site::require_same_origin;
@@ -43,7 +44,7 @@ impl Page {
         }
     }
 
-    pub fn state(&self) -> &AppState {
+    pub fn state(&self) -> &Data<AppState> {
         get_state(&self.request)
     }
 
@@ -66,7 +67,7 @@ impl Page {
         Ok(get_preamble(self.language).build_response(&self.request, response, &html))
     }
 
-    pub fn other_language(&self) -> Language {
+    pub fn get_other_language(&self) -> Language {
         match self.language {
             Language::En => Language::Es,
             Language::Es => Language::En,
@@ -74,11 +75,11 @@ impl Page {
     }
 
     pub fn build_language_switch_url(&self) -> String {
-        build_switch_url(&self.request, self.other_language())
+        build_switch_url(&self.request, self.get_other_language())
     }
 }
 
-pub fn redirect_to(location: &str) -> actix_web::HttpResponseBuilder {
+pub fn redirect_to(location: &str) -> HttpResponseBuilder {
     let mut response = HttpResponse::SeeOther();
     response.insert_header((header::LOCATION, location));
     response

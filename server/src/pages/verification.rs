@@ -4,7 +4,7 @@
 //! That step's form posts it back in a hidden field, so that a repeated post is the same request.
 //! It grants nothing and is not signed: the code is the proof.
 
-use actix_web::HttpResponseBuilder;
+use actix_web::HttpResponse;
 use actix_web::cookie::Cookie;
 use actix_web::cookie::time::Duration;
 use base64::Engine;
@@ -14,8 +14,10 @@ use serde::de::DeserializeOwned;
 use serde::{Deserialize, Serialize};
 
 use super::cookies::CookieSpec;
+use super::feedback::Feedback;
 use super::{Page, redirect_to};
-use crate::auth::codes::COOLDOWN;
+use crate::accounts::EmailAddress;
+use crate::auth::codes::{COOLDOWN, CodeScope, has_usable_code};
 use crate::error::{ErrorCode, Result};
 
 /// What a code is for, with whatever else the email step collected.
@@ -29,6 +31,8 @@ pub enum Delivery {
     Resent,
     /// The request met the cooldown, so the previous code is the one to enter.
     Skipped,
+    /// The request met the cooldown, and the previous code is used or locked.
+    Postponed,
 }
 
 #[derive(Serialize, Deserialize)]
@@ -63,19 +67,31 @@ impl<P: Purpose> Verification<P> {
         max_age: Duration::hours(1),
     };
 
-    /// `send_result` is that of the code request. A cooldown leads to the code step too, since it
-    /// means that a code has just been sent.
-    pub fn start(page: &Page, email: &str, purpose: P, send_result: Result<()>) -> Result<Self> {
-        let (delivery, delay) = match send_result {
+    /// Awaits `code_request`, which is for `typed_email` and `scope`. A cooldown leads to the code
+    /// step too, which keeps what was typed until the next code can be sent.
+    pub async fn start(
+        page: &Page,
+        typed_email: &str,
+        scope: CodeScope,
+        purpose: P,
+        code_request: impl Future<Output = Result<()>>,
+    ) -> Result<Self> {
+        let (delivery, delay) = match code_request.await {
             Ok(()) => (Delivery::Sent, COOLDOWN),
             Err(error) if error.code() == ErrorCode::CodeCooldown => {
+                let email = EmailAddress::parse_field("email", typed_email)?;
+                let delivery = if has_usable_code(page.state(), &email, scope).await? {
+                    Delivery::Skipped
+                } else {
+                    Delivery::Postponed
+                };
                 let seconds = error.retry_after_seconds().unwrap_or_default();
-                (Delivery::Skipped, TimeDelta::seconds(seconds.cast_signed()))
+                (delivery, TimeDelta::seconds(seconds.cast_signed()))
             }
             Err(error) => return Err(error),
         };
         Ok(Self {
-            email: email.trim().to_owned(),
+            email: typed_email.trim().to_owned(),
             delivery,
             resend_at: page.state().clock.now() + delay,
             purpose,
@@ -85,6 +101,15 @@ impl<P: Purpose> Verification<P> {
     pub fn mark_resent(&mut self, page: &Page) {
         self.delivery = Delivery::Resent;
         self.resend_at = page.state().clock.now() + COOLDOWN;
+    }
+
+    /// Whether only a new code can complete the step.
+    pub fn needs_new_code(&self, feedback: &Feedback) -> bool {
+        self.delivery == Delivery::Postponed
+            || matches!(
+                feedback.code(),
+                Some(ErrorCode::CodeExpired | ErrorCode::CodeLocked)
+            )
     }
 
     pub fn count_seconds_until_resend(&self, page: &Page) -> i64 {
@@ -107,13 +132,13 @@ impl<P: Purpose> Verification<P> {
     }
 
     /// Redirects from the email step at `path` to its code step.
-    pub fn redirect_to_code_step(&self, page: &Page, path: &str) -> HttpResponseBuilder {
-        let mut response = redirect_to(&format!("{path}/code"));
-        response.cookie(Self::COOKIE.build(page, path, &self.encode()));
-        response
+    pub fn redirect_to_code_step(&self, page: &Page, path: &str) -> HttpResponse {
+        redirect_to(&format!("{path}/code"))
+            .cookie(Self::COOKIE.build(page, path, &self.encode()))
+            .finish()
     }
 
-    pub fn build_removal_cookie(page: &Page, path: &str) -> Cookie<'static> {
+    pub fn build_removal_cookie(&self, page: &Page, path: &str) -> Cookie<'static> {
         Self::COOKIE.build_removal(page, path)
     }
 }

@@ -28,7 +28,7 @@ enum Outcome {
 
 #[derive(Template)]
 #[template(path = "pages/verify_record.html")]
-struct VerificationPage<'a> {
+struct VerifyRecordPage<'a> {
     page: &'a Page,
     outcome: Outcome,
     feedback: Feedback,
@@ -56,7 +56,7 @@ async fn submit_file(page: Page, multipart: Multipart) -> Result<HttpResponse> {
 fn render_outcome(page: &Page, outcome: Outcome, feedback: Feedback) -> Result<HttpResponse> {
     page.render_with_status(
         feedback.status(),
-        &VerificationPage {
+        &VerifyRecordPage {
             page,
             outcome,
             feedback,

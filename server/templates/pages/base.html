@@ -6,7 +6,7 @@
 <body class="{% block layout %}{% endblock %}">
 <header class="site-header">
   <a class="brand" href="/">{% include "pages/components/mark.html" %}Consta</a>
-  {% let language = page.other_language().code() %}
+  {% let language = page.get_other_language().code() %}
   <a class="text-button" href="{{ page.build_language_switch_url() }}" lang="{{ language }}" hreflang="{{ language }}" rel="nofollow">{{ page.translate("page-other-language") }}</a>
 </header>
 <main>

@@ -20,7 +20,7 @@ use crate::error::Result;
 use crate::rate_limit::RateLimiter;
 use hasher::HashQueue;
 pub use send::{COOLDOWN, send_code};
-pub use verify::{VerifiedCode, verify_code};
+pub use verify::{VerifiedCode, has_usable_code, verify_code};
 
 pub const CODE_LIFETIME: TimeDelta = TimeDelta::minutes(10);
 const CODE_DIGIT_COUNT: usize = 6;

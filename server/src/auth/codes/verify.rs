@@ -78,6 +78,29 @@ pub async fn verify_code(
     Ok(VerifiedCode { id, language })
 }
 
+/// Whether the newest code of `email` and `scope` is neither used, locked nor expired.
+pub async fn has_usable_code(
+    state: &AppState,
+    email: &EmailAddress,
+    scope: CodeScope,
+) -> Result<bool> {
+    let email = email.as_str();
+    let scope = scope.to_string();
+    let cutoff = state.clock.now() - CODE_LIFETIME;
+    let is_usable = sqlx::query_scalar!(
+        r#"SELECT purpose_digest IS NULL AND attempt_count < ? AS "is_usable!: bool"
+           FROM verification_codes
+           WHERE email = ? AND scope = ? AND created_at > ? ORDER BY id DESC LIMIT 1"#,
+        MAX_CODE_ATTEMPT_COUNT,
+        email,
+        scope,
+        cutoff,
+    )
+    .fetch_optional(&mut *state.database.acquire_reader().await?)
+    .await?;
+    Ok(is_usable == Some(true))
+}
+
 fn normalize_code(typed_code: &str) -> Option<String> {
     let code = typed_code.replace(
         |character: char| character.is_whitespace() || character == '-',

@@ -1,5 +1,6 @@
 //! The pages of a shared link: the terms, the response, and the way back to a receipt.
 
+mod identity;
 mod recovery;
 mod response;
 mod terms;
@@ -7,14 +8,13 @@ mod terms;
 use actix_web::cookie::Cookie;
 use actix_web::cookie::time::Duration;
 use actix_web::{HttpResponse, web};
-use serde::{Deserialize, Serialize};
 use uuid::Uuid;
 
 use super::cookies::CookieSpec;
-use super::verification::Purpose;
 use super::{Page, get_or_head, redirect_to};
 use crate::agreements::{Access, Credential, authorize};
 use crate::auth::ClientAddress;
+use crate::auth::codes::CodeScope;
 use crate::error::{ErrorCode, Result};
 use crate::participants::{LinkCodeRequest, request_link_code};
 
@@ -51,21 +51,6 @@ pub fn configure(config: &mut web::ServiceConfig) {
     );
 }
 
-/// What the first step of a response collects.
-#[derive(Serialize, Deserialize)]
-struct Identity {
-    participant_id: Uuid,
-    name: String,
-    /// The hash of the terms that the first step showed.
-    content_hash: String,
-    /// Kept while a new code is sent.
-    decline_reason: String,
-}
-
-impl Purpose for Identity {
-    const COOKIE_NAME: &'static str = "response";
-}
-
 /// A shared link as this browser may see it.
 struct Link {
     share_token: String,
@@ -99,6 +84,10 @@ impl Link {
             access,
             receipt_token,
         })
+    }
+
+    fn get_code_scope(&self) -> CodeScope {
+        CodeScope::Agreement(self.access.record.id)
     }
 
     async fn request_code(

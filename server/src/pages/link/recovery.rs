@@ -45,12 +45,19 @@ pub struct EmailForm {
     amount: String,
 }
 
+/// What every step of a recovery works with.
+struct Flow {
+    page: Page,
+    link: Link,
+    destination: Destination,
+    email_step_path: String,
+}
+
 #[derive(Template)]
 #[template(path = "pages/link/recovery_email.html")]
 struct EmailPage<'a> {
     page: &'a Page,
-    link_path: &'a str,
-    destination: Destination,
+    flow: &'a Flow,
     form: &'a EmailForm,
     feedback: Feedback,
 }
@@ -59,30 +66,10 @@ struct EmailPage<'a> {
 #[template(path = "pages/link/recovery_code.html")]
 struct CodePage<'a> {
     page: &'a Page,
-    link_path: &'a str,
-    path: String,
-    verification: Verification<Recovery>,
+    flow: &'a Flow,
+    verification: &'a Verification<Recovery>,
     typed_code: &'a str,
     feedback: Feedback,
-}
-
-impl Destination {
-    fn build_email_step_path(self, link: &Link) -> String {
-        match self {
-            Self::Receipt => format!("{}/receipt", link.path),
-            Self::Payment => format!("{}/payment", link.path),
-        }
-    }
-
-    fn build_url(self, receipt_token: &str, amount: &str) -> String {
-        match self {
-            Self::Receipt => format!("/r/{receipt_token}"),
-            Self::Payment => {
-                let amount: String = form_urlencoded::byte_serialize(amount.as_bytes()).collect();
-                format!("/r/{receipt_token}/payment?amount={amount}")
-            }
-        }
-    }
 }
 
 pub async fn show_email_step(
@@ -90,21 +77,21 @@ pub async fn show_email_step(
     path: Path<RecoveryPath>,
     query: Query<PayQuery>,
 ) -> Result<HttpResponse> {
-    let link = Link::open(&page).await?;
-    if let Some(receipt_token) = &link.receipt_token {
-        return Ok(redirect_to(&path.destination.build_url(receipt_token, &query.amount)).finish());
+    let flow = Flow::open(page, path.destination).await?;
+    if let Some(receipt_token) = &flow.link.receipt_token {
+        return Ok(redirect_to(&flow.build_destination_url(receipt_token, &query.amount)).finish());
     }
     let mut form = EmailForm {
         amount: query.into_inner().amount,
         ..EmailForm::default()
     };
-    if let Some(verification) = Verification::<Recovery>::read_cookie(&page) {
+    if let Some(verification) = Verification::<Recovery>::read_cookie(&flow.page) {
         form.email = verification.email;
         if form.amount.is_empty() {
             form.amount = verification.purpose.amount;
         }
     }
-    render_email_step(&page, &link, path.destination, &form, Feedback::default())
+    flow.render_email_step(&form, Feedback::default())
 }
 
 pub async fn submit_email(
@@ -113,42 +100,23 @@ pub async fn submit_email(
     client_address: ClientAddress,
     form: Form<EmailForm>,
 ) -> Result<HttpResponse> {
-    let link = Link::open(&page).await?;
-    let send_result = link
-        .request_code(&page, None, &form.email, client_address)
-        .await;
+    let flow = Flow::open(page, path.destination).await?;
+    let Flow { page, link, .. } = &flow;
     let recovery = Recovery {
         amount: form.amount.clone(),
     };
-    match Verification::start(&page, &form.email, recovery, send_result) {
-        Ok(verification) => {
-            let step_path = path.destination.build_email_step_path(&link);
-            Ok(verification
-                .redirect_to_code_step(&page, &step_path)
-                .finish())
-        }
-        Err(error) => render_email_step(
-            &page,
-            &link,
-            path.destination,
-            &form,
-            Feedback::from_error(error)?,
-        ),
+    let request = link.request_code(page, None, &form.email, client_address);
+    match Verification::start(page, &form.email, link.get_code_scope(), recovery, request).await {
+        Ok(verification) => Ok(verification.redirect_to_code_step(page, &flow.email_step_path)),
+        Err(error) => flow.render_email_step(&form, Feedback::from_error(error)?),
     }
 }
 
 pub async fn show_code_step(page: Page, path: Path<RecoveryPath>) -> Result<HttpResponse> {
-    let link = Link::open(&page).await?;
-    match Verification::read_cookie(&page) {
-        Some(verification) => render_code_step(
-            &page,
-            &link,
-            path.destination,
-            verification,
-            "",
-            Feedback::default(),
-        ),
-        None => Ok(redirect_to(&path.destination.build_email_step_path(&link)).finish()),
+    let flow = Flow::open(page, path.destination).await?;
+    match Verification::read_cookie(&flow.page) {
+        Some(verification) => flow.render_code_step(&verification, "", Feedback::default()),
+        None => Ok(redirect_to(&flow.email_step_path).finish()),
     }
 }
 
@@ -158,84 +126,97 @@ pub async fn submit_code(
     client_address: ClientAddress,
     form: Form<CodeForm>,
 ) -> Result<HttpResponse> {
-    let link = Link::open(&page).await?;
-    let step_path = path.destination.build_email_step_path(&link);
-    let mut verification = Verification::<Recovery>::decode(&form.verification)?;
+    let flow = Flow::open(page, path.destination).await?;
+    let mut verification = Verification::decode(&form.verification)?;
     let typed_code = &form.verification_code;
     let result = if form.action == Some(CodeAction::Resend) {
-        link.request_code(&page, None, &verification.email, client_address)
-            .await
-            .map(|()| {
-                verification.mark_resent(&page);
-                verification
-                    .redirect_to_code_step(&page, &step_path)
-                    .finish()
-            })
+        flow.resend_code(&mut verification, client_address).await
     } else {
-        recover_receipt(
-            page.state(),
-            &link.share_token,
-            &verification.email,
-            typed_code,
-        )
-        .await
-        .map(|receipt| {
-            redirect_to(
-                &path
-                    .destination
-                    .build_url(&receipt.receipt_token, &verification.purpose.amount),
-            )
-            .cookie(link.build_receipt_cookie(&page, &receipt.receipt_token))
-            .cookie(Verification::<Recovery>::build_removal_cookie(
-                &page, &step_path,
-            ))
-            .finish()
-        })
+        flow.redirect_to_destination(&verification, typed_code)
+            .await
     };
     result.or_else(|error| {
-        render_code_step(
-            &page,
-            &link,
-            path.destination,
-            verification,
-            typed_code,
-            Feedback::from_error(error)?,
-        )
+        flow.render_code_step(&verification, typed_code, Feedback::from_error(error)?)
     })
 }
 
-fn render_email_step(
-    page: &Page,
-    link: &Link,
-    destination: Destination,
-    form: &EmailForm,
-    feedback: Feedback,
-) -> Result<HttpResponse> {
-    let template = EmailPage {
-        page,
-        link_path: &link.path,
-        destination,
-        form,
-        feedback,
-    };
-    page.render_with_status(template.feedback.status(), &template)
-}
+impl Flow {
+    async fn open(page: Page, destination: Destination) -> Result<Self> {
+        let link = Link::open(&page).await?;
+        let email_step_path = match destination {
+            Destination::Receipt => format!("{}/receipt", link.path),
+            Destination::Payment => format!("{}/payment", link.path),
+        };
+        Ok(Self {
+            page,
+            link,
+            destination,
+            email_step_path,
+        })
+    }
 
-fn render_code_step(
-    page: &Page,
-    link: &Link,
-    destination: Destination,
-    verification: Verification<Recovery>,
-    typed_code: &str,
-    feedback: Feedback,
-) -> Result<HttpResponse> {
-    let template = CodePage {
-        page,
-        link_path: &link.path,
-        path: destination.build_email_step_path(link),
-        verification,
-        typed_code,
-        feedback,
-    };
-    page.render_with_status(template.feedback.status(), &template)
+    fn build_destination_url(&self, receipt_token: &str, amount: &str) -> String {
+        match self.destination {
+            Destination::Receipt => format!("/r/{receipt_token}"),
+            Destination::Payment => {
+                let amount: String = form_urlencoded::byte_serialize(amount.as_bytes()).collect();
+                format!("/r/{receipt_token}/payment?amount={amount}")
+            }
+        }
+    }
+
+    async fn resend_code(
+        &self,
+        verification: &mut Verification<Recovery>,
+        client_address: ClientAddress,
+    ) -> Result<HttpResponse> {
+        let Self { page, link, .. } = self;
+        link.request_code(page, None, &verification.email, client_address)
+            .await?;
+        verification.mark_resent(page);
+        Ok(verification.redirect_to_code_step(page, &self.email_step_path))
+    }
+
+    async fn redirect_to_destination(
+        &self,
+        verification: &Verification<Recovery>,
+        typed_code: &str,
+    ) -> Result<HttpResponse> {
+        let Self { page, link, .. } = self;
+        let email = &verification.email;
+        let receipt = recover_receipt(page.state(), &link.share_token, email, typed_code).await?;
+        let url = self.build_destination_url(&receipt.receipt_token, &verification.purpose.amount);
+        Ok(redirect_to(&url)
+            .cookie(link.build_receipt_cookie(page, &receipt.receipt_token))
+            .cookie(verification.build_removal_cookie(page, &self.email_step_path))
+            .finish())
+    }
+
+    fn render_email_step(&self, form: &EmailForm, feedback: Feedback) -> Result<HttpResponse> {
+        let page = &self.page;
+        let template = EmailPage {
+            page,
+            flow: self,
+            form,
+            feedback,
+        };
+        page.render_with_status(template.feedback.status(), &template)
+    }
+
+    fn render_code_step(
+        &self,
+        verification: &Verification<Recovery>,
+        typed_code: &str,
+        feedback: Feedback,
+    ) -> Result<HttpResponse> {
+        let page = &self.page;
+        let template = CodePage {
+            page,
+            flow: self,
+            verification,
+            typed_code,
+            feedback,
+        };
+        page.render_with_status(template.feedback.status(), &template)
+    }
 }

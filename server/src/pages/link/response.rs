@@ -1,12 +1,13 @@
 //! The second step of a response, which submits the code and the decision together.
 
 use actix_web::HttpResponse;
-use actix_web::web::{Data, Form};
+use actix_web::web::Form;
 use askama::Template;
 use serde::Deserialize;
 
-use super::terms::{CodeProgress, FormState, list_choices, render_refusal, render_terms};
-use super::{Identity, Link};
+use super::Link;
+use super::identity::{Identity, list_choices};
+use super::terms::{CodeProgress, FormState, render_refusal, render_terms};
 use crate::agreements::{Agreement, Decision, Participant, ParticipantStatus};
 use crate::auth::ClientAddress;
 use crate::error::{ErrorCode, Result};
@@ -16,7 +17,6 @@ use crate::pages::feedback::Feedback;
 use crate::pages::verification::{Delivery, Verification};
 use crate::pages::{Page, redirect_to};
 use crate::participants::{ResponseRequest, submit_response};
-use crate::state::AppState;
 use crate::validation::normalize_paragraphs;
 
 #[derive(Clone, Copy, PartialEq, Eq, Deserialize)]
@@ -77,7 +77,6 @@ pub async fn show_code_step(page: Page) -> Result<HttpResponse> {
 
 pub async fn submit_code(
     page: Page,
-    state: Data<AppState>,
     client_address: ClientAddress,
     form: Form<ResponseForm>,
 ) -> Result<HttpResponse> {
@@ -89,22 +88,10 @@ pub async fn submit_code(
             resend_code(&page, &link, &mut verification, &form, client_address).await
         }
         Some(ResponseAction::Confirm) => {
-            respond(
-                &page,
-                &state,
-                &link,
-                form.build_request(&page, &verification, Decision::Confirm),
-            )
-            .await
+            record_response(&page, &link, &verification, &form, Decision::Confirm).await
         }
         Some(ResponseAction::Decline) => {
-            respond(
-                &page,
-                &state,
-                &link,
-                form.build_request(&page, &verification, Decision::Decline),
-            )
-            .await
+            record_response(&page, &link, &verification, &form, Decision::Decline).await
         }
     };
     match result {
@@ -119,42 +106,33 @@ pub async fn submit_code(
 }
 
 impl ResponseForm {
-    fn build_request(
-        &self,
-        page: &Page,
-        verification: &Verification<Identity>,
-        decision: Decision,
-    ) -> ResponseRequest {
-        ResponseRequest {
-            participant_id: verification.purpose.participant_id,
-            name: verification.purpose.name.clone(),
-            decision,
-            content_hash: self.content_hash.clone(),
-            decline_reason: Some(self.decline_reason.clone()),
-            email: Some(verification.email.clone()),
-            verification_code: Some(self.verification_code.clone()),
-            language: Some(page.language),
-            time_zone: Some(self.time_zone.clone()),
-        }
-    }
-
     fn is_declining(&self) -> bool {
         self.action == Some(ResponseAction::Decline) || !self.decline_reason.is_empty()
     }
 }
 
-async fn respond(
+async fn record_response(
     page: &Page,
-    state: &Data<AppState>,
     link: &Link,
-    request: ResponseRequest,
+    verification: &Verification<Identity>,
+    form: &ResponseForm,
+    decision: Decision,
 ) -> Result<HttpResponse> {
-    let receipt = submit_response(state, &link.share_token, None, request).await?;
+    let request = ResponseRequest {
+        participant_id: verification.purpose.participant_id,
+        name: verification.purpose.name.clone(),
+        decision,
+        content_hash: form.content_hash.clone(),
+        decline_reason: Some(form.decline_reason.clone()),
+        email: Some(verification.email.clone()),
+        verification_code: Some(form.verification_code.clone()),
+        language: Some(page.language),
+        time_zone: Some(form.time_zone.clone()),
+    };
+    let receipt = submit_response(page.state(), &link.share_token, None, request).await?;
     Ok(redirect_to(&format!("/r/{}", receipt.receipt_token))
         .cookie(link.build_receipt_cookie(page, &receipt.receipt_token))
-        .cookie(Verification::<Identity>::build_removal_cookie(
-            page, &link.path,
-        ))
+        .cookie(verification.build_removal_cookie(page, &link.path))
         .finish())
 }
 
@@ -176,9 +154,7 @@ async fn resend_code(
         .chars()
         .take(MAX_DECLINE_REASON_LENGTH)
         .collect();
-    Ok(verification
-        .redirect_to_code_step(page, &link.path)
-        .finish())
+    Ok(verification.redirect_to_code_step(page, &link.path))
 }
 
 /// Returns to the first step where the slot cannot take this response any more.

@@ -6,42 +6,20 @@ use askama::Template;
 use serde::Deserialize;
 use uuid::Uuid;
 
-use super::{Identity, Link};
-use crate::accounts::EmailAddress;
-use crate::agreements::{Action, Agreement, AgreementStatus, Participant, ParticipantStatus};
+use super::Link;
+use super::identity::{Identity, IdentityForm, list_choices};
+use crate::agreements::{Agreement, AgreementStatus, Participant};
 use crate::auth::ClientAddress;
-use crate::error::{FieldErrorCode, Result};
-use crate::limits::MAX_NAME_LENGTH;
+use crate::error::Result;
 use crate::pages::Page;
 use crate::pages::components::{Changes, Parties, PayPanel, PayQuery, PayingView, TermsCard};
 use crate::pages::feedback::Feedback;
-use crate::pages::verification::Verification;
-use crate::validation::{Validator, normalize_line};
+use crate::pages::verification::{Delivery, Verification};
 
 #[derive(Deserialize)]
 pub struct SlotQuery {
     /// The slot to preselect, for someone who comes from their receipt.
     participant: Option<Uuid>,
-}
-
-#[derive(Default, Deserialize)]
-#[serde(default, rename_all = "camelCase")]
-pub struct IdentityForm {
-    participant_id: Option<Uuid>,
-    name: String,
-    email: String,
-    content_hash: String,
-}
-
-impl From<Verification<Identity>> for IdentityForm {
-    fn from(verification: Verification<Identity>) -> Self {
-        Self {
-            participant_id: Some(verification.purpose.participant_id),
-            name: verification.purpose.name,
-            email: verification.email,
-            content_hash: verification.purpose.content_hash,
-        }
-    }
 }
 
 /// How far this browser has come with a code.
@@ -69,7 +47,6 @@ struct TermsPage<'a> {
     agreement: &'a Agreement,
     /// The participant whose receipt this browser remembers.
     reader: Option<&'a Participant>,
-    /// The participants that the viewer may respond as.
     choices: Vec<&'a Participant>,
     form: IdentityForm,
     code_progress: CodeProgress,
@@ -89,8 +66,10 @@ pub async fn show_terms(
     let mut state = FormState::default();
     state.form.participant_id = slot_query.participant;
     if let Some(verification) = Verification::<Identity>::read_cookie(&page) {
+        if verification.delivery != Delivery::Postponed {
+            state.code_progress = CodeProgress::Requested;
+        }
         state.form = verification.into();
-        state.code_progress = CodeProgress::Requested;
     }
     render_terms(&page, &link, &pay_query, state)
 }
@@ -102,9 +81,7 @@ pub async fn submit_identity(
 ) -> Result<HttpResponse> {
     let link = Link::open(&page).await?;
     match start_verification(&page, &link, &form, client_address).await {
-        Ok(verification) => Ok(verification
-            .redirect_to_code_step(&page, &link.path)
-            .finish()),
+        Ok(verification) => Ok(verification.redirect_to_code_step(&page, &link.path)),
         Err(error) => render_refusal(&page, &link, form, Feedback::from_error(error)?),
     }
 }
@@ -116,58 +93,9 @@ async fn start_verification(
     client_address: ClientAddress,
 ) -> Result<Verification<Identity>> {
     let identity = form.parse_identity()?;
-    let send_result = link
-        .request_code(
-            page,
-            Some(identity.participant_id),
-            &form.email,
-            client_address,
-        )
-        .await;
-    Verification::start(page, &form.email, identity, send_result)
-}
-
-impl IdentityForm {
-    /// Checks every field before a code is sent, so that all errors show at once.
-    fn parse_identity(&self) -> Result<Identity> {
-        let name = normalize_line(&self.name);
-        let mut validator = Validator::default();
-        validator.check(
-            "participantId",
-            self.participant_id.is_some(),
-            FieldErrorCode::Required,
-        );
-        validator.check_required("name", &name);
-        validator.check_length("name", &name, MAX_NAME_LENGTH);
-        validator.check(
-            "email",
-            EmailAddress::parse(&self.email).is_some(),
-            FieldErrorCode::EmailInvalid,
-        );
-        validator.finish()?;
-        Ok(Identity {
-            participant_id: self.participant_id.unwrap_or_default(),
-            name,
-            content_hash: self.content_hash.clone(),
-            decline_reason: String::new(),
-        })
-    }
-
-    /// Selects the only choice unless another slot was asked for, and fills empty fields from the selected one.
-    fn fill_defaults(&mut self, choices: &[&Participant]) {
-        let selected = match choices {
-            [only_choice] if self.participant_id.is_none() => Some(only_choice),
-            _ => choices
-                .iter()
-                .find(|choice| Some(choice.id) == self.participant_id),
-        };
-        self.participant_id = selected.map(|participant| participant.id);
-        let is_untouched = self.content_hash.is_empty();
-        if let Some(participant) = selected.filter(|_| is_untouched) {
-            self.name.clone_from(&participant.name);
-            self.email = participant.verified_email.clone().unwrap_or_default();
-        }
-    }
+    let participant_id = Some(identity.participant_id);
+    let request = link.request_code(page, participant_id, &form.email, client_address);
+    Verification::start(page, &form.email, link.get_code_scope(), identity, request).await
 }
 
 pub(super) fn render_refusal(
@@ -230,20 +158,6 @@ pub(super) fn render_terms(
         feedback,
     };
     page.render_with_status(template.feedback.status(), &template)
-}
-
-pub(super) fn list_choices(agreement: &Agreement) -> Vec<&Participant> {
-    if !agreement.actions.contains(&Action::Respond) {
-        return Vec::new();
-    }
-    let is_choice = |participant: &&Participant| {
-        participant.status != ParticipantStatus::Confirmed
-            && !participant.deleted
-            && agreement
-                .viewer_participant_id
-                .is_none_or(|id| id == participant.id)
-    };
-    agreement.participants.iter().filter(is_choice).collect()
 }
 
 impl TermsPage<'_> {

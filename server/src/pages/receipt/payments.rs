@@ -1,7 +1,7 @@
 //! Reporting and recording a payment, and a payee's review of those on the receipt.
 
 use actix_web::HttpResponse;
-use actix_web::web::{Data, Form, Query};
+use actix_web::web::{Form, Query};
 use askama::Template;
 use serde::Deserialize;
 use uuid::Uuid;
@@ -17,7 +17,6 @@ use crate::pages::{Page, redirect_to};
 use crate::payments::{
     NewPayment, ParticipantBalance, Payment, PaymentStatus, add_payment, mark_paid, review_payment,
 };
-use crate::state::AppState;
 
 #[derive(Deserialize)]
 #[serde(rename_all = "camelCase")]
@@ -60,13 +59,9 @@ pub async fn show_payment_form(page: Page, query: Query<PayQuery>) -> Result<Htt
     render_payment_form(&page, &receipt, &query.amount, Feedback::default())
 }
 
-pub async fn submit_payment(
-    page: Page,
-    state: Data<AppState>,
-    form: Form<PaymentForm>,
-) -> Result<HttpResponse> {
+pub async fn submit_payment(page: Page, form: Form<PaymentForm>) -> Result<HttpResponse> {
     let receipt = Receipt::open(&page).await?;
-    match save_payment(&state, &receipt, &form).await {
+    match save_payment(&page, &receipt, &form).await {
         Ok(()) => Ok(redirect_to_payments(&receipt)),
         Err(error) => {
             render_payment_form(&page, &receipt, &form.amount, Feedback::from_error(error)?)
@@ -74,19 +69,15 @@ pub async fn submit_payment(
     }
 }
 
-pub async fn submit_review(
-    page: Page,
-    state: Data<AppState>,
-    Form(form): Form<ReviewForm>,
-) -> Result<HttpResponse> {
+pub async fn submit_review(page: Page, Form(form): Form<ReviewForm>) -> Result<HttpResponse> {
     let receipt = Receipt::open(&page).await?;
     let credential = receipt.access.credential.clone();
     let result = match form {
         ReviewForm::SetStatus { payment_id, status } => {
-            review_payment(&state, credential, payment_id, status).await
+            review_payment(page.state(), credential, payment_id, status).await
         }
         ReviewForm::MarkPaid { mutation_id } => {
-            mark_paid(&state, credential, mutation_id, None).await
+            mark_paid(page.state(), credential, mutation_id, None).await
         }
     };
     match result {
@@ -100,7 +91,7 @@ pub async fn submit_review(
     }
 }
 
-async fn save_payment(state: &Data<AppState>, receipt: &Receipt, form: &PaymentForm) -> Result<()> {
+async fn save_payment(page: &Page, receipt: &Receipt, form: &PaymentForm) -> Result<()> {
     let access = &receipt.access;
     let slot = access
         .viewer
@@ -112,7 +103,13 @@ async fn save_payment(state: &Data<AppState>, receipt: &Receipt, form: &PaymentF
             .map_err(|code| Error::invalid_field("amount", code))?,
         currency: form.currency,
     };
-    add_payment(state, access.credential.clone(), form.payment_id, payment).await?;
+    add_payment(
+        page.state(),
+        access.credential.clone(),
+        form.payment_id,
+        payment,
+    )
+    .await?;
     Ok(())
 }
 

@@ -1,24 +1,21 @@
 {% extends "pages/base.html" %}
+{% import "pages/components/code_step.html" as code_step %}
 {% import "pages/components/forms.html" as forms %}
 {% import "pages/components/ui.html" as ui %}
 
-{% block title %}{{ page.translate("form-code-title") }}{% endblock %}
+{% block title %}{{ code_step::title() }}{% endblock %}
 
 {% block content %}
-{{ ui::back_link(link_path, page.translate("recovery-back")) }}
-{{ forms::code_introduction(path) }}
-<form class="stack" method="post" action="{{ path }}/code">
+{{ ui::back_link(flow.link.path, page.translate("recovery-back")) }}
+{{ code_step::introduction(flow.email_step_path) }}
+<form class="stack" method="post" action="{{ flow.email_step_path }}/code">
   {{ forms::form_error() }}
   {% if feedback.code() == Some(ErrorCode::NotAParticipant) -%}
-  <a class="button" href="{{ link_path }}#respond">{{ page.translate("recovery-respond") }}</a>
+  <a class="button" href="{{ flow.link.path }}#respond">{{ page.translate("recovery-respond") }}</a>
   {%- else -%}
-  {{ forms::code_field(typed_code) }}
-  <div class="section">
-    {% if !feedback.needs_new_code() -%}
-    <button class="button" name="action" value="submit">{{ page.translate("recovery-submit") }}</button>
-    {%- endif %}
-    {{ forms::resend_button() }}
-  </div>
+  {% call code_step::controls(typed_code) -%}
+  <button class="button" name="action" value="submit">{{ page.translate("recovery-submit") }}</button>
+  {%- endcall %}
   {%- endif %}
 </form>
 {% endblock %}

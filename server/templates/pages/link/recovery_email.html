@@ -5,11 +5,11 @@
 {% block title %}{{ page.translate("recovery-receipt-title") }}{% endblock %}
 
 {% block content %}
-{{ ui::back_link(link_path, page.translate("recovery-back")) }}
+{{ ui::back_link(flow.link.path, page.translate("recovery-back")) }}
 <div class="heading">
-  {% if destination == Destination::Payment -%}
+  {% if flow.destination == Destination::Payment -%}
   <h1>{{ page.translate("recovery-payment-title") }}</h1>
-  <p class="muted">{{ page.translate("recovery-payment-text") }} <a href="{{ link_path }}#respond">{{ page.translate("recovery-respond-first") }}</a></p>
+  <p class="muted">{{ page.translate("recovery-payment-text") }} <a href="{{ flow.link.path }}#respond">{{ page.translate("recovery-respond-first") }}</a></p>
   {%- else -%}
   <h1>{{ page.translate("recovery-receipt-title") }}</h1>
   <p class="muted">{{ page.translate("recovery-receipt-text") }}</p>

@@ -1,7 +1,10 @@
 mod browser;
+mod code_requests;
 mod codes;
+mod delete_account;
 mod language;
 mod link;
+mod pay_buttons;
 mod payments;
 mod receipt;
 mod recovery;
@@ -9,6 +12,7 @@ mod revisions;
 mod security;
 mod site;
 mod slots;
+mod verify_record;
 
 use serde_json::{Value, json};
 
@@ -63,4 +67,23 @@ async fn confirm_as_diego(app: &TestApp, agreement: &TestAgreement) -> Document 
         .await
         .press("Confirm as Diego")
         .await
+}
+
+fn type_wrong_code(app: &TestApp, code_step: Document) -> Document {
+    let is_zero = app.mailer.get_last_code(DIEGO_EMAIL) == "000000";
+    code_step.fill(
+        "verificationCode",
+        if is_zero { "111111" } else { "000000" },
+    )
+}
+
+/// Returns the code step after the fifth wrong code.
+async fn lock_code(app: &TestApp, agreement: &TestAgreement) -> Document {
+    let mut code_step = reach_code_step(app, agreement).await;
+    for _ in 0..5 {
+        code_step = type_wrong_code(app, code_step)
+            .press("Confirm as Diego")
+            .await;
+    }
+    code_step
 }

@@ -2,6 +2,13 @@ use serde_json::json;
 
 use super::*;
 
+async fn open_email_step(app: &TestApp, agreement: &TestAgreement) -> Document {
+    open_link(app, agreement)
+        .await
+        .follow("Already responded?")
+        .await
+}
+
 #[actix_web::test]
 async fn browser_that_responded_opens_the_receipt_from_the_link() {
     let (app, agreement) = start_with_diego().await;
@@ -16,10 +23,7 @@ async fn browser_that_responded_opens_the_receipt_from_the_link() {
 async fn another_browser_reaches_the_receipt_through_the_email_and_remembers_it() {
     let (app, agreement) = start_with_diego().await;
     agreement.confirm(&app, 0).await;
-    let email_step = open_link(&app, &agreement)
-        .await
-        .follow("Already responded?")
-        .await;
+    let email_step = open_email_step(&app, &agreement).await;
 
     let receipt = verify_email(&app, email_step, DIEGO_EMAIL)
         .await
@@ -56,10 +60,7 @@ async fn ive_paid_carries_the_amount_through_the_email_step() {
 #[actix_web::test]
 async fn email_that_never_responded_is_led_to_respond_with_the_same_code() {
     let (app, agreement) = start_with_diego().await;
-    let email_step = open_link(&app, &agreement)
-        .await
-        .follow("Already responded?")
-        .await;
+    let email_step = open_email_step(&app, &agreement).await;
 
     let refusal = verify_email(&app, email_step, DIEGO_EMAIL)
         .await
@@ -81,10 +82,7 @@ async fn email_that_never_responded_is_led_to_respond_with_the_same_code() {
 async fn wrong_code_reveals_no_receipt() {
     let (app, agreement) = start_with_diego().await;
     agreement.confirm(&app, 0).await;
-    let email_step = open_link(&app, &agreement)
-        .await
-        .follow("Already responded?")
-        .await;
+    let email_step = open_email_step(&app, &agreement).await;
     let code_step = verify_email(&app, email_step, DIEGO_EMAIL).await;
 
     let refusal = code_step
@@ -100,10 +98,7 @@ async fn wrong_code_reveals_no_receipt() {
 #[actix_web::test]
 async fn new_code_can_be_sent_from_the_recovery_step() {
     let (app, agreement) = start_with_diego().await;
-    let email_step = open_link(&app, &agreement)
-        .await
-        .follow("Already responded?")
-        .await;
+    let email_step = open_email_step(&app, &agreement).await;
     let code_step = verify_email(&app, email_step, DIEGO_EMAIL).await;
     app.clock.advance(chrono::TimeDelta::minutes(1));
 
