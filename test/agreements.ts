@@ -26,6 +26,8 @@ export type ConfirmedAgreement = {
   agreement: Agreement;
 };
 
+export const GROUP_NAMES = ["Ana Núñez", "Jo Walker", "Sam Kim"];
+
 const DEFAULT_CONTENT = {
   title: "Car repair loan",
   body: "I lend Diego the money for the new clutch.",

@@ -4,8 +4,9 @@ import { router } from "expo-router";
 import type { Schemas, Session } from "@/api";
 import { listStorageKeys } from "@/lib/storage-keys";
 
-import { getAgreement } from "./agreements";
+import { getAgreement, saveDraft, type ContentOverrides } from "./agreements";
 import { renderApp, server, type RenderedApp } from "./render-app";
+import { pressControl } from "./user-steps";
 
 type Agreement = Schemas["Agreement"];
 
@@ -14,6 +15,13 @@ export async function renderEditor(session: Session, query = ""): Promise<Render
   const app = await renderApp({ session });
   await openEditor(query);
   return app;
+}
+
+/** Opens a new account's draft in the Editor. */
+export async function renderDraft(content?: ContentOverrides): Promise<[RenderedApp, Session]> {
+  const session = await server.createSession();
+  const { id } = await saveDraft(server, session, content);
+  return [await renderEditor(session, `?id=${id}`), session];
 }
 
 export async function navigateToEditor(query: string): Promise<void> {
@@ -28,12 +36,6 @@ export async function openEditor(query = ""): Promise<void> {
 /** Replaces the field's text in one change, as a paste does. */
 export async function fillField(label: string | RegExp, text: string): Promise<void> {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
-/** Of several matches, the last belongs to the top screen. */
-export async function pressControl(name: string | RegExp, role = "button"): Promise<void> {
-  const controls = await screen.findAllByRole(role, { name });
-  await userEvent.press(controls[controls.length - 1]!);
 }
 
 export async function closeSheet(): Promise<void> {

@@ -20,6 +20,8 @@ type Interception = {
   removed: Promise<void>;
 };
 
+export const OFFLINE_MESSAGE = "You're offline — try again when connected.";
+
 // Under Node, axios sends its requests through the global fetch.
 const { fetch: realFetch } = globalThis;
 const interceptions = new Set<Interception>();

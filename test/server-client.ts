@@ -27,6 +27,10 @@ export function createUniqueEmail(): string {
   return `user-${randomUUID().slice(0, 13)}@example.com`;
 }
 
+export function createWrongCode(code: string): string {
+  return code === "000000" ? "111111" : "000000";
+}
+
 /** Arranges and inspects server state from outside the app, for Jest and Playwright alike. */
 export function createServerClient(
   url: string,

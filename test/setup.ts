@@ -46,7 +46,8 @@ configure({ asyncUtilTimeout: 30_000 });
 // A real server responds whenever it is ready, so state updates outside `act` are expected.
 beforeAll(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }));
 
-// Signed out, the router rightly leaves the tabs out of the stack, and warns on every start.
+// The tabs are the anchor of a linked screen and are also protected. Expo Router handles that as
+// intended, by leaving them out while signed out, but warns on every such start.
 const { warn: logWarning } = console;
 console.warn = (message, ...args) => {
   if (!String(message).includes('skipped the anchor "(tabs)"')) logWarning(message, ...args);

@@ -53,3 +53,9 @@ test("a value that looks like a placeholder is inserted as plain text", () => {
 
   expect(t("templates.list", { others: "$& %{last}", last: "Jo" })).toBe("$& %{last} and Jo");
 });
+
+test("a sentence that starts with an Arabic name stays left to right", () => {
+  const { t } = createTranslation("en", []);
+
+  expect(t("detail.people.justConfirmed", { name: "محمد" })).toBe("\u200Eمحمد confirmed");
+});

@@ -4,7 +4,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 describe("runWithStallTimeout", () => {
-  it("aborts a transfer that makes no progress", async () => {
+  test("aborts a transfer that makes no progress", async () => {
     const isAborted = await runWithStallTimeout(async (signal) => {
       jest.advanceTimersByTime(STALL_TIMEOUT_MS);
       return signal.aborted;
@@ -13,7 +13,7 @@ describe("runWithStallTimeout", () => {
     expect(isAborted).toBe(true);
   });
 
-  it("lets a slow transfer run while it progresses", async () => {
+  test("lets a slow transfer run while it progresses", async () => {
     const isAborted = await runWithStallTimeout(async (signal, reportProgress) => {
       for (let step = 0; step < 5; step += 1) {
         jest.advanceTimersByTime(STALL_TIMEOUT_MS - 1);
@@ -25,7 +25,7 @@ describe("runWithStallTimeout", () => {
     expect(isAborted).toBe(false);
   });
 
-  it("does not abort after the transfer has ended", async () => {
+  test("does not abort after the transfer has ended", async () => {
     const signal = await runWithStallTimeout(async (transferSignal) => transferSignal);
     jest.advanceTimersByTime(STALL_TIMEOUT_MS);
 

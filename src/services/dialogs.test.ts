@@ -18,7 +18,7 @@ function mockPress(label: string): jest.SpiedFunction<typeof Alert.alert> {
 afterEach(() => jest.restoreAllMocks());
 
 describe("dialogs", () => {
-  it.each([
+  test.each([
     ["Delete", true],
     ["Keep", false],
   ])("resolves a press on %s to %s", async (label, expected) => {
@@ -27,7 +27,7 @@ describe("dialogs", () => {
     expect(await dialogs.confirm(REQUEST)).toBe(expected);
   });
 
-  it("puts the confirming button last, which Android treats as positive", async () => {
+  test("puts the confirming button last, which Android treats as positive", async () => {
     const alert = mockPress("Keep");
 
     await dialogs.confirm(REQUEST);
@@ -38,7 +38,7 @@ describe("dialogs", () => {
     ]);
   });
 
-  it("resolves to false when Android's back button dismisses the dialog", async () => {
+  test("resolves to false when Android's back button dismisses the dialog", async () => {
     jest
       .spyOn(Alert, "alert")
       .mockImplementation((_title, _message, _buttons, options) => options?.onDismiss?.());

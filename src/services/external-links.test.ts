@@ -5,20 +5,20 @@ import { externalLinks } from "./external-links";
 jest.mock("expo-linking", () => ({ openURL: jest.fn(), openSettings: jest.fn() }));
 
 describe("externalLinks", () => {
-  it("reports an opened URL", async () => {
+  test("reports an opened URL", async () => {
     jest.mocked(Linking.openURL).mockResolvedValue(true);
 
     expect(await externalLinks.openUrl("venmo://paycharge")).toBe(true);
     expect(Linking.openURL).toHaveBeenCalledWith("venmo://paycharge");
   });
 
-  it("reports a URL that no app handles", async () => {
+  test("reports a URL that no app handles", async () => {
     jest.mocked(Linking.openURL).mockRejectedValue(new Error("No Activity found to handle Intent"));
 
     expect(await externalLinks.openUrl("venmo://paycharge")).toBe(false);
   });
 
-  it("opens the app's page in the system settings", async () => {
+  test("opens the app's page in the system settings", async () => {
     await externalLinks.openSettings();
 
     expect(Linking.openSettings).toHaveBeenCalledTimes(1);

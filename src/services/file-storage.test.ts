@@ -25,7 +25,7 @@ afterEach(async () => {
 });
 
 describe("stored files", () => {
-  it("keeps an imported file after the cache is purged", async () => {
+  test("keeps an imported file after the cache is purged", async () => {
     const source = createCachedFile("terms");
 
     expect(await fileStorage.importFile(source.uri, "a.pdf")).toEqual({ sizeBytes: 5 });
@@ -36,13 +36,13 @@ describe("stored files", () => {
     expect(await new File(uri).text()).toBe("terms");
   });
 
-  it("rejects an import whose source is gone", async () => {
+  test("rejects an import whose source is gone", async () => {
     const sourceUri = new File(Paths.cache, "missing.pdf").uri;
 
     await expect(fileStorage.importFile(sourceUri, "b.pdf")).rejects.toThrow();
   });
 
-  it("has no URI for a deleted file, and deletes it again without error", async () => {
+  test("has no URI for a deleted file, and deletes it again without error", async () => {
     await fileStorage.importFile(createCachedFile("terms").uri, "c.pdf");
 
     await fileStorage.deleteFile("c.pdf");
@@ -51,7 +51,7 @@ describe("stored files", () => {
     expect(await fileStorage.getUri("c.pdf")).toBeNull();
   });
 
-  it("appends React Native's file descriptor to a form", async () => {
+  test("appends React Native's file descriptor to a form", async () => {
     await fileStorage.importFile(createCachedFile("terms").uri, "d.pdf");
     const form = new FormData();
     const append = jest.spyOn(form, "append");
@@ -68,7 +68,7 @@ describe("stored files", () => {
 });
 
 describe("downloadFile", () => {
-  it("sends the request's headers", async () => {
+  test("sends the request's headers", async () => {
     const download = mockDownload();
     const headers = { Authorization: "Bearer token" };
 
@@ -77,7 +77,7 @@ describe("downloadFile", () => {
     expect(download.mock.calls[0]?.[2]).toMatchObject({ headers });
   });
 
-  it.each([
+  test.each([
     ["Préstamo 🏠.pdf", "Préstamo 🏠.pdf"],
     ["50% #1.pdf", "50% #1.pdf"],
     ["../../drafts.pdf", "__.._drafts.pdf"],
@@ -93,7 +93,7 @@ describe("downloadFile", () => {
     expect(decodeURIComponent(uri.split("/").at(-1) ?? "")).toBe(expected);
   });
 
-  it("leaves no partial file after a refusal", async () => {
+  test("leaves no partial file after a refusal", async () => {
     mockDownload().mockRejectedValue(new Error("UnableToDownload: status 404"));
 
     await expect(fileStorage.downloadFile(DOWNLOAD_REQUEST)).rejects.toThrow("404");
@@ -101,7 +101,7 @@ describe("downloadFile", () => {
     expect(new Directory(Paths.cache, "downloads").list()).toEqual([]);
   });
 
-  it("is undone by clearDownloads", async () => {
+  test("is undone by clearDownloads", async () => {
     mockDownload();
     const uri = await fileStorage.downloadFile(DOWNLOAD_REQUEST);
 

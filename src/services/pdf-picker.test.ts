@@ -5,7 +5,7 @@ import { pdfPicker } from "./pdf-picker";
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 
 describe("pickPdfs", () => {
-  it("returns the picked files under their own names", async () => {
+  test("returns the picked files under their own names", async () => {
     jest.mocked(getDocumentAsync).mockResolvedValue({
       canceled: false,
       assets: [{ uri: "file:///cache/1.pdf", name: "Préstamo 🏠.pdf", lastModified: 0 }],
@@ -19,7 +19,7 @@ describe("pickPdfs", () => {
     );
   });
 
-  it("returns no files when the picker is cancelled", async () => {
+  test("returns no files when the picker is cancelled", async () => {
     jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
 
     expect(await pdfPicker.pickPdfs()).toEqual([]);

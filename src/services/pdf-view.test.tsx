@@ -14,7 +14,7 @@ async function renderPdfView(): Promise<{ onError: jest.Mock }> {
 }
 
 describe("PdfView", () => {
-  it("loads the file itself on iOS and the packaged viewer on Android", async () => {
+  test("loads the file itself on iOS and the packaged viewer on Android", async () => {
     await renderPdfView();
 
     expect(screen.getByLabelText("Quote").props.source.uri).toBe(
@@ -26,7 +26,7 @@ describe("PdfView", () => {
     );
   });
 
-  it("follows no web link inside the document", async () => {
+  test("follows no web link inside the document", async () => {
     await renderPdfView();
     const { onShouldStartLoadWithRequest } = screen.getByLabelText("Quote").props;
 
@@ -34,7 +34,7 @@ describe("PdfView", () => {
     expect(onShouldStartLoadWithRequest({ url: "https://example.com" })).toBe(false);
   });
 
-  it.each(["message", "error", "renderProcessGone", "contentProcessDidTerminate"])(
+  test.each(["message", "error", "renderProcessGone", "contentProcessDidTerminate"])(
     "reports a failure on the %s event",
     async (eventName) => {
       const { onError } = await renderPdfView();

@@ -57,7 +57,7 @@ beforeEach(() => {
 });
 
 describe("pickPhotos", () => {
-  it.each(["IMG_1.HEIC", "IMG_1.jpg"])(
+  test.each(["IMG_1.HEIC", "IMG_1.jpg"])(
     "re-encodes %s as JPEG whatever its name says",
     async (name) => {
       picker.launchImageLibraryAsync.mockResolvedValue(createResult(name));
@@ -69,7 +69,7 @@ describe("pickPhotos", () => {
     },
   );
 
-  it("scales a camera photo down to six megapixels and names it", async () => {
+  test("scales a camera photo down to six megapixels and names it", async () => {
     mockDecodedImage(6000, 8000);
     picker.launchCameraAsync.mockResolvedValue(createResult(null));
 
@@ -78,7 +78,7 @@ describe("pickPhotos", () => {
     });
   });
 
-  it("keeps a long screenshot at its full width", async () => {
+  test("keeps a long screenshot at its full width", async () => {
     mockDecodedImage(720, 8000);
 
     expect(await photoPicker.pickPhotos("library", 1)).toMatchObject({
@@ -86,7 +86,7 @@ describe("pickPhotos", () => {
     });
   });
 
-  it("limits the selection", async () => {
+  test("limits the selection", async () => {
     await photoPicker.pickPhotos("library", 4);
 
     expect(picker.launchImageLibraryAsync).toHaveBeenCalledWith(
@@ -94,40 +94,40 @@ describe("pickPhotos", () => {
     );
   });
 
-  it("never requests library access", async () => {
+  test("never requests library access", async () => {
     await photoPicker.pickPhotos("library", 1);
 
     expect(picker.requestMediaLibraryPermissionsAsync).not.toHaveBeenCalled();
   });
 
-  it("reports denied library access without opening the picker", async () => {
+  test("reports denied library access without opening the picker", async () => {
     picker.getMediaLibraryPermissionsAsync.mockResolvedValue(createPermission(DENIED));
 
     expect(await photoPicker.pickPhotos("library", 1)).toEqual({ status: "denied" });
     expect(picker.launchImageLibraryAsync).not.toHaveBeenCalled();
   });
 
-  it("reports denied camera access without opening the camera", async () => {
+  test("reports denied camera access without opening the camera", async () => {
     picker.requestCameraPermissionsAsync.mockResolvedValue(createPermission(DENIED));
 
     expect(await photoPicker.pickPhotos("camera", 1)).toEqual({ status: "denied" });
     expect(picker.launchCameraAsync).not.toHaveBeenCalled();
   });
 
-  it("reports a permission that is refused while the camera launches as denied", async () => {
+  test("reports a permission that is refused while the camera launches as denied", async () => {
     const code = "ERR_USER_REJECTED_PERMISSIONS";
     picker.launchCameraAsync.mockRejectedValue(Object.assign(new Error("Rejected"), { code }));
 
     expect(await photoPicker.pickPhotos("camera", 1)).toEqual({ status: "denied" });
   });
 
-  it("reports a cancelled picker", async () => {
+  test("reports a cancelled picker", async () => {
     picker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
 
     expect(await photoPicker.pickPhotos("library", 1)).toEqual({ status: "cancelled" });
   });
 
-  it("rejects rather than return the original when decoding fails", async () => {
+  test("rejects rather than return the original when decoding fails", async () => {
     (ImageManipulator.manipulate as jest.Mock).mockReturnValue({
       renderAsync: () => Promise.reject(new Error("Could not load the image")),
       release: jest.fn(),
@@ -138,7 +138,7 @@ describe("pickPhotos", () => {
 });
 
 describe("recoverPendingPhotos", () => {
-  it("re-encodes the pending photo", async () => {
+  test("re-encodes the pending photo", async () => {
     picker.getPendingResultAsync.mockResolvedValue(createResult("receipt.png"));
 
     expect(await photoPicker.recoverPendingPhotos()).toEqual([
@@ -146,7 +146,7 @@ describe("recoverPendingPhotos", () => {
     ]);
   });
 
-  it.each([null, { canceled: true, assets: null } as const, { code: "ERR", message: "Failed" }])(
+  test.each([null, { canceled: true, assets: null } as const, { code: "ERR", message: "Failed" }])(
     "returns no photos for the result %j",
     async (result) => {
       picker.getPendingResultAsync.mockResolvedValue(result);

@@ -13,7 +13,7 @@ jest.mock("expo-secure-store", () => {
 });
 
 describe("secureStorage", () => {
-  it("returns a stored item until it is removed", async () => {
+  test("returns a stored item until it is removed", async () => {
     await secureStorage.setItem("session", "token");
     expect(await secureStorage.getItem("session")).toBe("token");
 
@@ -21,7 +21,7 @@ describe("secureStorage", () => {
     expect(await secureStorage.getItem("session")).toBeNull();
   });
 
-  it("keeps items on this device", async () => {
+  test("keeps items on this device", async () => {
     await secureStorage.setItem("session", "token");
 
     expect(SecureStore.setItemAsync).toHaveBeenLastCalledWith("session", "token", {
@@ -29,7 +29,7 @@ describe("secureStorage", () => {
     });
   });
 
-  it("rejects when the keychain refuses a write", async () => {
+  test("rejects when the keychain refuses a write", async () => {
     jest.mocked(SecureStore.setItemAsync).mockRejectedValueOnce(new Error("Keychain is locked"));
 
     await expect(secureStorage.setItem("session", "token")).rejects.toThrow("Keychain is locked");

@@ -8,7 +8,7 @@ jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 const FILE = { uri: "file:///quote.pdf", fileName: "quote.pdf", mediaType: "application/pdf" };
 
 describe("shareText", () => {
-  it("puts the link in the message, which both platforms share", async () => {
+  test("puts the link in the message, which both platforms share", async () => {
     const share = jest
       .spyOn(Share, "share")
       .mockResolvedValue({ action: "sharedAction", activityType: undefined });
@@ -21,7 +21,7 @@ describe("shareText", () => {
     );
   });
 
-  it("does not treat a dismissed sheet as a failure", async () => {
+  test("does not treat a dismissed sheet as a failure", async () => {
     jest
       .spyOn(Share, "share")
       .mockResolvedValue({ action: "dismissedAction", activityType: undefined });
@@ -31,7 +31,7 @@ describe("shareText", () => {
 });
 
 describe("shareFile", () => {
-  it("names the media type, by which Android lists the apps", async () => {
+  test("names the media type, by which Android lists the apps", async () => {
     await shareSheet.shareFile(FILE);
 
     expect(shareAsync).toHaveBeenCalledWith(
@@ -40,7 +40,7 @@ describe("shareFile", () => {
     );
   });
 
-  it("rejects when the file cannot be shared", async () => {
+  test("rejects when the file cannot be shared", async () => {
     jest.mocked(shareAsync).mockRejectedValueOnce(new Error("Not allowed to read file"));
 
     await expect(shareSheet.shareFile(FILE)).rejects.toThrow("Not allowed to read file");

@@ -18,7 +18,7 @@ function mockBlocks(blocks: Pick<TextLine, "text" | "frame">[][]): void {
 afterEach(() => jest.restoreAllMocks());
 
 describe("recognizeLines", () => {
-  it("returns the lines of every block, with or without a frame", async () => {
+  test("returns the lines of every block, with or without a frame", async () => {
     mockBlocks([[{ text: "Hi", frame: FRAME }, { text: "there" }], [{ text: "Deal" }]]);
 
     expect(await textRecognizer.recognizeLines("file:///chat.jpg")).toEqual([
@@ -28,13 +28,13 @@ describe("recognizeLines", () => {
     ]);
   });
 
-  it("returns no lines for an image without text", async () => {
+  test("returns no lines for an image without text", async () => {
     mockBlocks([]);
 
     expect(await textRecognizer.recognizeLines("file:///cat.jpg")).toEqual([]);
   });
 
-  it("rejects in a build without the native module", async () => {
+  test("rejects in a build without the native module", async () => {
     await expect(textRecognizer.recognizeLines("file:///chat.jpg")).rejects.toThrow(/linked/);
   });
 });

@@ -1,11 +1,10 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { REQUEST_TIMEOUT_MS } from "@/api";
-import { interceptRequests, setOnline } from "@test/network";
+import { interceptRequests, OFFLINE_MESSAGE, setOnline } from "@test/network";
 import { renderApp, server, type RenderedApp } from "@test/render-app";
-import { createUniqueEmail } from "@test/server-client";
+import { createUniqueEmail, createWrongCode } from "@test/server-client";
 
-const OFFLINE_MESSAGE = "You're offline — try again when connected.";
 const WRONG_CODE_MESSAGE = "That code isn't right. Check the email and try again.";
 const LOCKED_CODE_MESSAGE = "Too many wrong tries. Ask for a new code.";
 
@@ -28,10 +27,6 @@ async function renderCodeStep(email = createUniqueEmail()) {
 
 async function enterCode({ user }: RenderedApp, code: string): Promise<void> {
   await user.paste(screen.getByLabelText("6-digit code"), code);
-}
-
-function createWrongCode(code: string): string {
-  return code === "000000" ? "111111" : "000000";
 }
 
 function advanceClock(milliseconds: number): void {
@@ -126,13 +121,21 @@ describe("code step", () => {
     expect(await screen.findByText("No agreements yet")).toBeOnTheScreen();
   });
 
-  test("a returning user skips the name step, with a code pasted with spaces", async () => {
+  test("a returning user skips the name step", async () => {
     const { user } = await server.createSession();
     const { app, code } = await renderCodeStep(user.email);
 
-    await enterCode(app, `${code.slice(0, 3)} ${code.slice(3)}\n`);
+    await enterCode(app, code);
 
     await waitFor(() => expect(app.getPathname()).toBe("/"));
+  });
+
+  test("a code pasted with a space and a line break is accepted", async () => {
+    const { app, code } = await renderCodeStep();
+
+    await enterCode(app, `${code.slice(0, 3)} ${code.slice(3)}\n`);
+
+    expect(await screen.findByLabelText("Your name")).toBeOnTheScreen();
   });
 
   test("an incomplete code gets an error at its field", async () => {

@@ -9,7 +9,7 @@ import {
   respondAsNewUser,
   type ContentOverrides,
 } from "@test/agreements";
-import { interceptRequests, setOnline } from "@test/network";
+import { interceptRequests, OFFLINE_MESSAGE, setOnline } from "@test/network";
 import { renderApp, server, type RenderedApp } from "@test/render-app";
 import { pressButton } from "@test/user-steps";
 
@@ -95,7 +95,7 @@ describe("sharing", () => {
 
     await chooseFromMenu(app, "Share the record (PDF)");
 
-    expect(await screen.findByText("You're offline — try again when connected.")).toBeOnTheScreen();
+    expect(await screen.findByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
   });
 });
 
@@ -136,7 +136,7 @@ describe("the author's changes", () => {
     const removeInterception = interceptRequests("POST", /rotate-share-token/, "lose-response");
     await chooseFromMenu(app, "Replace link");
     await app.services.dialogs.press("Replace link");
-    await screen.findByText("You're offline — try again when connected.");
+    await screen.findByText(OFFLINE_MESSAGE);
     const { shareToken } = await getAgreement(server, author, agreement.id);
     removeInterception();
 

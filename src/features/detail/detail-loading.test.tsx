@@ -3,14 +3,13 @@ import { screen, waitFor } from "@testing-library/react-native";
 import {
   createAgreement,
   createConfirmedAgreement,
+  GROUP_NAMES,
   resetSlot,
   respondToAgreement,
 } from "@test/agreements";
 import { interceptRequests, setOnline } from "@test/network";
 import { openDetail } from "@test/open-detail";
 import { renderApp, server } from "@test/render-app";
-
-const GROUP = ["Ana Núñez", "Jo Walker", "Sam Kim"];
 
 /** Asserts inside the wait, because the refetch after the live handshake remounts a placeholder. */
 function expectPlaceholder(text: string): Promise<void> {
@@ -48,7 +47,7 @@ describe("loading", () => {
 
   test("hides the cached record from someone whose slot was reset", async () => {
     const author = await server.createSession();
-    const agreement = await createAgreement(server, author, { participants: GROUP });
+    const agreement = await createAgreement(server, author, { participants: GROUP_NAMES });
     const wrongResponder = await server.createSession();
     await respondToAgreement(server, wrongResponder, agreement);
     const app = await openDetail(wrongResponder, agreement);

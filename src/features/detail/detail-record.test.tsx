@@ -6,6 +6,7 @@ import {
   addPayment,
   createAgreement,
   createConfirmedAgreement,
+  GROUP_NAMES,
   respondAsNewUser,
   saveDraft,
 } from "@test/agreements";
@@ -20,8 +21,6 @@ jest.mock("expo-haptics", () => ({
   ...jest.requireActual("expo-haptics"),
   notificationAsync: jest.fn(async () => undefined),
 }));
-
-const GROUP = ["Ana Núñez", "Jo Walker", "Sam Kim"];
 
 describe("the record", () => {
   test("shows the locked terms, the finalized time and the fingerprint", async () => {
@@ -80,7 +79,7 @@ describe("the record", () => {
 
   test("becomes confirmed with 3/3 when the third participant confirms", async () => {
     const author = await server.createSession();
-    const agreement = await createAgreement(server, author, { participants: GROUP });
+    const agreement = await createAgreement(server, author, { participants: GROUP_NAMES });
     await respondAsNewUser(server, agreement, { participantIndex: 0 });
     await respondAsNewUser(server, agreement, { participantIndex: 1 });
     await openDetail(author, agreement);
@@ -93,7 +92,7 @@ describe("the record", () => {
 
   test("announces only a confirmation that arrives while it is open, with one haptic", async () => {
     const author = await server.createSession();
-    const agreement = await createAgreement(server, author, { participants: GROUP });
+    const agreement = await createAgreement(server, author, { participants: GROUP_NAMES });
     await respondAsNewUser(server, agreement, { participantIndex: 0 });
     jest.mocked(Haptics.notificationAsync).mockClear();
     await openDetail(author, agreement);

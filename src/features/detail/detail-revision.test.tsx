@@ -3,6 +3,7 @@ import { screen } from "@testing-library/react-native";
 import {
   createAgreement,
   createConfirmedAgreement,
+  GROUP_NAMES,
   respondAsNewUser,
   reviseAgreement,
 } from "@test/agreements";
@@ -11,11 +12,11 @@ import { server } from "@test/render-app";
 
 import { formatFingerprint } from "./lib/snapshot";
 
-const GROUP = ["Ana Núñez", "Jo Walker", "Sam Kim"];
-
 describe("a revision", () => {
   test("of a confirmed agreement is version 2, pending, with everyone invited again", async () => {
-    const { author, agreement } = await createConfirmedAgreement(server, { participants: GROUP });
+    const { author, agreement } = await createConfirmedAgreement(server, {
+      participants: GROUP_NAMES,
+    });
     await openDetail(author, agreement);
     await screen.findByText("Confirmed · 3/3");
 

@@ -12,13 +12,13 @@ import {
   listServerAgreements,
   listStoredDraftKeys,
   openEditor,
-  pressControl,
   renderEditor,
   saveAndClose,
   waitForServerDrafts,
 } from "@test/editor";
 import { interceptRequests, setOnline } from "@test/network";
 import { renderApp, server, type RenderedApp } from "@test/render-app";
+import { pressControl } from "@test/user-steps";
 
 const SAVE_PATH = /^\/agreements\/[^/]+$/;
 

@@ -3,15 +3,10 @@ import { router } from "expo-router";
 
 import type { Schemas, Session } from "@/api";
 import { cancelAgreement, createAgreement, getAgreement } from "@test/agreements";
-import {
-  fillField,
-  listStoredDraftKeys,
-  openEditor,
-  pressControl,
-  waitForServerDrafts,
-} from "@test/editor";
+import { fillField, listStoredDraftKeys, openEditor, waitForServerDrafts } from "@test/editor";
 import { setOnline } from "@test/network";
 import { renderApp, server, type RenderedApp } from "@test/render-app";
+import { pressControl } from "@test/user-steps";
 
 type UnsentRevision = { app: RenderedApp; session: Session; agreement: Schemas["Agreement"] };
 

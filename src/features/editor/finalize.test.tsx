@@ -13,15 +13,13 @@ import {
   finalizeAndRead,
   listServerAgreements,
   listStoredDraftKeys,
-  pressControl,
   renderEditor,
   waitForDetail,
   waitForServerDrafts,
 } from "@test/editor";
-import { interceptRequests, setOnline } from "@test/network";
+import { interceptRequests, OFFLINE_MESSAGE, setOnline } from "@test/network";
 import { server, type RenderedApp } from "@test/render-app";
-
-const OFFLINE_MESSAGE = "You're offline — try again when connected.";
+import { pressControl } from "@test/user-steps";
 
 test("finalizing without a participant shows an error and shares nothing", async () => {
   const session = await server.createSession();
@@ -74,6 +72,16 @@ test("an error goes away as soon as its field is corrected", async () => {
 
   await waitFor(() => expect(screen.queryByText("Add a title.")).toBeNull());
   expect(screen.getByText("Write what you agreed.")).toBeOnTheScreen();
+});
+
+test("the title's limit counts code points", async () => {
+  await renderEditor(await server.createSession());
+
+  await fillField("Title", "🤝".repeat(120));
+  expect(screen.queryByText(/too long/)).toBeNull();
+
+  await fillField("Title", "🤝".repeat(121));
+  expect(screen.getByText("This is 1 character too long.")).toBeOnTheScreen();
 });
 
 test("a field error from the server shows at its field", async () => {

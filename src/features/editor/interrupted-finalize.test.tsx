@@ -8,12 +8,12 @@ import {
   fillField,
   listServerAgreements,
   openEditor,
-  pressControl,
   saveAndClose,
   waitForServerDrafts,
 } from "@test/editor";
 import { interceptRequests } from "@test/network";
 import { renderApp, server } from "@test/render-app";
+import { pressControl } from "@test/user-steps";
 
 async function finalizeAndReopen(agreementId: string): Promise<void> {
   await pressControl("Finalize & share");

@@ -10,13 +10,13 @@ import {
   listStoredDraftKeys,
   navigateToEditor,
   openEditor,
-  pressControl,
   renderEditor,
   saveAndClose,
   waitForServerDrafts,
 } from "@test/editor";
 import { interceptRequests, setOnline } from "@test/network";
 import { renderApp, server } from "@test/render-app";
+import { pressControl } from "@test/user-steps";
 
 import { fetchAgreement } from "./lib/load-draft";
 

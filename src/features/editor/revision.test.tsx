@@ -14,13 +14,13 @@ import {
   fillField,
   listStoredDraftKeys,
   openEditor,
-  pressControl,
   renderEditor,
   waitForDetail,
   waitForServerDrafts,
 } from "@test/editor";
-import { interceptRequests } from "@test/network";
+import { interceptRequests, OFFLINE_MESSAGE } from "@test/network";
 import { server, type RenderedApp } from "@test/render-app";
+import { pressControl } from "@test/user-steps";
 
 const BODY_LABEL = "What was agreed";
 const NEW_BODY = "Diego pays it back in two parts.";
@@ -146,7 +146,7 @@ test("submitting again after a lost response makes one version", async () => {
   await fillField(BODY_LABEL, NEW_BODY);
   const removeInterception = interceptRequests("POST", /revise$/, "lose-response");
   await submitRevision(app);
-  await screen.findByText("You're offline — try again when connected.");
+  await screen.findByText(OFFLINE_MESSAGE);
   removeInterception();
 
   await pressControl("Share new version");

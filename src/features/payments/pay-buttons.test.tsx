@@ -9,6 +9,7 @@ import {
 } from "@test/agreements";
 import { setOnline } from "@test/network";
 import { renderApp, server, type RenderedApp } from "@test/render-app";
+import { pressButton } from "@test/user-steps";
 
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn().mockResolvedValue(true) }));
 
@@ -17,10 +18,6 @@ const LOAN = { amountMinor: 5000, handles: { venmo: "maya-chen" } };
 async function renderAsVisitor(content: ContentOverrides = LOAN): Promise<RenderedApp> {
   const agreement = await createAgreement(server, await server.createSession(), content);
   return renderApp({ route: `/a/${agreement.shareToken}` });
-}
-
-async function pressButton({ user }: RenderedApp, name: string): Promise<void> {
-  await user.press(await screen.findByRole("button", { name }));
 }
 
 async function expectOpenedUrls({ services }: RenderedApp, ...prefixes: string[]): Promise<void> {

@@ -9,8 +9,9 @@ import {
   reviseAgreement,
   type ContentOverrides,
 } from "@test/agreements";
-import { interceptRequests, setOnline } from "@test/network";
+import { interceptRequests, OFFLINE_MESSAGE, setOnline } from "@test/network";
 import { renderApp, server, type RenderedApp } from "@test/render-app";
+import { pressButton } from "@test/user-steps";
 
 type Loan = { author: Session; participant: Session; agreement: Schemas["Agreement"] };
 
@@ -30,10 +31,6 @@ async function createClaimedLoan(amountMinor: number): Promise<Loan> {
 
 function renderDetail({ agreement }: Loan, session: Session): Promise<RenderedApp> {
   return renderApp({ session, route: `/agreements/${agreement.id}` });
-}
-
-async function pressButton({ user }: RenderedApp, name: string): Promise<void> {
-  await user.press(await screen.findByRole("button", { name }));
 }
 
 async function enterAmount({ user }: RenderedApp, text: string): Promise<void> {
@@ -131,7 +128,7 @@ describe("the side that pays", () => {
 
     await pressButton(app, "Tell Maya Chen");
 
-    expect(await screen.findByText("You're offline — try again when connected.")).toBeOnTheScreen();
+    expect(await screen.findByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
     expect(screen.getByLabelText("Amount paid")).toHaveDisplayValue("20.00");
   });
 });

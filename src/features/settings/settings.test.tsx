@@ -2,25 +2,14 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { UnistylesRuntime } from "react-native-unistyles";
 
 import type { Session, User } from "@/api";
-import { interceptRequests, setOnline } from "@test/network";
-import { renderApp, server } from "@test/render-app";
-
-const OFFLINE_MESSAGE = "You're offline — try again when connected.";
+import { interceptRequests, OFFLINE_MESSAGE, setOnline } from "@test/network";
+import { server } from "@test/render-app";
+import { renderSettings } from "@test/settings";
+import { pressControl } from "@test/user-steps";
 
 // Jest renders the other tabs too, and their error states have the same text.
 function findOfflineAlert() {
   return screen.findByRole("alert", { name: OFFLINE_MESSAGE });
-}
-
-async function renderSettings() {
-  const session = await server.createSession();
-  const app = await renderApp({ session, route: "/settings" });
-  await screen.findByText(session.user.email);
-
-  async function press(name: string | RegExp, role = "button"): Promise<void> {
-    await app.user.press(await screen.findByRole(role, { name }));
-  }
-  return { ...app, session, press };
 }
 
 function fetchProfile(session: Session): Promise<User> {
@@ -29,10 +18,10 @@ function fetchProfile(session: Session): Promise<User> {
 
 describe("preferences", () => {
   test("switching to Spanish translates every label at once", async () => {
-    const { press } = await renderSettings();
+    await renderSettings();
 
-    await press(/Language/);
-    await press("Español", "radio");
+    await pressControl(/Language/);
+    await pressControl("Español", "radio");
 
     for (const label of ["Idioma", "Apariencia", "Exportar mis datos", "Cerrar sesión"]) {
       expect(screen.getByText(label)).toBeOnTheScreen();
@@ -41,10 +30,10 @@ describe("preferences", () => {
   });
 
   test("a language chosen offline survives a restart and reaches the server later", async () => {
-    const { press, restart, session } = await renderSettings();
+    const { restart, session } = await renderSettings();
     await setOnline(false);
-    await press(/Language/);
-    await press("Español", "radio");
+    await pressControl(/Language/);
+    await pressControl("Español", "radio");
 
     await restart("/settings");
     await screen.findByText("Idioma");
@@ -55,10 +44,10 @@ describe("preferences", () => {
 
   test("choosing Dark applies the dark theme", async () => {
     const setTheme = jest.spyOn(UnistylesRuntime, "setTheme");
-    const { press } = await renderSettings();
+    await renderSettings();
 
-    await press(/Appearance/);
-    await press("Dark", "radio");
+    await pressControl(/Appearance/);
+    await pressControl("Dark", "radio");
 
     expect(setTheme).toHaveBeenLastCalledWith("dark");
   });
@@ -75,25 +64,25 @@ describe("preferences", () => {
 describe("display name", () => {
   async function renderEditedName() {
     const app = await renderSettings();
-    await app.press("Display name");
+    await pressControl("Display name");
     await app.user.paste(await screen.findByLabelText("Your name"), "張偉");
     return app;
   }
 
   test("a saved name shows in Settings", async () => {
-    const { press, getPathname } = await renderEditedName();
+    const { getPathname } = await renderEditedName();
 
-    await press("Save");
+    await pressControl("Save");
 
     await waitFor(() => expect(getPathname()).toBe("/settings"));
     expect(screen.getByText("張偉")).toBeOnTheScreen();
   });
 
   test("a failed save keeps what was typed", async () => {
-    const { press } = await renderEditedName();
+    await renderEditedName();
     await setOnline(false);
 
-    await press("Save");
+    await pressControl("Save");
 
     expect(await findOfflineAlert()).toBeOnTheScreen();
     expect(screen.getByLabelText("Your name")).toHaveDisplayValue("張偉");
@@ -103,9 +92,9 @@ describe("display name", () => {
     ["Keep editing", "/settings/name"],
     ["Discard", "/settings"],
   ])("going back with changes asks first, and %s leads to %s", async (choice, expectedPathname) => {
-    const { press, services, getPathname } = await renderEditedName();
+    const { services, getPathname } = await renderEditedName();
 
-    await press("Back");
+    await pressControl("Back");
     await services.dialogs.press(choice);
 
     await waitFor(() => expect(getPathname()).toBe(expectedPathname));
@@ -114,22 +103,22 @@ describe("display name", () => {
 
 describe("default payment methods", () => {
   test("a pasted profile link is saved as the bare handle", async () => {
-    const { press, user, session } = await renderSettings();
+    const { user, session } = await renderSettings();
 
-    await press(/Payment methods/);
+    await pressControl(/Payment methods/);
     await user.paste(await screen.findByLabelText("Venmo"), "https://venmo.com/u/sam-k");
-    await press("Save");
+    await pressControl("Save");
 
     expect(await screen.findByRole("button", { name: /Payment methods.*Venmo/ })).toBeOnTheScreen();
     expect((await fetchProfile(session)).defaultHandles).toEqual({ venmo: "sam-k" });
   });
 
   test("an invalid handle gets an error and is not saved", async () => {
-    const { press, user, session } = await renderSettings();
+    const { user, session } = await renderSettings();
 
-    await press(/Payment methods/);
+    await pressControl(/Payment methods/);
     await user.paste(await screen.findByLabelText("Venmo"), "no!");
-    await press("Save");
+    await pressControl("Save");
 
     expect(await screen.findByRole("alert")).toBeOnTheScreen();
     expect((await fetchProfile(session)).defaultHandles).toEqual({});
@@ -138,9 +127,9 @@ describe("default payment methods", () => {
 
 describe("export", () => {
   test("the archive is shared as a ZIP file", async () => {
-    const { press, services } = await renderSettings();
+    const { services } = await renderSettings();
 
-    await press(/Export my data/);
+    await pressControl(/Export my data/);
 
     await waitFor(() => expect(services.shareSheet.shareFile).toHaveBeenCalled());
     const [{ uri, fileName }] = services.shareSheet.shareFile.mock.calls[0]!;
@@ -149,19 +138,19 @@ describe("export", () => {
   });
 
   test("a failed download says so", async () => {
-    const { press, services } = await renderSettings();
+    const { services } = await renderSettings();
     services.files.downloadFile.mockRejectedValueOnce(new Error("The transfer stalled"));
 
-    await press(/Export my data/);
+    await pressControl(/Export my data/);
 
     expect(await screen.findByText("The export didn't finish. Try again.")).toBeOnTheScreen();
   });
 
   test("exporting offline says so", async () => {
-    const { press } = await renderSettings();
+    await renderSettings();
     await setOnline(false);
 
-    await press(/Export my data/);
+    await pressControl(/Export my data/);
 
     expect(await findOfflineAlert()).toBeOnTheScreen();
   });
@@ -169,9 +158,9 @@ describe("export", () => {
 
 describe("account deletion", () => {
   test("the dialog says what stays, and cancelling deletes nothing", async () => {
-    const { press, services, session } = await renderSettings();
+    const { services, session } = await renderSettings();
 
-    await press("Delete account");
+    await pressControl("Delete account");
     const { message } = await services.dialogs.findOpen();
     await services.dialogs.press("Cancel");
 
@@ -180,9 +169,9 @@ describe("account deletion", () => {
   });
 
   test("confirming deletes the account and returns to Welcome", async () => {
-    const { press, services, session } = await renderSettings();
+    const { services, session } = await renderSettings();
 
-    await press("Delete account");
+    await pressControl("Delete account");
     await services.dialogs.press("Delete account");
 
     expect(await screen.findByText("Your account was deleted")).toBeOnTheScreen();
@@ -191,10 +180,10 @@ describe("account deletion", () => {
   });
 
   test("a failed deletion leaves the user signed in", async () => {
-    const { press, services, getPathname } = await renderSettings();
+    const { services, getPathname } = await renderSettings();
     interceptRequests("DELETE", "/me", "unreachable");
 
-    await press("Delete account");
+    await pressControl("Delete account");
     await services.dialogs.press("Delete account");
 
     expect(await findOfflineAlert()).toBeOnTheScreen();
@@ -202,14 +191,21 @@ describe("account deletion", () => {
   });
 });
 
-test("About says what is stored and opens the privacy page", async () => {
-  const { press, services } = await renderSettings();
+describe("About", () => {
+  test("it says what is stored", async () => {
+    await renderSettings();
 
-  await press("About and privacy");
-  await press("Read the privacy page", "link");
+    await pressControl("About and privacy");
 
-  expect(screen.getByRole("heading", { name: "What is stored" })).toBeOnTheScreen();
-  expect(services.externalLinks.openUrl).toHaveBeenCalledWith(
-    expect.stringContaining(`${server.url}/privacy`),
-  );
+    expect(await screen.findByRole("heading", { name: "What is stored" })).toBeOnTheScreen();
+  });
+
+  test("it opens the privacy page", async () => {
+    const { services } = await renderSettings();
+    await pressControl("About and privacy");
+
+    await pressControl("Read the privacy page", "link");
+
+    expect(services.externalLinks.openUrl).toHaveBeenCalledWith(`${server.url}/privacy?lang=en`);
+  });
 });

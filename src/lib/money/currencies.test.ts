@@ -5,7 +5,7 @@ import { getDefaultCurrencyCode } from "./currencies";
 jest.mock("expo-localization", () => ({ getLocales: jest.fn(() => [{ languageTag: "en-US" }]) }));
 
 describe("getDefaultCurrencyCode", () => {
-  it.each([
+  test.each([
     ["MXN", "MXN"],
     ["XAU", "USD"],
     [null, "USD"],

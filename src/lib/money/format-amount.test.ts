@@ -1,7 +1,7 @@
 import { formatAmount, formatMoney, formatMoneyWithCode } from "./format-amount";
 
 describe("formatAmount", () => {
-  it.each([
+  test.each([
     [123450, "USD", "en-US", "1,234.50"],
     [123450, "MXN", "es-MX", "1,234.50"],
     [123450, "ARS", "es-AR", "1.234,50"],
@@ -14,29 +14,29 @@ describe("formatAmount", () => {
 });
 
 describe("formatMoney", () => {
-  it("puts the symbol first in American English", () => {
+  test("puts the symbol first in American English", () => {
     expect(formatMoney(75000, "USD", "en-US")).toBe("$750.00");
   });
 
-  it("puts the symbol last in Spain", () => {
+  test("puts the symbol last in Spain", () => {
     expect(formatMoney(75000, "EUR", "es-ES")).toBe("750,00\u00a0€");
   });
 
-  it("puts the sign before the symbol", () => {
+  test("puts the sign before the symbol", () => {
     expect(formatMoney(-500, "USD", "en-US")).toBe("-$5.00");
   });
 
-  it("shows the code of a currency that it does not know", () => {
+  test("shows the code of a currency that it does not know", () => {
     expect(formatMoney(500, "ZZZ", "en-US")).toBe("ZZZ\u00a05.00");
   });
 });
 
 describe("formatMoneyWithCode", () => {
-  it("names the currency after the amount", () => {
+  test("names the currency after the amount", () => {
     expect(formatMoneyWithCode(75000, "USD", "en-US")).toBe("$750.00 USD");
   });
 
-  it("names a currency without a symbol once", () => {
+  test("names a currency without a symbol once", () => {
     expect(formatMoneyWithCode(500, "CHF", "en-US")).toBe("5.00 CHF");
   });
 });

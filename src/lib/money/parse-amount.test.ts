@@ -27,24 +27,27 @@ const SERVER_ERROR_CODES: Record<AmountError, string> = {
 };
 
 describe("parseAmount", () => {
-  it.each(amountCases)("reads $text in $currency as $expected", ({ text, currency, expected }) => {
-    const parsed = parseAmount(text, currency);
+  test.each(amountCases)(
+    "reads $text in $currency as $expected",
+    ({ text, currency, expected }) => {
+      const parsed = parseAmount(text, currency);
 
-    expect(parsed.ok ? parsed.amountMinor : SERVER_ERROR_CODES[parsed.error]).toBe(expected);
-  });
+      expect(parsed.ok ? parsed.amountMinor : SERVER_ERROR_CODES[parsed.error]).toBe(expected);
+    },
+  );
 
-  it.each([
+  test.each([
     ["JPY", "decimalsNotAllowed"],
     ["USD", "tooManyDecimals"],
   ])("refuses excess decimals in %s as %s", (currencyCode, error) => {
     expect(parseAmount("0.125", currencyCode)).toEqual({ ok: false, error });
   });
 
-  it("accepts zero where it is allowed", () => {
+  test("accepts zero where it is allowed", () => {
     expect(parseAmount("0", "USD", { allowZero: true })).toEqual({ ok: true, amountMinor: 0 });
   });
 
-  it.each([formatAmount, formatMoney, formatMoneyWithCode])(
+  test.each([formatAmount, formatMoney, formatMoneyWithCode])(
     "reads back the output of %p for every currency and locale",
     (format) => {
       for (const { code } of CURRENCIES) {
@@ -65,7 +68,7 @@ describe("parseAmount", () => {
     },
   );
 
-  it("returns an integer within the limits or an error for any text", () => {
+  test("returns an integer within the limits or an error for any text", () => {
     const texts = fc.string({ unit: fc.constantFrom(..."0123456789.,' -$kE") });
     fc.assert(
       fc.property(texts, fc.constantFrom("USD", "JPY", "KWD"), (text, code) => {

@@ -7,15 +7,15 @@ const totals = fc.integer({ min: 0, max: 10_000_000_000 });
 const partCounts = fc.integer({ min: 1, max: 21 });
 
 describe("splitEqually", () => {
-  it("gives the remainder out in order", () => {
+  test("gives the remainder out in order", () => {
     expect(splitEqually(1000, 3)).toEqual([334, 333, 333]);
   });
 
-  it("returns no parts for no people", () => {
+  test("returns no parts for no people", () => {
     expect(splitEqually(1000, 0)).toEqual([]);
   });
 
-  it("returns parts that sum to the total", () => {
+  test("returns parts that sum to the total", () => {
     fc.assert(
       fc.property(totals, partCounts, (totalMinor, partCount) => {
         const parts = splitEqually(totalMinor, partCount);
@@ -25,7 +25,7 @@ describe("splitEqually", () => {
     );
   });
 
-  it("returns parts that differ by at most one unit", () => {
+  test("returns parts that differ by at most one unit", () => {
     fc.assert(
       fc.property(totals, partCounts, (totalMinor, partCount) => {
         const parts = splitEqually(totalMinor, partCount);

@@ -1,7 +1,8 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { configureReanimatedLogger, ReanimatedLogLevel } from "react-native-reanimated";
 
 import { createAgreementWithFiles, createPdfBytes, JPEG_BYTES } from "@test/attachments";
-import { setOnline } from "@test/network";
+import { OFFLINE_MESSAGE, setOnline } from "@test/network";
 import { renderApp, server, type RenderedApp } from "@test/render-app";
 import { pressButton } from "@test/user-steps";
 
@@ -52,7 +53,7 @@ describe("PDF", () => {
     await setOnline(false);
 
     await pressButton(app, /Préstamo/);
-    expect(await screen.findByText("You're offline — try again when connected.")).toBeOnTheScreen();
+    expect(await screen.findByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
     await setOnline(true);
 
     expect(await screen.findByTestId("pdf-view")).toBeOnTheScreen();
@@ -81,13 +82,7 @@ describe("PDF", () => {
 
 describe("photos", () => {
   // The gallery passes dependency arrays for the web, and Reanimated warns about each on a phone.
-  const { warn } = console;
-  beforeAll(() => {
-    jest.spyOn(console, "warn").mockImplementation((message, ...args) => {
-      if (!String(message).includes("Dependencies should only be used")) warn(message, ...args);
-    });
-  });
-  afterAll(() => jest.restoreAllMocks());
+  beforeAll(() => configureReanimatedLogger({ level: ReanimatedLogLevel.error }));
 
   test("the list requests thumbnails with the session token", async () => {
     const app = await renderRecord();

@@ -36,11 +36,11 @@ const CHAT_TRANSCRIPT = [
 ].join("\n");
 
 describe("buildTranscript", () => {
-  it("joins each bubble's lines and tells speakers apart by their side", () => {
+  test("joins each bubble's lines and tells speakers apart by their side", () => {
     expect(buildTranscript(CHAT_LINES, LABELS)).toBe(CHAT_TRANSCRIPT);
   });
 
-  it("gives the same transcript for any order of the lines", () => {
+  test("gives the same transcript for any order of the lines", () => {
     const permutations = fc.shuffledSubarray(CHAT_LINES, { minLength: CHAT_LINES.length });
     fc.assert(
       fc.property(permutations, (lines) => buildTranscript(lines, LABELS) === CHAT_TRANSCRIPT),
@@ -48,35 +48,35 @@ describe("buildTranscript", () => {
     );
   });
 
-  it("keeps a time that is itself a message", () => {
+  test("keeps a time that is itself a message", () => {
     const lines = [createLine("What time?", 60, 100, 260), createLine("5:30", 920, 220, 100)];
 
     expect(buildTranscript(lines, LABELS)).toBe("Them: What time?\nMe: 5:30");
   });
 
-  it("reads slightly skewed fragments of one row from left to right", () => {
+  test("reads slightly skewed fragments of one row from left to right", () => {
     const lines = [createLine("$40", 800, 96, 90), createLine("Groceries", 60, 104, 240)];
 
     expect(buildTranscript(lines, LABELS)).toBe("Groceries $40");
   });
 
-  it("labels no speaker in a note whose text is all on one side", () => {
+  test("labels no speaker in a note whose text is all on one side", () => {
     const lines = [createLine("I owe Ana 200 pesos.", 60, 100, 700), createLine("Jo", 60, 260, 60)];
 
     expect(buildTranscript(lines, LABELS)).toBe("I owe Ana 200 pesos.\nJo");
   });
 
-  it("keeps the engine's order when a line has no frame", () => {
+  test("keeps the engine's order when a line has no frame", () => {
     const lines = [createLine("First", 60, 500, 100), { text: "Second" }];
 
     expect(buildTranscript(lines, LABELS)).toBe("First\nSecond");
   });
 
-  it("returns an empty transcript for blank lines", () => {
+  test("returns an empty transcript for blank lines", () => {
     expect(buildTranscript([createLine(" \n", 0, 0, 10)], LABELS)).toBe("");
   });
 
-  it("loses no word, wherever the lines are", () => {
+  test("loses no word, wherever the lines are", () => {
     const coordinates = fc.integer({ min: 0, max: 2000 });
     const frames = fc.record({
       left: coordinates,

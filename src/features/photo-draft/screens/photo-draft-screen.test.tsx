@@ -5,7 +5,7 @@ import { router } from "expo-router";
 import type { Schemas, Session } from "@/api";
 import type { RecognizedLine } from "@/services";
 import { JPEG_BYTES } from "@test/attachments";
-import { interceptRequests, setOnline } from "@test/network";
+import { interceptRequests, OFFLINE_MESSAGE, setOnline } from "@test/network";
 import { renderApp, server, type RenderedApp } from "@test/render-app";
 import { pressButton } from "@test/user-steps";
 
@@ -132,7 +132,7 @@ describe("drafting", () => {
 
     await requestDraft(app);
 
-    expect(await screen.findByText("You're offline — try again when connected.")).toBeOnTheScreen();
+    expect(await screen.findByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
     expect(screen.getByDisplayValue(TRANSCRIPT)).toBeOnTheScreen();
   });
 

@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import type { Session } from "@/api";
 import { createAgreement, respondToAgreement, saveDraft } from "@test/agreements";
 import { disableLiveUpdatesForSuite } from "@test/live-updates";
-import { interceptRequests, setOnline } from "@test/network";
+import { interceptRequests, OFFLINE_MESSAGE, setOnline } from "@test/network";
 import { renderApp, server, type RenderedApp } from "@test/render-app";
 
 async function searchFor(session: Session, query: string): Promise<RenderedApp> {
@@ -70,5 +70,5 @@ test("says that it needs a connection", async () => {
   await setOnline(false);
   await searchFor(await server.createSession(), "loan");
 
-  expect(await screen.findByText("You're offline — try again when connected.")).toBeOnTheScreen();
+  expect(await screen.findByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
 });
