@@ -14,6 +14,7 @@ import { StyleSheet, useUnistyles } from "react-native-unistyles";
 
 import { useTranslation } from "@/i18n";
 import { useAndroidBack } from "@/lib/use-android-back";
+import { useScreenBlur } from "@/lib/use-screen-blur";
 import { useServices } from "@/services";
 
 import { IconButton } from "./icon-button";
@@ -62,6 +63,8 @@ function OpenSheet({
   const [hasChanges, setHasChanges] = useState(false);
   useSheetRegistration(isOnScreen);
   useAndroidBack(requestClose);
+  // Sheets are drawn above the navigator, and so also above a screen that a link opens.
+  useScreenBlur(requestClose);
 
   useEffect(() => {
     Keyboard.dismiss();

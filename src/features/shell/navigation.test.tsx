@@ -5,6 +5,7 @@ import { BackHandler, Platform } from "react-native";
 import { createAgreement, saveDraft } from "@test/agreements";
 import { renderApp, server } from "@test/render-app";
 import { createUniqueEmail } from "@test/server-client";
+import { renderSettings } from "@test/settings";
 import { pressButton } from "@test/user-steps";
 
 /** Returns a function that presses back. As on Android, the newest listener is called first. */
@@ -91,6 +92,18 @@ test("Android's back leaves a link that opened above the code step, and keeps th
   await pressBack();
 
   await waitFor(() => expect(app.getPathname()).toBe("/sign-in-code"));
+});
+
+test("an open sheet closes when a link opens above its screen", async () => {
+  const { shareToken } = await createAgreement(server, await server.createSession());
+  const app = await renderSettings();
+  await pressButton(app, /Language/);
+  await screen.findByRole("radio", { name: "Español" });
+
+  await act(() => router.navigate(`/a/${shareToken}`));
+  await screen.findByText("Maya Chen asks you to confirm");
+
+  expect(screen.queryByText("Español", { includeHiddenElements: true })).toBeNull();
 });
 
 test("an unknown route offers a way to the start", async () => {
