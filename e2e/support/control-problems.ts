@@ -32,11 +32,8 @@ export function listControlProblems(page: Page): Promise<string[]> {
 
     function isControl(element: HTMLElement): boolean {
       if (!element.checkVisibility() || element.closest("[aria-hidden=true]")) return false;
-      return (
-        element.matches("input, textarea") ||
-        getReactProps(element).onPressIn !== undefined ||
-        (element.tabIndex >= 0 && getReactProps(element).onPress !== undefined)
-      );
+      const isPressable = element.hasAttribute("tabindex") && "onPress" in getReactProps(element);
+      return isPressable || element.matches("input, textarea");
     }
 
     return [...document.querySelectorAll<HTMLElement>("#root :not(svg, svg *)")]

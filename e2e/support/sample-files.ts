@@ -19,6 +19,7 @@ async function renderHtml(
   const page = await browser.newPage({
     viewport: { width: 390, height: 520 },
     deviceScaleFactor: 3,
+    isMobile: false,
     colorScheme: "light",
   });
   await page.setContent(html);

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { getErrorMessage, useIsOnline } from "@/api";
@@ -27,11 +27,12 @@ export function Banner({
   action,
 }: BannerProps): ReactElement {
   const { color } = tones[tone];
+  const { fontScale } = useWindowDimensions();
   useAnnouncement(tone === "danger" ? message : undefined);
 
   return (
     <View style={styles.banner(tone)}>
-      <View style={styles.icon}>
+      <View style={styles.icon(fontScale)}>
         <Icon name={icon} size={16} color={color} />
       </View>
       <View style={styles.texts}>
@@ -87,7 +88,11 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: theme.radius.md,
     backgroundColor: theme.colors[tones[tone].fill],
   }),
-  icon: { paddingTop: 2 },
+  // Centered on the first line of text.
+  icon: (fontScale: number) => ({
+    height: theme.typography.bodySmall.lineHeight * fontScale,
+    justifyContent: "center",
+  }),
   texts: { flex: 1, gap: 2 },
   action: { alignSelf: "flex-start", marginTop: theme.space.xs },
   actionLabel: { textDecorationLine: "underline" },

@@ -81,6 +81,7 @@ const styles = StyleSheet.create((theme) => ({
       alignItems: "center",
       justifyContent: "center",
       gap: theme.space.sm,
+      maxWidth: "100%",
       minHeight: variant === "text" ? theme.size.touchTarget : theme.size.control,
       paddingVertical: theme.space.sm,
       paddingHorizontal: variant === "text" ? 0 : theme.space.lg,

@@ -41,9 +41,7 @@ export function CodeField({
         <View style={styles.cells} aria-hidden>
           {Array.from({ length: CODE_LENGTH }, (_, index) => (
             <View key={index} style={styles.cell(index === activeIndex, Boolean(error))}>
-              <Text variant="amountMedium" maxFontSizeMultiplier={1.5}>
-                {value[index]}
-              </Text>
+              <Text variant="amountMedium">{value[index]}</Text>
             </View>
           ))}
         </View>

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import type { Tone } from "@/styles/colors";
@@ -24,10 +24,11 @@ export function EmptyState({
   tone,
   children,
 }: EmptyStateProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.container}>
       <IconTile icon={icon} tone={tone} size={56} />
-      <View style={styles.block}>
+      <View style={styles.block(fontScale)}>
         <Text role="heading" variant="subheading" align="center">
           {title}
         </Text>
@@ -35,7 +36,7 @@ export function EmptyState({
           {message}
         </Text>
       </View>
-      {children ? <View style={[styles.block, styles.actions]}>{children}</View> : null}
+      {children ? <View style={[styles.block(fontScale), styles.actions]}>{children}</View> : null}
     </View>
   );
 }
@@ -48,6 +49,6 @@ const styles = StyleSheet.create((theme) => ({
     gap: theme.space.lg,
     paddingVertical: theme.space.xxl,
   },
-  block: { width: "100%", maxWidth: 300, gap: theme.space.sm },
+  block: (fontScale: number) => ({ width: "100%", maxWidth: 300 * fontScale, gap: theme.space.sm }),
   actions: { marginTop: theme.space.xs },
 }));

@@ -58,7 +58,7 @@ export function ListRow({
             {label}
           </Text>
           {value ? (
-            <Text color="textMuted" numberOfLines={1} style={styles.shrink}>
+            <Text color="textMuted" numberOfLines={2} style={styles.shrink}>
               {value}
             </Text>
           ) : null}

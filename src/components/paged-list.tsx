@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 
 import { useIsOnline, type PagedQuery } from "@/api";
@@ -43,15 +43,23 @@ export function PagedList<Row>({
 }: PagedListProps<Row>): ReactElement {
   const { theme } = useUnistyles();
   const tabBarInset = useTabBarInset();
+  const { height } = useWindowDimensions();
   const isOnline = useIsOnline();
   const refreshProps = usePullToRefresh(onRefresh);
   const hasContent = rows.length > 0 || query.data !== undefined;
   const refetchError = isOnline && hasContent && !query.isFetchNextPageError && query.error;
 
   function renderPlaceholder(): ReactElement {
-    if (query.data) return emptyState;
-    if (!query.error) return <SkeletonRows />;
-    return <ErrorState error={query.error} onRetry={onRefresh} isRetrying={query.isFetching} />;
+    if (!query.data && !query.error) return <SkeletonRows />;
+    return (
+      <View style={styles.message(height)}>
+        {query.data ? (
+          emptyState
+        ) : (
+          <ErrorState error={query.error} onRetry={onRefresh} isRetrying={query.isFetching} />
+        )}
+      </View>
+    );
   }
 
   function fetchNextPage(): void {
@@ -102,5 +110,7 @@ export function NextPageButton({ query }: { query: PagedQuery<unknown> }): React
 
 const styles = StyleSheet.create((theme) => ({
   header: { gap: theme.space.lg, paddingBottom: theme.space.xs },
+  // On a tall phone the message then sits near the middle of the screen.
+  message: (windowHeight: number) => ({ minHeight: windowHeight * 0.55 }),
   placeholder: { paddingTop: theme.space.md },
 }));

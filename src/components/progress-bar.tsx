@@ -33,7 +33,11 @@ export function ProgressBar({
 }
 
 const styles = StyleSheet.create((theme) => ({
-  track: { height: 6, borderRadius: theme.radius.pill, backgroundColor: theme.colors.surface },
+  track: {
+    height: 6,
+    borderRadius: theme.radius.pill,
+    backgroundColor: theme.isDark ? theme.colors.track : theme.colors.surface,
+  },
   fill: (color: ColorName) => ({
     height: "100%",
     borderRadius: theme.radius.pill,

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from "react";
-import { RefreshControl, useWindowDimensions, View } from "react-native";
+import { RefreshControl, View } from "react-native";
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
@@ -8,13 +8,13 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 
+import { useCanPinFooter } from "./layout-hooks";
 import { usePullToRefresh } from "./use-pull-to-refresh";
 
 const FOOTER_PADDING = 12;
+const CONTENT_BOTTOM_PADDING = 24;
 /** Leaves room under the focused input for its error or hint. */
 const FOCUSED_INPUT_MARGIN = 48;
-/** Under this window height per unit of font scale, a footer and the keyboard leave no content. */
-const MIN_HEIGHT_FOR_PINNED_FOOTER = 480;
 
 export type ScreenScrollView = KeyboardAwareScrollViewRef;
 
@@ -38,10 +38,12 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
   const refreshProps = usePullToRefresh(onRefresh);
-  const { height, fontScale } = useWindowDimensions();
-  const canPinFooter = height / fontScale >= MIN_HEIGHT_FOR_PINNED_FOOTER;
+  const canPinFooter = useCanPinFooter();
   const hasPinnedFooter = Boolean(footer) && canPinFooter;
+  const isContentUnderFooter = contentHeight - CONTENT_BOTTOM_PADDING > viewportHeight;
 
   return (
     <View style={styles.screen(hasHeader ? 0 : insets.top)}>
@@ -52,8 +54,14 @@ export function Screen({
         keyboardDismissMode="interactive"
         refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
         contentContainerStyle={{ flexGrow: 1 }}
+        onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
       >
-        <View style={styles.content(footer ? 0 : insets.bottom)}>{children}</View>
+        <View
+          style={styles.content(footer ? 0 : insets.bottom)}
+          onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
+        >
+          {children}
+        </View>
         {footer && !canPinFooter ? (
           <View style={styles.footer(insets.bottom)}>{footer}</View>
         ) : null}
@@ -61,7 +69,7 @@ export function Screen({
       {hasPinnedFooter ? (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <View
-            style={styles.footer(insets.bottom)}
+            style={[styles.footer(insets.bottom), styles.footerEdge(isContentUnderFooter)]}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
             {footer}
@@ -83,7 +91,7 @@ const styles = StyleSheet.create((theme) => ({
     gap: theme.space.section,
     paddingTop: theme.space.xs,
     paddingHorizontal: theme.space.page,
-    paddingBottom: bottomInset + theme.space.xl,
+    paddingBottom: bottomInset + CONTENT_BOTTOM_PADDING,
   }),
   footer: (bottomInset: number) => ({
     gap: theme.space.sm,
@@ -91,5 +99,9 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: theme.space.page,
     paddingBottom: bottomInset + FOOTER_PADDING,
     backgroundColor: theme.colors.background,
+  }),
+  footerEdge: (isVisible: boolean) => ({
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: isVisible ? theme.colors.border : "transparent",
   }),
 }));

@@ -83,13 +83,14 @@ export function SegmentedControl<Value extends string>({
 const styles = StyleSheet.create((theme) => ({
   track: {
     flexDirection: "row",
+    flexWrap: "wrap",
     padding: theme.space.xs,
     borderRadius: theme.radius.md,
     backgroundColor: theme.colors.surface,
   },
   segment: (isSelected: boolean) => ({
     flexGrow: 1,
-    flexShrink: 1,
+    maxWidth: "100%",
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",

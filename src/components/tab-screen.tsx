@@ -13,7 +13,7 @@ export function TabScreen({ title, actions, children }: TabScreenProps): ReactEl
   return (
     <View style={styles.screen(insets.top)}>
       <View style={styles.header}>
-        <Text role="heading" variant="title" maxFontSizeMultiplier={1.5} style={styles.title}>
+        <Text role="heading" variant="title" style={styles.title}>
           {title}
         </Text>
         {actions}

@@ -2,7 +2,7 @@ import type { ComponentRef, ReactElement, ReactNode, Ref } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 
-import type { TextVariant } from "@/styles/typography";
+import { getMaxFontScale, type TextVariant } from "@/styles/typography";
 
 import { FieldMessage } from "./field-message";
 import { SectionLabel } from "./section";
@@ -45,6 +45,7 @@ export function TextField({
           accessibilityHint={error || hint}
           placeholderTextColor={theme.colors.textMuted}
           cursorColor={theme.colors.primary}
+          maxFontSizeMultiplier={getMaxFontScale(textVariant)}
           scrollEnabled={props.multiline ? false : undefined}
           {...props}
           {...focusHandlers}

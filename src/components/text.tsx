@@ -3,7 +3,7 @@ import { Text as NativeText } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import type { ColorName } from "@/styles/colors";
-import type { TextVariant } from "@/styles/typography";
+import { getMaxFontScale, type TextVariant } from "@/styles/typography";
 
 export type TextProps = ComponentPropsWithRef<typeof NativeText> & {
   variant?: TextVariant;
@@ -18,7 +18,13 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
-  return <NativeText {...props} style={[styles.text(variant, color, align), style]} />;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      {...props}
+      style={[styles.text(variant, color, align), style]}
+    />
+  );
 }
 
 const styles = StyleSheet.create((theme) => ({

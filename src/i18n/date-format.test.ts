@@ -26,12 +26,12 @@ test.each([
 });
 
 test("a timestamp shows in local time", () => {
-  expect(english.formatDateTime(toTimestamp("2027-01-09T18:12:00"))).toBe("Jan 9, 6:12 PM");
+  expect(english.formatDateTime(toTimestamp("2027-01-09T18:12:00"))).toBe("Jan 9, 6:12\u00A0PM");
 });
 
 test.each([
-  ["2027-01-09T00:05:00", "9 ene, 12:05 a.m."],
-  ["2027-01-09T18:14:00", "9 ene, 6:14 p.m."],
+  ["2027-01-09T00:05:00", "9 ene, 12:05\u00A0a.m."],
+  ["2027-01-09T18:14:00", "9 ene, 6:14\u00A0p.m."],
 ])("Spanish shows %s on the 12-hour clock, as the emails do", (localTime, expected) => {
   expect(spanish.formatDateTime(toTimestamp(localTime))).toBe(expected);
 });

@@ -9,9 +9,10 @@ import { parseCalendarDate } from "@/lib/calendar-date";
 
 import type { Translation } from "./translation";
 
+// A no-break space keeps "PM" on the line of its time.
 const FORMATS = {
-  en: { locale: enUS, day: "MMM d", dayWithYear: "MMM d, yyyy", time: "h:mm a" },
-  es: { locale: es, day: "d MMM", dayWithYear: "d MMM yyyy", time: "h:mm aaaa" },
+  en: { locale: enUS, day: "MMM d", dayWithYear: "MMM d, yyyy", time: "h:mm\u00A0a" },
+  es: { locale: es, day: "d MMM", dayWithYear: "d MMM yyyy", time: "h:mm\u00A0aaaa" },
 };
 
 type DateOptions = { withWeekday?: boolean; withYear?: boolean };

@@ -34,3 +34,15 @@ export const typography = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+const MIN_HEADLINE_SIZE = 20;
+const MAX_SCALED_HEADLINE_SIZE = 38;
+
+/**
+ * Headings and large amounts grow less than body text, as the platforms' own do, so that a word or
+ * a number stays on one line. Returns undefined for the variants that have no limit.
+ */
+export function getMaxFontScale(variant: TextVariant): number | undefined {
+  const { fontSize } = typography[variant];
+  return fontSize >= MIN_HEADLINE_SIZE ? MAX_SCALED_HEADLINE_SIZE / fontSize : undefined;
+}

@@ -48,6 +48,7 @@ export const editor = {
     namePlaceholder: "Their name",
     nameRequired: "Add their name.",
     contact: "Email or phone (optional)",
+    contactPlaceholder: "name@example.com",
     contactHint:
       "With an email, only that address can confirm as this person. We don't message them: you send the link.",
     bound: "This person already responded, so their email stays the same.",

@@ -43,7 +43,7 @@ export const participant = {
     paid: {
       title: "I've paid",
       message:
-        "First, enter the email you responded with, so we know whose payment it is. If you haven't responded yet, do that first.",
+        "Enter the email you responded with, so we know whose payment it is. If you haven't responded yet, do that first.",
     },
     submit: "Open my record",
   },

@@ -31,7 +31,7 @@ export const payments = {
     bankApp: "your bank's app",
     findBank: "Find your bank",
     openProvider: "Open %{provider}",
-    openFailed: "We couldn't open %{provider}, so we copied the handle.",
+    openFailed: "We couldn't open %{provider}, so we copied the details.",
   },
   form: {
     report: "I've paid",

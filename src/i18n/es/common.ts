@@ -20,7 +20,7 @@ export const common: typeof english = {
   showMore: "Ver más",
   you: "Tú",
   legalFooter: "Un registro de lo acordado, no asesoría legal.",
-  offlineBanner: "No tienes conexión. Esto es lo guardado en tu teléfono.",
+  offlineBanner: "No tienes conexión. Ves lo guardado en este teléfono.",
   verificationCode: "Código de 6 dígitos",
   tabs: { agreements: "Acuerdos", activity: "Actividad", settings: "Ajustes" },
   status: {

@@ -47,6 +47,7 @@ export const editor: typeof english = {
     namePlaceholder: "Su nombre",
     nameRequired: "Escribe su nombre.",
     contact: "Correo o teléfono (opcional)",
+    contactPlaceholder: "nombre@ejemplo.com",
     contactHint:
       "Si pones un correo, solo esa dirección podrá confirmar como esta persona. No le escribimos: tú envías el enlace.",
     bound: "Esta persona ya respondió, así que su correo no cambia.",
@@ -116,7 +117,7 @@ export const editor: typeof english = {
     dueDate: "El texto aún menciona la fecha límite anterior.",
     people: "El texto no nombra a las mismas personas que tu lista.",
     payer: "Cambiaste los papeles después de escribir el texto. Revisa quién le paga a quién.",
-    confirm: "Compartir así",
+    confirm: "Compartir de todos modos",
   },
   revision: {
     intro:

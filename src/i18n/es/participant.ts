@@ -46,7 +46,7 @@ export const participant: typeof english = {
     paid: {
       title: "Ya pagué",
       message:
-        "Primero escribe el correo con el que respondiste, para saber de quién es el pago. Si aún no respondes, hazlo antes.",
+        "Escribe el correo con el que respondiste, para saber de quién es el pago. Si aún no has respondido, hazlo primero.",
     },
     submit: "Abrir mi registro",
   },

@@ -6,7 +6,7 @@ export const payments: typeof english = {
     "Consta nunca mueve dinero. Un pago anotado aquí es la palabra de alguien, no un comprobante.",
   balance: {
     progress: "Pagado hasta ahora",
-    partlyPaid: "Pagado: %{paid} · Falta: %{outstanding}",
+    partlyPaid: "Pagado: %{paid} · Falta:\u00A0%{outstanding}",
     paidOnly: "Pagado: %{paid}",
     paid: "Pagado por completo",
     paidOn: "Pagado por completo el %{date}",

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import type { Schemas } from "@/api";
-import { Avatar, PressableScale, Text } from "@/components";
+import { Avatar, PressableScale, Text, useIsLargeText } from "@/components";
 import { useDateFormat, useTranslation } from "@/i18n";
 
 import { describeEvent, EVENT_APPEARANCES } from "../lib/describe-event";
@@ -21,6 +21,7 @@ export const EventRow = memo(function EventRow({
 }): ReactElement {
   const translation = useTranslation();
   const { formatTime } = useDateFormat();
+  const isLargeText = useIsLargeText();
   const description = describeEvent(translation, event);
   const time = formatTime(event.at);
 
@@ -33,8 +34,13 @@ export const EventRow = memo(function EventRow({
       <Avatar {...EVENT_APPEARANCES[event.type]} size={ICON_SIZE} />
       <View style={styles.texts}>
         <Text variant="bodyMedium">{description}</Text>
-        <View style={styles.line}>
-          <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.texts}>
+        <View style={!isLargeText && styles.line}>
+          <Text
+            variant="caption"
+            color="textMuted"
+            numberOfLines={isLargeText ? 2 : 1}
+            style={!isLargeText && styles.texts}
+          >
             {event.title}
           </Text>
           <Text variant="caption" color="textMuted">

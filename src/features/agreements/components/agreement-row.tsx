@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { memo, type ReactElement } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import {
@@ -23,6 +23,8 @@ import { getRowNote } from "../lib/row-note";
 
 const AVATAR_SIZE = 46;
 const AVATAR_GAP = 12;
+/** Where the amount would leave the title less than this, it moves under the title. */
+const MIN_TITLE_WIDTH = 100;
 
 type AgreementRowProps = { item: ListItem; now: Date };
 
@@ -32,6 +34,7 @@ export const AgreementRow = memo(function AgreementRow({
 }: AgreementRowProps): ReactElement {
   const { t, locale } = useTranslation();
   const { formatRelativeTime, formatCalendarDate } = useDateFormat();
+  const { fontScale } = useWindowDimensions();
   const { id, status, confirmedCount, participantCount } = item;
   const isDraft = status === "draft";
   const title = item.title || t("agreements.row.untitled");
@@ -67,12 +70,12 @@ export const AgreementRow = memo(function AgreementRow({
           ring={isDraft ? undefined : listRingSegments(item)}
         />
         <View style={styles.texts}>
-          <View style={styles.line}>
-            <Text variant="rowTitle" numberOfLines={2} style={styles.title}>
+          <View style={[styles.line, styles.wrap]}>
+            <Text variant="rowTitle" numberOfLines={2} style={styles.title(fontScale)}>
               {title}
             </Text>
             {amount ? (
-              <Text variant="amountSmall" align="right" style={styles.amount}>
+              <Text variant="amountSmall" style={styles.amount}>
                 {amount}
               </Text>
             ) : null}
@@ -91,7 +94,7 @@ export const AgreementRow = memo(function AgreementRow({
           {note && (
             <View style={styles.note}>
               <Icon name={note.icon} size={13} color={note.color} />
-              <Text variant="badge" color={note.color} style={styles.title}>
+              <Text variant="badge" color={note.color} style={styles.noteText}>
                 {note.text}
               </Text>
             </View>
@@ -161,9 +164,14 @@ const styles = StyleSheet.create((theme) => ({
   texts: { flex: 1, gap: 3 },
   line: { flexDirection: "row", alignItems: "center", columnGap: theme.space.sm },
   wrap: { flexWrap: "wrap" },
-  title: { flex: 1 },
-  amount: { alignSelf: "flex-start", maxWidth: "55%" },
+  title: (fontScale: number) => ({
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: MIN_TITLE_WIDTH * fontScale,
+  }),
+  amount: { alignSelf: "flex-start", maxWidth: "100%" },
   time: { marginLeft: "auto" },
   note: { flexDirection: "row", alignItems: "center", gap: 5, marginTop: 2 },
+  noteText: { flex: 1 },
   deleteButton: { marginRight: -theme.space.sm },
 }));

@@ -4,7 +4,15 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import type { Schemas } from "@/api";
-import { PressableScale, SectionLabel, Text, useIsNarrow } from "@/components";
+import {
+  BrandMark,
+  Icon,
+  PressableScale,
+  SectionLabel,
+  Text,
+  useIsLargeText,
+  useIsNarrow,
+} from "@/components";
 import { MoneyText } from "@/features/payments/components/money-text";
 import { useDateFormat, useTranslation } from "@/i18n";
 import { countDaysUntil } from "@/lib/calendar-date";
@@ -27,6 +35,9 @@ export function OverviewCard({ overview, now }: OverviewCardProps): ReactElement
 
   return (
     <View style={styles.card}>
+      <View style={styles.watermark}>
+        <BrandMark size={210} hasTile={false} />
+      </View>
       <View style={styles.figures}>
         {!hasBothSides && (
           <Figure label={t("agreements.overview.waitingOnOthers")}>
@@ -57,6 +68,7 @@ function NextDueLink({
 }): ReactElement {
   const { t } = useTranslation();
   const { formatCalendarDate } = useDateFormat();
+  const isLargeText = useIsLargeText();
   const { id, title, dueDate } = agreement;
   const isOverdue = countDaysUntil(dueDate, now) < 0;
 
@@ -67,12 +79,18 @@ function NextDueLink({
       onPress={() => router.push(`/agreements/${id}`)}
       style={styles.nextDue}
     >
-      <Text variant="caption" color="onSummaryMuted" numberOfLines={1} style={styles.dueTitle}>
+      <Text
+        variant="caption"
+        color="onSummaryMuted"
+        numberOfLines={isLargeText ? 3 : 1}
+        style={styles.dueTitle}
+      >
         {t(isOverdue ? "agreements.overview.overdue" : "agreements.overview.nextDue", { title })}
       </Text>
-      <Text variant="caption" color="onSummaryMuted" style={styles.dueDate}>
-        , {formatCalendarDate(dueDate)}
+      <Text variant="captionStrong" color="onSummary">
+        {formatCalendarDate(dueDate)}
       </Text>
+      <Icon name="chevron-right" size={14} color="onSummaryMuted" />
     </PressableScale>
   );
 }
@@ -131,11 +149,12 @@ const styles = StyleSheet.create((theme) => ({
     padding: theme.space.page,
     borderRadius: theme.radius.card,
     backgroundColor: theme.colors.summary,
+    overflow: "hidden",
   },
+  watermark: { position: "absolute", top: -62, right: -58, opacity: 0.07 },
   figures: { flexDirection: "row", flexWrap: "wrap", gap: theme.space.md, marginBottom: 6 },
   // Two figures fit a line, and one that needs more than its half wraps instead of breaking.
   figure: { flexGrow: 1, minWidth: "45%", maxWidth: "100%", gap: 2 },
-  nextDue: { flexDirection: "row" },
-  dueTitle: { flexShrink: 1 },
-  dueDate: { flexShrink: 0 },
+  nextDue: { flexDirection: "row", alignItems: "center", gap: theme.space.xs },
+  dueTitle: { flex: 1, marginRight: theme.space.xs },
 }));

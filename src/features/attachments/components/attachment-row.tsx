@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import { PressableScale, Text } from "@/components";
+import { PressableScale, Text, useIsLargeText } from "@/components";
 import { useTranslation } from "@/i18n";
 
 import { AttachmentThumbnail } from "./attachment-thumbnail";
@@ -25,6 +25,7 @@ export function AttachmentRow({
   children,
 }: AttachmentRowProps): ReactElement {
   const { t, locale } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { fileName, kind, sizeBytes } = attachment;
 
   return (
@@ -32,7 +33,7 @@ export function AttachmentRow({
       <PressableScale onPress={() => onOpen()} style={[styles.row, styles.pressable]}>
         <AttachmentThumbnail attachment={attachment} />
         <View style={styles.texts}>
-          <Text variant="bodyMedium" numberOfLines={1} ellipsizeMode="middle">
+          <Text variant="bodyMedium" numberOfLines={isLargeText ? 3 : 1} ellipsizeMode="middle">
             {fileName}
           </Text>
           <Text variant="caption" color="textMuted">

@@ -20,6 +20,7 @@ export function AttachmentThumbnail({ attachment }: ThumbnailProps): ReactElemen
     <View aria-hidden style={styles.frame}>
       <IconTile icon={isImage ? "image" : "file-text"} size={SIZE} />
       {isImage && <ThumbnailImage attachment={attachment} />}
+      {isImage && <View style={styles.outline} />}
     </View>
   );
 }
@@ -38,4 +39,12 @@ function ThumbnailImage({ attachment }: ThumbnailProps): ReactElement {
 
 const styles = StyleSheet.create((theme) => ({
   frame: { borderRadius: theme.radius.md, overflow: "hidden" },
+  // A photo of white paper would have no edge on a card.
+  outline: {
+    position: "absolute",
+    inset: 0,
+    borderRadius: theme.radius.md,
+    borderWidth: 1,
+    borderColor: theme.colors.border,
+  },
 }));

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 
@@ -9,6 +9,8 @@ import { goBack } from "@/lib/navigation";
 
 import { useShareAttachment } from "../hooks/use-share-attachment";
 import type { DraftAttachment } from "../lib/draft-attachment";
+
+const STATUS_CONTENT_STYLE = { flexGrow: 1, justifyContent: "center" } as const;
 
 type ViewerFrameProps = {
   attachment: DraftAttachment;
@@ -49,7 +51,11 @@ export function ViewerFrame({
       </View>
       <View style={styles.content}>
         {children}
-        {status ? <View style={styles.status}>{status}</View> : null}
+        {status ? (
+          <ScrollView style={styles.status} contentContainerStyle={STATUS_CONTENT_STYLE}>
+            {status}
+          </ScrollView>
+        ) : null}
       </View>
       <View style={styles.footer}>
         {controls}
@@ -84,7 +90,6 @@ const styles = StyleSheet.create((theme) => ({
   status: {
     position: "absolute",
     inset: 0,
-    justifyContent: "center",
     paddingHorizontal: theme.space.page,
     backgroundColor: theme.colors.background,
   },

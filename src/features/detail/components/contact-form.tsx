@@ -32,6 +32,7 @@ export function ContactForm({ agreementId, participant, onDone }: ContactFormPro
     <>
       <TextField
         label={t("detail.contact.label")}
+        placeholder={t("editor.people.contactPlaceholder")}
         hint={t("detail.contact.hint", { name: participant.name })}
         error={fieldError && getFieldErrorMessage(t, fieldError.code)}
         value={contact}

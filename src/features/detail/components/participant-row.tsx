@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import type { Schemas } from "@/api";
-import { Button, SuccessCheck } from "@/components";
+import { Button, SuccessCheck, useIsLargeText } from "@/components";
 import { useDateFormat, useTranslation } from "@/i18n";
 
 import { PersonRow } from "./person-row";
@@ -30,6 +30,7 @@ export function ParticipantRow({
 }: ParticipantRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime } = useDateFormat();
+  const isLargeText = useIsLargeText();
   const { name, status, respondedAt, typedName } = participant;
   const response = t(`detail.people.${status}`, {
     time: respondedAt ? formatDateTime(respondedAt) : "",
@@ -62,6 +63,7 @@ export function ParticipantRow({
           : (participant.verifiedEmail ?? participant.contact),
       ]}
       trailing={renderTrailing()}
+      isStacked={isLargeText && onRemind !== undefined}
       onPress={onManage}
     />
   );

@@ -16,6 +16,8 @@ type PersonRowProps = {
   /** One line each. Empty ones are left out. */
   captions: (string | null | undefined | false)[];
   trailing: ReactNode;
+  /** Puts `trailing` under the texts, which it would otherwise squeeze. */
+  isStacked?: boolean;
   onPress?(): void;
 };
 
@@ -25,6 +27,7 @@ export function PersonRow({
   tone,
   captions,
   trailing,
+  isStacked = false,
   onPress,
 }: PersonRowProps): ReactElement {
   const { t } = useTranslation();
@@ -43,7 +46,7 @@ export function PersonRow({
   );
 
   return (
-    <View style={styles.row}>
+    <View style={!isStacked && styles.row}>
       {onPress ? (
         <PressableScale
           accessibilityHint={t("detail.people.manageHint")}
@@ -57,7 +60,7 @@ export function PersonRow({
           {identity}
         </View>
       )}
-      {trailing}
+      <View style={isStacked && styles.stackedTrailing}>{trailing}</View>
     </View>
   );
 }
@@ -69,11 +72,17 @@ export function PersonDivider(): ReactElement {
 const styles = StyleSheet.create((theme) => ({
   row: { flexDirection: "row", alignItems: "center", gap: theme.space.md },
   identity: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: AVATAR_GAP,
     paddingVertical: theme.space.sm,
+  },
+  stackedTrailing: {
+    alignItems: "flex-start",
+    marginLeft: AVATAR_SIZE + AVATAR_GAP,
+    marginBottom: theme.space.sm,
   },
   texts: { flex: 1 },
 }));

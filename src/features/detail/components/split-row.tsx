@@ -14,6 +14,6 @@ const styles = StyleSheet.create((theme) => ({
     alignItems: "center",
     justifyContent: "space-between",
     columnGap: theme.space.md,
-    rowGap: theme.space.xs,
+    rowGap: 6,
   },
 }));

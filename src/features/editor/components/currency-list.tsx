@@ -51,7 +51,7 @@ export function CurrencyList({ selectedCode, onSelect }: CurrencyListProps): Rea
                 {code}
               </Text>
             }
-            label={names[language]}
+            label={capitalize(names[language])}
             isSelected={code === selectedCode}
             onPress={() => onSelect(code)}
           />
@@ -59,6 +59,7 @@ export function CurrencyList({ selectedCode, onSelect }: CurrencyListProps): Rea
         ListEmptyComponent={
           <EmptyState
             icon="search"
+            tone="neutral"
             title={t("editor.currency.noMatchTitle")}
             message={t("editor.currency.noMatchMessage")}
           />
@@ -66,6 +67,11 @@ export function CurrencyList({ selectedCode, onSelect }: CurrencyListProps): Rea
       />
     </>
   );
+}
+
+/** Spanish writes currency names in lower case, except at the start of a line. */
+function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 function Separator(): ReactElement {

@@ -92,6 +92,7 @@ export function PersonForm({
         <TextField
           ref={contactInput}
           label={t("editor.people.contact")}
+          placeholder={t("editor.people.contactPlaceholder")}
           hint={t("editor.people.contactHint")}
           value={participant.contact}
           onChangeText={(contact) => updateParticipant({ contact })}

@@ -3,7 +3,16 @@ import { useController } from "react-hook-form";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import { Avatar, Button, FieldMessage, RowGroup, SwitchRow, Text, TextField } from "@/components";
+import {
+  Avatar,
+  Button,
+  FieldMessage,
+  RowGroup,
+  SwitchRow,
+  Text,
+  TextField,
+  useIsLargeText,
+} from "@/components";
 import { calculateSplit, readAllocationMinor } from "@/features/drafts/lib/split";
 import { useTranslation } from "@/i18n";
 import { formatAmount, formatMoney } from "@/lib/money";
@@ -80,6 +89,7 @@ function AllocationField({
   onChange,
 }: AllocationFieldProps): ReactElement {
   const { t, locale } = useTranslation();
+  const isLargeText = useIsLargeText();
 
   function finishEditing(): void {
     const allocationMinor = readAllocationMinor(text, currency);
@@ -93,7 +103,7 @@ function AllocationField({
         <Text variant="bodyMedium" numberOfLines={2} style={styles.name}>
           {name}
         </Text>
-        <View style={styles.input}>
+        <View style={styles.input(isLargeText)}>
           <TextField
             isLabelHidden
             label={t("editor.split.personLabel", { name })}
@@ -114,7 +124,13 @@ function AllocationField({
 const styles = StyleSheet.create((theme) => ({
   list: { gap: theme.space.sm },
   allocation: { gap: theme.space.xs },
-  row: { flexDirection: "row", alignItems: "center", gap: theme.space.md },
-  name: { flex: 1 },
-  input: { width: "42%" },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: theme.space.md,
+    rowGap: theme.space.sm,
+  },
+  name: { flex: 1, minWidth: "25%" },
+  input: (isFullWidth: boolean) => ({ width: isFullWidth ? "100%" : "42%" }),
 }));

@@ -70,6 +70,7 @@ function EditorLoader(target: DraftTarget): ReactElement {
       ) : hasErrorCode(error, "not_found") ? (
         <EmptyState
           icon="file-minus"
+          tone="neutral"
           title={t("editor.notFound.title")}
           message={t("editor.notFound.message")}
         >

@@ -10,6 +10,7 @@ import {
   Screen,
   Text,
   useAnnouncement,
+  useCanPinFooter,
   type ScreenScrollView,
 } from "@/components";
 import { AttachmentList } from "@/features/attachments/components/attachment-list";
@@ -36,6 +37,7 @@ type InvitationProps = { agreement: FinalizedAgreement; query: UseQueryResult; o
 export function Invitation({ agreement, query, onRecorded }: InvitationProps): ReactElement {
   const { t } = useTranslation();
   const scrollRef = useRef<ScreenScrollView>(null);
+  const canPinFooter = useCanPinFooter();
   const formOffset = useRef(0);
   const form = useResponseForm(agreement, {
     onSlotMissing: () => scrollRef.current?.scrollTo({ y: formOffset.current }),
@@ -75,7 +77,11 @@ export function Invitation({ agreement, query, onRecorded }: InvitationProps): R
   );
 
   return (
-    <Screen scrollRef={scrollRef} onRefresh={query.refetch} footer={canRespond && footer}>
+    <Screen
+      scrollRef={scrollRef}
+      onRefresh={query.refetch}
+      footer={canRespond && canPinFooter && footer}
+    >
       <ParticipantHeader />
       <View style={styles.introduction}>
         <StalenessBanner query={query} />
@@ -105,6 +111,8 @@ export function Invitation({ agreement, query, onRecorded }: InvitationProps): R
           onLayout={({ nativeEvent }) => (formOffset.current = nativeEvent.layout.y)}
         >
           <ResponseFields form={form} />
+          {/* At the end of the record, the buttons would be far from the fields and their errors. */}
+          {!canPinFooter && footer}
         </View>
       )}
       {/* While a code awaits its decision, nothing else competes with it. */}

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native-unistyles";
 
-import { Text, TextField } from "@/components";
+import { Text, TextField, useIsLargeText } from "@/components";
 import { getCurrency } from "@/lib/money";
 
 import type { AmountInput } from "../hooks/use-amount-input";
@@ -10,11 +10,14 @@ type AmountFieldProps = {
   label: string;
   input: AmountInput;
   hint?: string;
-  /** Draws the label inside the box, for a field that sits right under a section label. */
-  isLabelInline?: boolean;
+  /** Draws the label inside the box where it fits, for a field right under a section label. */
+  isCompact?: boolean;
 };
 
-export function AmountField({ label, input, hint, isLabelInline }: AmountFieldProps): ReactElement {
+export function AmountField({ label, input, hint, isCompact }: AmountFieldProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const isLabelInline = isCompact && !isLargeText;
+
   return (
     <TextField
       label={label}

@@ -84,7 +84,7 @@ function PaySection({
   return (
     <Section label={getLabel()}>
       {paymentOptions.length > 0 && (
-        <AmountField label={t("payments.pay.payingNow")} input={input} isLabelInline />
+        <AmountField label={t("payments.pay.payingNow")} input={input} isCompact />
       )}
       {paymentOptions.length > 0 && (
         <View style={isCompact ? styles.compactButtons : styles.buttons}>

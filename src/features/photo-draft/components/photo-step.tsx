@@ -2,7 +2,15 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import { Button, EmptyState, Screen, Spinner, Text, useAnnouncement } from "@/components";
+import {
+  Button,
+  EmptyState,
+  Screen,
+  Spinner,
+  Text,
+  useAnnouncement,
+  useIsLargeText,
+} from "@/components";
 import { PhotoFailureBanner } from "@/features/attachments/components/photo-failure-banner";
 import { useTranslation } from "@/i18n";
 
@@ -14,6 +22,7 @@ type PhotoStepProps = { reader: PhotoReader; onTypeInstead(): void };
 export function PhotoStep({ reader, onTypeInstead }: PhotoStepProps): ReactElement {
   const { t } = useTranslation();
   const { readPhoto, isPicking, isRecognizing, pickFailure, recognitionFailure } = reader;
+  const isLargeText = useIsLargeText();
   useAnnouncement(recognitionFailure ? t(`photoDraft.${recognitionFailure}.title`) : undefined);
 
   if (isRecognizing) {
@@ -32,6 +41,7 @@ export function PhotoStep({ reader, onTypeInstead }: PhotoStepProps): ReactEleme
 
   const footer = (
     <>
+      {pickFailure && <PhotoFailureBanner failure={pickFailure} />}
       <Button
         icon="image"
         label={t("photoDraft.chooseScreenshot")}
@@ -50,7 +60,6 @@ export function PhotoStep({ reader, onTypeInstead }: PhotoStepProps): ReactEleme
 
   return (
     <Screen footer={footer}>
-      {pickFailure && <PhotoFailureBanner failure={pickFailure} />}
       {recognitionFailure ? (
         <EmptyState
           icon="type"
@@ -62,7 +71,7 @@ export function PhotoStep({ reader, onTypeInstead }: PhotoStepProps): ReactEleme
         </EmptyState>
       ) : (
         <View style={styles.intro}>
-          <ChatIllustration />
+          {!isLargeText && !pickFailure && <ChatIllustration />}
           <Text role="heading" variant="heading" align="center">
             {t("photoDraft.intro.title")}
           </Text>
