@@ -17,12 +17,12 @@ export async function emulateFontScale(page: Page, fontScale: number): Promise<v
   await page.addInitScript((fontScale) => {
     function scaleText(element: HTMLElement): void {
       const { allowFontScaling, maxFontSizeMultiplier } = getReactProps(element);
-      const maxScale = allowFontScaling === false ? 1 : Number(maxFontSizeMultiplier ?? Infinity);
+      const maxScale = allowFontScaling === false ? 1 : Number(maxFontSizeMultiplier) || Infinity;
       element.style.setProperty("text-size-adjust", `${Math.min(fontScale, maxScale) * 100}%`);
     }
 
     new MutationObserver(() => {
-      document.querySelectorAll<HTMLElement>("#root [dir], #root input").forEach(scaleText);
+      document.querySelectorAll<HTMLElement>("#root :is([dir], span, input)").forEach(scaleText);
     }).observe(document, { childList: true, subtree: true });
   }, fontScale);
 }

@@ -97,6 +97,7 @@ const styles = StyleSheet.create((theme) => ({
     gap: theme.space.xs,
     minWidth: 48,
     minHeight: 36,
+    paddingVertical: theme.space.xs,
     paddingHorizontal: theme.space.sm,
     borderRadius: theme.radius.sm,
     backgroundColor: isSelected ? theme.colors.surfaceRaised : "transparent",

@@ -5,7 +5,7 @@ export const photoDraft = {
     message: "Pick a screenshot and get a draft to review. The photo stays on your phone.",
     sample: {
       request: "Could you lend me $750?",
-      offer: "Sure. Back by February 1?",
+      offer: "Sure. Back by Feb 1?",
       acceptance: "Deal, thank you!",
     },
   },

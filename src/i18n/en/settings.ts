@@ -4,7 +4,7 @@ export const settings = {
   saved: "Saved",
   language: { label: "Language" },
   appearance: { label: "Appearance", light: "Light", dark: "Dark" },
-  reminders: { label: "Reminders", description: "An email when you have to pay" },
+  reminders: { label: "Reminders", description: "An email when your payment is due" },
   name: {
     label: "Display name",
     hint: "Agreements you already finalized keep the name they were made with.",

@@ -2,7 +2,15 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import { Banner, Icon, PressableScale, Spinner, Text, type IconName } from "@/components";
+import {
+  Banner,
+  Icon,
+  PressableScale,
+  Spinner,
+  Text,
+  useIsNarrow,
+  type IconName,
+} from "@/components";
 import { useTranslation } from "@/i18n";
 
 import { PhotoFailureBanner } from "./photo-failure-banner";
@@ -21,6 +29,7 @@ type AttachmentSourcesProps = { picker: AttachmentPicker; isFull: boolean };
 /** The buttons that add a file, with the limits and the failures of the last attempt. */
 export function AttachmentSources({ picker, isFull }: AttachmentSourcesProps): ReactElement {
   const { t, locale } = useTranslation();
+  const isNarrow = useIsNarrow();
   const limits = {
     maxCount: maxAttachmentCount,
     maxSize: formatFileSize(maxAttachmentBytes, locale),
@@ -41,7 +50,7 @@ export function AttachmentSources({ picker, isFull }: AttachmentSourcesProps): R
             style={styles.tile}
           >
             <Icon name={icon} size={22} color="primary" />
-            <Text variant="captionStrong" color="primary" align="center">
+            <Text variant={isNarrow ? "badge" : "captionStrong"} color="primary" align="center">
               {t(`attachments.sources.${source}`)}
             </Text>
           </PressableScale>
@@ -69,7 +78,7 @@ const styles = StyleSheet.create((theme) => ({
     alignItems: "center",
     gap: theme.space.sm,
     paddingVertical: theme.space.lg,
-    paddingHorizontal: theme.space.xs,
+    paddingHorizontal: 2,
     borderRadius: theme.radius.card,
     backgroundColor: theme.colors.primarySoft,
   },

@@ -26,7 +26,8 @@ export function MoneyText({
   return (
     <Text variant={variant} color={color}>
       {formatValue(amountMinor, currency, locale)}{" "}
-      <Text variant="badge" color={codeColor}>
+      {/* Zero lifts the scale limit that it would inherit from the amount. */}
+      <Text variant="badge" color={codeColor} maxFontSizeMultiplier={0}>
         {currency}
       </Text>
     </Text>

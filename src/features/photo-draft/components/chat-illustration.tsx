@@ -35,7 +35,7 @@ const styles = StyleSheet.create((theme) => ({
   },
   bubble: (isOwn: boolean) => ({
     alignSelf: isOwn ? "flex-end" : "flex-start",
-    maxWidth: "85%",
+    maxWidth: "95%",
     paddingVertical: theme.space.sm,
     paddingHorizontal: theme.space.md,
     borderRadius: theme.radius.card,
