@@ -40,10 +40,10 @@ export function PaymentTermsSection({
         {[...allocationRows, ...handleRows].map(({ key, label, value }) => (
           <View key={key} style={styles.row}>
             <SplitRow>
-              <Text variant="bodySmall" color="textMuted" style={styles.text}>
+              <Text variant="bodySmall" color="textMuted" style={styles.label}>
                 {label}
               </Text>
-              <Text variant="control" selectable style={styles.text}>
+              <Text variant="control" selectable style={styles.value}>
                 {value}
               </Text>
             </SplitRow>
@@ -56,5 +56,7 @@ export function PaymentTermsSection({
 
 const styles = StyleSheet.create((theme) => ({
   row: { paddingVertical: theme.space.md },
-  text: { maxWidth: "100%" },
+  // A long label wraps beside its value, so that the amounts stay in one column.
+  label: { flexGrow: 1, flexBasis: "45%" },
+  value: { maxWidth: "100%" },
 }));

@@ -10,6 +10,7 @@ import {
   Text,
   useAnnouncement,
   useIsLargeText,
+  useIsNarrow,
 } from "@/components";
 import { PhotoFailureBanner } from "@/features/attachments/components/photo-failure-banner";
 import { useTranslation } from "@/i18n";
@@ -23,6 +24,8 @@ export function PhotoStep({ reader, onTypeInstead }: PhotoStepProps): ReactEleme
   const { t } = useTranslation();
   const { readPhoto, isPicking, isRecognizing, pickFailure, recognitionFailure } = reader;
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
+  const hasRoomForIllustration = pickFailure ? !isNarrow : !isLargeText;
   useAnnouncement(recognitionFailure ? t(`photoDraft.${recognitionFailure}.title`) : undefined);
 
   if (isRecognizing) {
@@ -71,7 +74,7 @@ export function PhotoStep({ reader, onTypeInstead }: PhotoStepProps): ReactEleme
         </EmptyState>
       ) : (
         <View style={styles.intro}>
-          {!isLargeText && !pickFailure && <ChatIllustration />}
+          {hasRoomForIllustration && <ChatIllustration />}
           <Text role="heading" variant="heading" align="center">
             {t("photoDraft.intro.title")}
           </Text>
