@@ -70,9 +70,18 @@ async fn select_events(
         Event,
         r#"
         WITH visible AS (
-            SELECT agreement_id, first_version, last_version FROM listings WHERE ?2 IS NULL AND user_id = ?1
-            UNION ALL
             SELECT agreement_id, first_version, last_version FROM listings WHERE agreement_id = ?2 AND user_id = ?1
+            UNION ALL
+            -- The agreements of earlier pages, which may have older events too.
+            SELECT agreement_id, first_version, last_version FROM listings
+            WHERE ?2 IS NULL AND user_id = ?1 AND last_event_id >= ?3
+            UNION ALL
+            -- Each of the others adds at least its last event, so a page needs no more of them than it has rows.
+            SELECT * FROM (
+                SELECT agreement_id, first_version, last_version FROM listings
+                WHERE ?2 IS NULL AND user_id = ?1 AND last_event_id < ?3
+                ORDER BY last_event_id DESC LIMIT ?4
+            )
         ), page AS (
             SELECT e.id FROM visible CROSS JOIN events e ON e.agreement_id = visible.agreement_id
             WHERE e.id < ?3 AND e.version BETWEEN first_version AND last_version

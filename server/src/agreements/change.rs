@@ -5,24 +5,27 @@ use std::sync::Arc;
 use uuid::Uuid;
 
 use super::access::{Access, Credential, load_access};
-use super::lists::refresh_listings;
+use super::lists::write_listings;
 use super::notifications::Notification;
+use super::record::{Record, RecordKey, RecordUpdate, load_record};
 use crate::activity::NewEvent;
 use crate::database::WriteTransaction;
 use crate::error::Result;
 use crate::state::AppState;
 
-/// What a change leaves behind besides its own rows.
+/// Everything that one change writes.
 #[derive(Default)]
 pub struct Effects {
+    pub updates: Vec<RecordUpdate>,
     pub events: Vec<NewEvent>,
     /// Pairs of recipient id and notification.
     pub notifications: Vec<(Uuid, Notification)>,
 }
 
 impl Effects {
-    pub fn from_event(event: NewEvent) -> Self {
+    pub fn new(update: RecordUpdate, event: NewEvent) -> Self {
         Self {
+            updates: vec![update],
             events: vec![event],
             notifications: Vec::new(),
         }
@@ -42,7 +45,7 @@ impl Effects {
 
 /// Runs `operation` on the agreement's latest state and returns the state after it.
 ///
-/// Its events, queued emails and the parties' listings commit with it, and open apps are told
+/// Its effects and the parties' listings commit together, and open apps are told
 /// afterwards. `operation` returns `None` where it changed nothing, as for a repeated request.
 pub async fn change_agreement(
     state: &Arc<AppState>,
@@ -52,46 +55,73 @@ pub async fn change_agreement(
     + 'static,
 ) -> Result<Access> {
     let transaction_state = Arc::clone(state);
-    let (access, effects, mut party_ids) = state
+    let (access, announcement) = state
         .database
         .run_write_transaction(async move |transaction| {
             let mut access =
                 load_access(&transaction_state, &mut transaction.connection, &credential).await?;
-            let earlier_party_ids = access.record.list_party_ids();
-            let effects = operation(transaction, &access).await?;
-            if let Some(effects) = &effects {
-                apply_effects(transaction, &mut access, effects).await?;
-            }
-            Ok((access, effects, earlier_party_ids))
+            let announcement = match operation(transaction, &access).await? {
+                Some(effects) => {
+                    Some(apply_effects(transaction, &mut access.record, effects).await?)
+                }
+                None => None,
+            };
+            Ok((access, announcement))
         })
         .await?;
 
-    if let Some(effects) = effects {
-        party_ids.extend(access.record.list_party_ids());
-        party_ids.sort_unstable();
-        party_ids.dedup();
-        state.live_updates.publish(&party_ids, access.record.id);
-        if !effects.notifications.is_empty() {
+    if let Some(announcement) = announcement {
+        state
+            .live_updates
+            .publish(&announcement.party_ids, access.record.id);
+        if announcement.has_queued_email {
             state.outbox_signal.notify_one();
         }
     }
     Ok(access)
 }
 
+/// Who is told of a change once it has committed.
+struct Announcement {
+    /// The parties before or after the change.
+    party_ids: Vec<Uuid>,
+    has_queued_email: bool,
+}
+
 async fn apply_effects(
     transaction: &mut WriteTransaction,
-    access: &mut Access,
-    effects: &Effects,
-) -> Result<()> {
-    let agreement_id = access.record.id;
+    record: &mut Record,
+    effects: Effects,
+) -> Result<Announcement> {
+    let mut party_ids = record.list_party_ids();
+    for update in effects.updates {
+        update.apply(transaction, record).await?;
+    }
+    record.credit_payments();
     for event in &effects.events {
-        event.insert(transaction, agreement_id).await?;
+        event.insert(transaction, record.id).await?;
+        record.updated_at = transaction.now;
     }
-    if !effects.notifications.is_empty() {
-        Notification::enqueue_all(transaction, agreement_id, &effects.notifications).await?;
+    let has_queued_email = !effects.notifications.is_empty();
+    if has_queued_email {
+        Notification::enqueue_all(transaction, record.id, &effects.notifications).await?;
     }
-    access.record = refresh_listings(transaction, agreement_id).await?;
-    Ok(())
+    write_listings(transaction, record).await?;
+    // This makes every test of a change check its updates against the database.
+    debug_assert_eq!(
+        load_record(&mut transaction.connection, RecordKey::Id(record.id))
+            .await?
+            .as_ref(),
+        Some(&*record)
+    );
+
+    party_ids.extend(record.list_party_ids());
+    party_ids.sort_unstable();
+    party_ids.dedup();
+    Ok(Announcement {
+        party_ids,
+        has_queued_email,
+    })
 }
 
 /// Records `mutation_id`, and returns whether an earlier request already did.

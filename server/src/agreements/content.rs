@@ -28,7 +28,7 @@ pub enum Payer {
     Author,
 }
 
-#[derive(Debug, Clone, Default, Serialize, Deserialize, ToSchema)]
+#[derive(Debug, Clone, Default, PartialEq, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct AgreementContent {
     #[serde(default)]
@@ -51,7 +51,7 @@ pub struct AgreementContent {
     pub ai_drafted: bool,
 }
 
-#[derive(Debug, Clone, Serialize, Deserialize, ToSchema)]
+#[derive(Debug, Clone, PartialEq, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct ParticipantContent {
     pub id: Uuid,

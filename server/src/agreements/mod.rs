@@ -24,6 +24,7 @@ pub use content::{AgreementContent, ParticipantContent, Payer};
 pub use differences::{Differences, FieldChange, Money, SegmentKind, TextSegment};
 pub(crate) use lists::refresh_listings;
 pub use notifications::Notification;
+pub(crate) use record::RecordUpdate;
 pub use record::{AgreementStatus, Decision, ParticipantStatus, Record, Response, Slot, Version};
 pub(crate) use routes::{AgreementQuery, MutationRequest};
 pub use snapshot::{Snapshot, SnapshotAttachment, SnapshotParticipant};

@@ -11,8 +11,7 @@ use super::change::{Effects, change_agreement, is_repeated_mutation};
 use super::content::AgreementContent;
 use super::drafts::{self, DraftSave};
 use super::notifications::Notification;
-use super::record::{Record, Slot};
-use super::share_token::replace_share_token;
+use super::record::{Record, RecordUpdate, Slot};
 use super::versions::{self, Revision};
 use super::view::{Agreement, AgreementVersion};
 use crate::activity::{EventType, NewEvent};
@@ -145,21 +144,15 @@ pub async fn cancel_agreement(
     state: Data<AppState>,
     credential: Credential,
 ) -> Result<Json<Agreement>> {
-    let access = change_agreement(&state, credential, async |transaction, access| {
+    let access = change_agreement(&state, credential, async |_, access| {
         access.require_author()?;
         let record = &access.record;
         if record.cancelled_at.is_some() {
             return Ok(None);
         }
         access.require_action(Action::Cancel)?;
-        sqlx::query!(
-            "UPDATE agreements SET cancelled_at = ? WHERE id = ?",
-            transaction.now,
-            record.id
-        )
-        .execute(&mut transaction.connection)
-        .await?;
-        let mut effects = Effects::from_event(NewEvent::by_viewer(EventType::Cancelled, access)?);
+        let event = NewEvent::by_viewer(EventType::Cancelled, access)?;
+        let mut effects = Effects::new(RecordUpdate::Cancel, event);
         effects.notify(
             list_affected_participant_ids(record),
             &Notification::Cancelled,
@@ -198,11 +191,8 @@ pub async fn rotate_share_token(
             return Ok(None);
         }
         access.require_action(Action::ReplaceLink)?;
-        replace_share_token(transaction, access.record.id).await?;
-        Ok(Some(Effects::from_event(NewEvent::by_viewer(
-            EventType::LinkReplaced,
-            access,
-        )?)))
+        let event = NewEvent::by_viewer(EventType::LinkReplaced, access)?;
+        Ok(Some(Effects::new(RecordUpdate::ReplaceShareToken, event)))
     })
     .await?;
     Ok(Json(access.build_view(&state)?))

@@ -2,20 +2,15 @@
 
 use std::sync::Arc;
 
-use serde_json::json;
-use sqlx::types::Json;
 use uuid::Uuid;
 
 use super::access::{Access, Action, Credential};
 use super::change::{Effects, change_agreement, is_repeated_mutation};
 use super::content::{AgreementContent, Payer};
-use super::lists::build_search_text;
 use super::notifications::Notification;
-use super::record::{Record, Slot};
-use super::share_token::{generate_share_token, replace_share_token};
+use super::record::{NewVersion, Record, RecordUpdate, Slot};
 use super::snapshot::Snapshot;
 use crate::activity::{EventType, NewEvent};
-use crate::database::WriteTransaction;
 use crate::error::{ErrorCode, Result};
 use crate::limits::MAX_VERSION_COUNT;
 use crate::payments::{Balance, require_compatible_payments};
@@ -26,7 +21,7 @@ pub async fn finalize(
     credential: Credential,
     lock_version: i64,
 ) -> Result<Access> {
-    change_agreement(state, credential, async move |transaction, access| {
+    change_agreement(state, credential, async move |_, access| {
         access.require_author()?;
         let record = &access.record;
         if record.lock_version != lock_version {
@@ -35,21 +30,13 @@ pub async fn finalize(
         let Some(content) = &record.draft else {
             return Ok(None);
         };
-        let snapshot = build_snapshot(record, content, 1)?;
-        insert_version(transaction, record, content, &snapshot).await?;
-
-        let share_token = generate_share_token();
-        sqlx::query!(
-            "UPDATE agreements
-             SET version = 1, share_token = ?, share_token_version = 1, draft_content = NULL, draft_search_text = NULL
-             WHERE id = ?",
-            share_token,
-            record.id,
-        )
-        .execute(&mut transaction.connection)
-        .await?;
-        let event = NewEvent::new(EventType::Finalized, record.author_id, &snapshot.author_name);
-        Ok(Some(Effects::from_event(event)))
+        let version = build_version(record, content, 1)?;
+        let event = NewEvent::new(
+            EventType::Finalized,
+            record.author_id,
+            &version.terms.author_name,
+        );
+        Ok(Some(Effects::new(RecordUpdate::AddVersion(version), event)))
     })
     .await
 }
@@ -73,34 +60,28 @@ pub async fn revise(
             return Ok(None);
         }
         access.require_action(Action::Revise)?;
-        let snapshot = build_revised_snapshot(record, &content, revision.base_version)?;
-        let (kept_slots, removed_slots): (Vec<&Slot>, Vec<&Slot>) = record
-            .current_slots()
-            .partition(|slot| snapshot.find_participant(slot.participant_id).is_some());
+        let version = build_revised_version(record, &content, revision.base_version)?;
+        let number = version.terms.version;
+        let (kept_slots, removed_slots): (Vec<&Slot>, Vec<&Slot>) =
+            record.current_slots().partition(|slot| {
+                version
+                    .terms
+                    .find_participant(slot.participant_id)
+                    .is_some()
+            });
 
-        remove_slots(transaction, &removed_slots, revision.base_version).await?;
-        insert_version(transaction, record, &content, &snapshot).await?;
-        sqlx::query!(
-            "UPDATE agreements SET version = ? WHERE id = ?",
-            snapshot.version,
-            record.id
-        )
-        .execute(&mut transaction.connection)
-        .await?;
-        if removed_slots.iter().any(|slot| slot.user_id.is_some()) {
-            replace_share_token(transaction, record.id).await?;
-        }
-
-        let mut effects = Effects::from_event(NewEvent::new(
+        let event = NewEvent::new(
             EventType::Revised,
             record.author_id,
-            &snapshot.author_name,
-        ));
+            &version.terms.author_name,
+        );
+        let mut effects = Effects::new(RecordUpdate::AddVersion(version), event);
+        if removed_slots.iter().any(|slot| slot.user_id.is_some()) {
+            effects.updates.push(RecordUpdate::ReplaceShareToken);
+        }
         effects.notify(
             kept_slots.into_iter().filter_map(Slot::party_id),
-            &Notification::Revised {
-                version: snapshot.version,
-            },
+            &Notification::Revised { version: number },
         );
         effects.notify(
             removed_slots.into_iter().filter_map(Slot::party_id),
@@ -111,7 +92,11 @@ pub async fn revise(
     .await
 }
 
-fn build_snapshot(record: &Record, content: &AgreementContent, number: i64) -> Result<Snapshot> {
+fn build_version(
+    record: &Record,
+    content: &AgreementContent,
+    number: i64,
+) -> Result<Box<NewVersion>> {
     let author_name = record
         .author_display_name
         .as_deref()
@@ -131,20 +116,18 @@ fn build_snapshot(record: &Record, content: &AgreementContent, number: i64) -> R
         &verified_emails,
     )?;
     let attachments = record.select_uploads(&content.attachment_ids)?;
-    Ok(Snapshot::new(
-        record.id,
-        number,
-        author_name,
-        content,
-        &attachments,
-    ))
+    Ok(Box::new(NewVersion {
+        terms: Snapshot::new(record.id, number, author_name, content, &attachments),
+        attachments,
+        participants: content.participants.clone(),
+    }))
 }
 
-fn build_revised_snapshot(
+fn build_revised_version(
     record: &Record,
     content: &AgreementContent,
     base_version: i64,
-) -> Result<Snapshot> {
+) -> Result<Box<NewVersion>> {
     let current = &record.get_current_version()?.terms;
     if current.version != base_version {
         return Err(ErrorCode::VersionConflict.into());
@@ -152,18 +135,18 @@ fn build_revised_snapshot(
     if current.version >= MAX_VERSION_COUNT {
         return Err(ErrorCode::VersionLimitReached.into());
     }
-    let snapshot = build_snapshot(record, content, current.version + 1)?;
+    let version = build_version(record, content, current.version + 1)?;
     let comparable = Snapshot {
         version: current.version,
         author_name: current.author_name.clone(),
-        ..snapshot.clone()
+        ..version.terms.clone()
     };
     if comparable == *current {
         return Err(ErrorCode::RevisionUnchanged.into());
     }
-    require_compatible_payments(record, &snapshot)?;
-    refuse_payee_removal(record, &snapshot)?;
-    Ok(snapshot)
+    require_compatible_payments(record, &version.terms)?;
+    refuse_payee_removal(record, &version.terms)?;
+    Ok(version)
 }
 
 /// An author who still owes on confirmed terms could otherwise replace the payee with someone
@@ -184,81 +167,4 @@ fn refuse_payee_removal(record: &Record, snapshot: &Snapshot) -> Result<()> {
     } else {
         Ok(())
     }
-}
-
-async fn remove_slots(
-    transaction: &mut WriteTransaction,
-    slots: &[&Slot],
-    last_version: i64,
-) -> Result<()> {
-    for slot in slots {
-        sqlx::query!(
-            "UPDATE participants SET last_version = ? WHERE key = ?",
-            last_version,
-            slot.key
-        )
-        .execute(&mut transaction.connection)
-        .await?;
-    }
-    Ok(())
-}
-
-/// Stores `snapshot`, adds a slot for each new participant, and updates the contacts of unbound slots.
-async fn insert_version(
-    transaction: &mut WriteTransaction,
-    record: &Record,
-    content: &AgreementContent,
-    snapshot: &Snapshot,
-) -> Result<()> {
-    let (canonical_json, content_hash) = snapshot.serialize_and_hash()?;
-    let attachments = Json(record.select_uploads(&content.attachment_ids)?);
-    let names = snapshot
-        .participants
-        .iter()
-        .map(|participant| participant.name.as_str());
-    let texts = [
-        snapshot.title.as_str(),
-        &snapshot.author_name,
-        &snapshot.body,
-    ];
-    let search_text = build_search_text(texts.into_iter().chain(names));
-    sqlx::query!(
-        "INSERT INTO versions (agreement_id, version, created_at, content_hash, title, attachments, search_text, snapshot)
-         VALUES (?, ?, ?, ?, ?, ?, ?, ?)",
-        record.id,
-        snapshot.version,
-        transaction.now,
-        content_hash,
-        snapshot.title,
-        attachments,
-        search_text,
-        canonical_json,
-    )
-    .execute(&mut transaction.connection)
-    .await?;
-
-    let slots: Vec<_> = content
-        .participants
-        .iter()
-        .map(|participant| {
-            // Time-ordered keys are appended to their index, which writes fewer pages.
-            let key = record
-                .find_current_slot(participant.id)
-                .map_or_else(Uuid::now_v7, |slot| slot.key);
-            json!({ "key": key, "id": participant.id, "contact": participant.contact })
-        })
-        .collect();
-    let slots = Json(slots);
-    sqlx::query!(
-        "INSERT INTO participants (key, agreement_id, id, contact, first_version)
-         SELECT unhex(value ->> 'key', '-'), ?, unhex(value ->> 'id', '-'), value ->> 'contact', ?
-         FROM json_each(?) WHERE TRUE
-         ON CONFLICT DO UPDATE SET contact = excluded.contact WHERE user_id IS NULL",
-        record.id,
-        snapshot.version,
-        slots,
-    )
-    .execute(&mut transaction.connection)
-    .await?;
-    Ok(())
 }

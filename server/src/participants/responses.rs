@@ -13,8 +13,8 @@ use super::eligibility::require_eligible_email;
 use crate::accounts::{EmailAddress, upsert_user};
 use crate::activity::{EventType, NewEvent};
 use crate::agreements::{
-    Access, Decision, Effects, Notification, ParticipantStatus, Record, Response, Slot, authorize,
-    change_agreement,
+    Access, Decision, Effects, Notification, ParticipantStatus, Record, RecordUpdate, Response,
+    Slot, authorize, change_agreement,
 };
 use crate::auth::AuthenticatedUser;
 use crate::auth::codes::{CodeScope, VerifiedCode, verify_code};
@@ -76,6 +76,25 @@ impl Responder {
         match self {
             Self::SignedIn(user) => &user.email,
             Self::Verified(email, _) => email.as_str(),
+        }
+    }
+
+    /// Creates the user of a verified email that has none.
+    async fn resolve_user_id(
+        &self,
+        transaction: &mut WriteTransaction,
+        request: &ResponseRequest,
+    ) -> Result<Uuid> {
+        match self {
+            Self::SignedIn(user) => Ok(user.id),
+            Self::Verified(email, code) => {
+                let language = request.language.unwrap_or(code.language);
+                let time_zone = request
+                    .time_zone
+                    .as_deref()
+                    .and_then(|name| name.parse::<Tz>().ok());
+                upsert_user(transaction, email, Some(language), time_zone).await
+            }
         }
     }
 }
@@ -208,61 +227,29 @@ async fn record_response(
         (_, Decision::Decline) => {}
     }
 
-    let user_id = bind_slot(transaction, slot, responder, request).await?;
-    sqlx::query!(
-        "INSERT INTO responses (agreement_id, participant_key, binding_number, version, content_hash,
-                                decision, typed_name, decline_reason, responded_at)
-         VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)",
-        record.id,
-        slot.key,
-        slot.binding_number,
-        version.number,
-        version.content_hash,
-        request.decision,
-        request.name,
-        request.decline_reason,
-        transaction.now,
-    )
-    .execute(&mut transaction.connection)
-    .await?;
-    build_effects(record, user_id, request).map(Some)
-}
-
-/// Returns the id of the user that `slot` is now bound to.
-async fn bind_slot(
-    transaction: &mut WriteTransaction,
-    slot: &Slot,
-    responder: &Responder,
-    request: &ResponseRequest,
-) -> Result<Uuid> {
-    let user_id = match responder {
-        Responder::SignedIn(user) => user.id,
-        Responder::Verified(email, code) => {
-            let language = request.language.unwrap_or(code.language);
-            let time_zone = request
-                .time_zone
-                .as_deref()
-                .and_then(|name| name.parse::<Tz>().ok());
-            upsert_user(transaction, email, Some(language), time_zone).await?
-        }
+    let user_id = responder.resolve_user_id(transaction, request).await?;
+    let response = Response {
+        participant_key: slot.key,
+        binding_number: slot.binding_number,
+        content_hash: version.content_hash.clone(),
+        decision: request.decision,
+        typed_name: request.name.clone(),
+        decline_reason: request.decline_reason.clone(),
+        responded_at: transaction.now,
     };
-    if slot.user_id.is_none() {
-        sqlx::query!(
-            "UPDATE participants SET user_id = ? WHERE key = ?",
-            user_id,
-            slot.key
-        )
-        .execute(&mut transaction.connection)
-        .await?;
-    }
-    Ok(user_id)
+    build_effects(record, slot, user_id, response).map(Some)
 }
 
 /// `record` is the state before the response.
-fn build_effects(record: &Record, user_id: Uuid, request: &ResponseRequest) -> Result<Effects> {
+fn build_effects(
+    record: &Record,
+    slot: &Slot,
+    user_id: Uuid,
+    response: Response,
+) -> Result<Effects> {
     let current = record.get_current_version()?;
     let (version, participant_id, decision) =
-        (current.number, request.participant_id, request.decision);
+        (current.number, slot.participant_id, response.decision);
     let participant = current
         .terms
         .find_participant(participant_id)
@@ -271,7 +258,14 @@ fn build_effects(record: &Record, user_id: Uuid, request: &ResponseRequest) -> R
         Decision::Confirm => EventType::Confirmed,
         Decision::Decline => EventType::Declined,
     };
-    let mut effects = Effects::from_event(NewEvent::new(event_type, user_id, &participant.name));
+    let event = NewEvent::new(event_type, user_id, &participant.name);
+    let mut effects = Effects::new(RecordUpdate::AddResponse(response), event);
+    if slot.user_id.is_none() {
+        effects.updates.push(RecordUpdate::BindSlot {
+            slot_key: slot.key,
+            user_id,
+        });
+    }
 
     let confirmed_count = record.count_participants(current, ParticipantStatus::Confirmed);
     if decision == Decision::Confirm && confirmed_count + 1 == current.terms.participants.len() {

@@ -8,10 +8,9 @@ use uuid::Uuid;
 
 use crate::activity::{EventType, NewEvent};
 use crate::agreements::{
-    Action, Agreement, Credential, Effects, MutationRequest, Record, Slot, change_agreement,
-    is_repeated_mutation, normalize_contact, validate_contact,
+    Action, Agreement, Credential, Effects, MutationRequest, Record, RecordUpdate, Slot,
+    change_agreement, is_repeated_mutation, normalize_contact, validate_contact,
 };
-use crate::database::WriteTransaction;
 use crate::error::{Error, ErrorCode, Result};
 use crate::state::AppState;
 
@@ -32,7 +31,7 @@ pub async fn update_contact(
 ) -> Result<Json<Agreement>> {
     let (_, participant_id) = *path;
     let contact = request.contact.as_deref().and_then(normalize_contact);
-    let access = change_agreement(&state, credential, async move |transaction, access| {
+    let access = change_agreement(&state, credential, async move |_, access| {
         access.require_author()?;
         let slot = access
             .record
@@ -48,14 +47,13 @@ pub async fn update_contact(
         if let Some(contact) = &contact {
             validate_new_contact(&access.record, contact)?;
         }
-        sqlx::query!(
-            "UPDATE participants SET contact = ? WHERE key = ?",
-            contact,
-            slot.key
-        )
-        .execute(&mut transaction.connection)
-        .await?;
-        Ok(Some(Effects::default()))
+        Ok(Some(Effects {
+            updates: vec![RecordUpdate::SetContact {
+                slot_key: slot.key,
+                contact,
+            }],
+            ..Effects::default()
+        }))
     })
     .await?;
     Ok(Json(access.build_view(&state)?))
@@ -98,37 +96,17 @@ pub async fn reset_slot(
             return Err(ErrorCode::SlotResetUnavailable.into());
         }
 
-        unbind_slot(transaction, record.id, slot).await?;
         let participant = record
             .get_current_version()?
             .terms
             .find_participant(participant_id);
-        Ok(Some(Effects::from_event(NewEvent {
+        let event = NewEvent {
             participant_name: participant.map(|participant| participant.name.clone()),
             ..NewEvent::by_viewer(EventType::SlotReset, access)?
-        })))
+        };
+        let update = RecordUpdate::ResetSlot { slot_key: slot.key };
+        Ok(Some(Effects::new(update, event)))
     })
     .await?;
     Ok(Json(access.build_view(&state)?))
-}
-
-async fn unbind_slot(
-    transaction: &mut WriteTransaction,
-    agreement_id: Uuid,
-    slot: &Slot,
-) -> Result<()> {
-    sqlx::query!(
-        "UPDATE participants SET user_id = NULL, binding_number = binding_number + 1 WHERE key = ?",
-        slot.key
-    )
-    .execute(&mut transaction.connection)
-    .await?;
-    sqlx::query!(
-        "DELETE FROM listings WHERE agreement_id = ? AND user_id = ?",
-        agreement_id,
-        slot.user_id
-    )
-    .execute(&mut transaction.connection)
-    .await?;
-    Ok(())
 }

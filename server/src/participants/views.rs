@@ -2,7 +2,7 @@
 
 use super::codes::build_visitor_credential;
 use crate::activity::{EventType, NewEvent};
-use crate::agreements::{Access, authorize};
+use crate::agreements::{Access, authorize, refresh_listings};
 use crate::auth::AuthenticatedUser;
 use crate::error::Result;
 use crate::state::AppState;
@@ -39,7 +39,11 @@ pub async fn log_view(state: &AppState, access: &Access, event: NewEvent) -> Res
     let is_new = state
         .database
         .run_write_transaction(async move |transaction| {
-            event.insert(transaction, agreement_id).await
+            let is_new = event.insert(transaction, agreement_id).await?;
+            if is_new {
+                refresh_listings(transaction, agreement_id).await?;
+            }
+            Ok(is_new)
         })
         .await?;
     if is_new {

@@ -2,6 +2,7 @@
 
 use std::sync::Arc;
 
+use chrono::{DateTime, Utc};
 use serde::Deserialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
@@ -10,10 +11,9 @@ use super::balance::{Balance, ParticipantBalance};
 use super::payment::{PaymentRole, PaymentStatus, StoredPayment};
 use crate::activity::{EventType, NewEvent};
 use crate::agreements::{
-    Access, Action, Credential, Effects, Money, Notification, Viewer, change_agreement,
-    is_repeated_mutation,
+    Access, Action, Credential, Effects, Money, Notification, RecordUpdate, Viewer,
+    change_agreement, is_repeated_mutation,
 };
-use crate::database::WriteTransaction;
 use crate::error::{Error, ErrorCode, FieldErrorCode, Result};
 use crate::limits::MAX_PAYMENT_COUNT;
 use crate::money::{Currency, validate_amount};
@@ -46,12 +46,15 @@ pub async fn add_payment(
             return Err(ErrorCode::Forbidden.into());
         }
         if let Some(stored) = record.find_payment(payment_id) {
-            let is_retry = (stored.participant_id, stored.amount_minor, stored.currency)
-                == (
-                    payment.participant_id,
-                    payment.amount_minor,
-                    payment.currency,
-                );
+            let is_retry = (
+                stored.original_participant_id,
+                stored.amount_minor,
+                stored.currency,
+            ) == (
+                payment.participant_id,
+                payment.amount_minor,
+                payment.currency,
+            );
             return if is_retry {
                 Ok(None)
             } else {
@@ -64,14 +67,12 @@ pub async fn add_payment(
             _ => (Action::ReportPayment, PaymentStatus::Claimed),
         };
         access.require_action(action)?;
-        let mut ledger = Ledger::new(transaction, access)?;
+        let mut ledger = Ledger::new(access, transaction.now)?;
         if ledger.balance.currency != payment.currency {
             return Err(ErrorCode::PaymentConflict.into());
         }
         let participant = ledger.get_participant(payment.participant_id)?;
-        ledger
-            .insert(payment_id, &participant, payment.amount_minor, status)
-            .await?;
+        ledger.insert(payment_id, &participant, payment.amount_minor, status)?;
         Ok(Some(ledger.effects))
     })
     .await
@@ -106,8 +107,8 @@ pub async fn review_payment(
         if !payment.list_next_statuses(access).contains(&status) {
             return Err(ErrorCode::PaymentConflict.into());
         }
-        let mut ledger = Ledger::new(transaction, access)?;
-        ledger.update(payment, status).await?;
+        let mut ledger = Ledger::new(access, transaction.now)?;
+        ledger.update(payment, status)?;
         Ok(Some(ledger.effects))
     })
     .await
@@ -126,7 +127,7 @@ pub async fn mark_paid(
             return Ok(None);
         }
         access.require_action(Action::RecordPayment)?;
-        let mut ledger = Ledger::new(transaction, access)?;
+        let mut ledger = Ledger::new(access, transaction.now)?;
         let participants = match participant_id {
             Some(participant_id) => vec![ledger.get_participant(participant_id)?],
             None => ledger.balance.participants.clone(),
@@ -138,19 +139,17 @@ pub async fn mark_paid(
                 let is_open_claim = payment.participant_id == participant.participant_id
                     && payment.status == PaymentStatus::Claimed;
                 if is_open_claim && payment.amount_minor <= outstanding_minor {
-                    ledger.update(payment, PaymentStatus::Received).await?;
+                    ledger.update(payment, PaymentStatus::Received)?;
                     outstanding_minor -= payment.amount_minor;
                 }
             }
             if outstanding_minor > 0 {
-                ledger
-                    .insert(
-                        Uuid::new_v4(),
-                        participant,
-                        outstanding_minor,
-                        PaymentStatus::Received,
-                    )
-                    .await?;
+                ledger.insert(
+                    Uuid::new_v4(),
+                    participant,
+                    outstanding_minor,
+                    PaymentStatus::Received,
+                )?;
             }
         }
         Ok(Some(ledger.effects))
@@ -158,22 +157,22 @@ pub async fn mark_paid(
     .await
 }
 
-/// Writes payments, and collects the event and email of each step.
+/// Collects the update, event and email of each step.
 struct Ledger<'a> {
-    transaction: &'a mut WriteTransaction,
     access: &'a Access,
+    now: DateTime<Utc>,
     balance: Balance,
     payment_count: usize,
     effects: Effects,
 }
 
 impl<'a> Ledger<'a> {
-    fn new(transaction: &'a mut WriteTransaction, access: &'a Access) -> Result<Self> {
+    fn new(access: &'a Access, now: DateTime<Utc>) -> Result<Self> {
         let record = &access.record;
         let balance = Balance::calculate_for_viewer(record, access.viewer);
         Ok(Self {
-            transaction,
             access,
+            now,
             balance: balance.ok_or(ErrorCode::PaymentUnavailable)?,
             payment_count: record.payments.len(),
             effects: Effects::default(),
@@ -185,7 +184,7 @@ impl<'a> Ledger<'a> {
         participant.ok_or_else(|| Error::invalid_field("participantId", FieldErrorCode::Invalid))
     }
 
-    async fn insert(
+    fn insert(
         &mut self,
         id: Uuid,
         participant: &ParticipantBalance,
@@ -196,67 +195,32 @@ impl<'a> Ledger<'a> {
             return Err(ErrorCode::PaymentLimitReached.into());
         }
         self.payment_count += 1;
-        let currency = self.balance.currency;
-        let currency_code = currency.code();
-        sqlx::query!(
-            "INSERT INTO payments (agreement_id, id, participant_id, participant_name, amount_minor,
-                                   currency, payer, status, created_at, updated_at)
-             VALUES (?1, ?2, ?3, ?4, ?5, ?6, ?7, ?8, ?9, ?9)",
-            self.access.record.id,
+        let payment = StoredPayment {
             id,
-            participant.participant_id,
-            participant.name,
+            original_participant_id: participant.participant_id,
+            participant_id: participant.participant_id,
+            participant_name: participant.name.clone(),
             amount_minor,
-            currency_code,
-            self.balance.payer,
+            currency: self.balance.currency,
+            payer: self.balance.payer,
             status,
-            self.transaction.now,
-        )
-        .execute(&mut self.transaction.connection)
-        .await?;
-        self.add_effects(
-            id,
-            participant.participant_id,
-            &participant.name,
-            Money {
-                amount_minor,
-                currency,
-            },
-            status,
-        )
-    }
-
-    async fn update(&mut self, payment: &StoredPayment, status: PaymentStatus) -> Result<()> {
-        sqlx::query!(
-            "UPDATE payments SET status = ?, updated_at = ? WHERE agreement_id = ? AND id = ?",
-            status,
-            self.transaction.now,
-            self.access.record.id,
-            payment.id,
-        )
-        .execute(&mut self.transaction.connection)
-        .await?;
-        let amount = Money {
-            amount_minor: payment.amount_minor,
-            currency: payment.currency,
+            created_at: self.now,
+            updated_at: self.now,
         };
-        self.add_effects(
-            payment.id,
-            payment.participant_id,
-            &payment.participant_name,
-            amount,
-            status,
-        )
+        self.announce_status(&payment, status)?;
+        self.effects.updates.push(RecordUpdate::AddPayment(payment));
+        Ok(())
     }
 
-    fn add_effects(
-        &mut self,
-        payment_id: Uuid,
-        participant_id: Uuid,
-        participant_name: &str,
-        amount: Money,
-        status: PaymentStatus,
-    ) -> Result<()> {
+    fn update(&mut self, payment: &StoredPayment, status: PaymentStatus) -> Result<()> {
+        self.effects.updates.push(RecordUpdate::SetPaymentStatus {
+            payment_id: payment.id,
+            status,
+        });
+        self.announce_status(payment, status)
+    }
+
+    fn announce_status(&mut self, payment: &StoredPayment, status: PaymentStatus) -> Result<()> {
         let event_type = match status {
             PaymentStatus::Claimed => EventType::PaidClaim,
             PaymentStatus::Received => EventType::Paid,
@@ -264,21 +228,27 @@ impl<'a> Ledger<'a> {
             PaymentStatus::Voided => EventType::PaymentVoided,
         };
         self.effects.events.push(NewEvent {
-            participant_name: Some(participant_name.to_owned()),
-            amount: Some(amount),
+            participant_name: Some(payment.participant_name.clone()),
+            amount: Some(Money {
+                amount_minor: payment.amount_minor,
+                currency: payment.currency,
+            }),
             ..NewEvent::by_viewer(event_type, self.access)?
         });
 
         let record = &self.access.record;
         let counterparty_id = match self.access.viewer {
             Viewer::Author => record
-                .find_slot_in_version(participant_id, self.balance.version)
+                .find_slot_in_version(payment.participant_id, self.balance.version)
                 .and_then(|slot| slot.party_id()),
             _ => Some(record.author_id),
         };
         self.effects.notify(
             counterparty_id,
-            &Notification::PaymentUpdated { payment_id, status },
+            &Notification::PaymentUpdated {
+                payment_id: payment.id,
+                status,
+            },
         );
         Ok(())
     }

@@ -42,10 +42,13 @@ impl PaymentStatus {
     }
 }
 
-#[derive(Debug, Clone, Deserialize)]
+#[derive(Debug, PartialEq, Deserialize)]
 pub struct StoredPayment {
-    pub sequence_number: i64,
     pub id: Uuid,
+    /// The participant that the payment was made for.
+    pub original_participant_id: Uuid,
+    /// The participant that it counts for, set by `Record::credit_payments`.
+    #[serde(skip)]
     pub participant_id: Uuid,
     pub participant_name: String,
     pub amount_minor: i64,

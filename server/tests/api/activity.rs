@@ -105,3 +105,44 @@ async fn activity_continues_on_a_second_page() {
     assert_eq!(collect_field(&second_page["items"], "type"), ["finalized"]);
     assert_eq!(second_page["nextCursor"], json!(null));
 }
+
+/// Finalizes more agreements than one page of activity holds, and returns them oldest first.
+async fn create_agreements_beyond_a_page(app: &TestApp) -> Vec<TestAgreement> {
+    let author = app.sign_in_author().await;
+    let mut agreements = Vec::new();
+    for _ in 0..40 {
+        agreements.push(TestAgreement::create(&author, build_content(&["Jo"])).await);
+    }
+    agreements
+}
+
+#[actix_web::test]
+async fn view_of_an_old_agreement_leads_the_activity() {
+    let app = TestApp::start().await;
+    let oldest = &create_agreements_beyond_a_page(&app).await[0];
+
+    oldest
+        .request_code(&app, 0, "jo@example.com")
+        .await
+        .expect_status(204);
+
+    let page = oldest.author.get("/activity").await.expect_json();
+    assert_eq!(page["items"][0]["type"], "viewed");
+}
+
+#[actix_web::test]
+async fn activity_pages_hold_every_event_once() {
+    let app = TestApp::start().await;
+    let oldest = &create_agreements_beyond_a_page(&app).await[0];
+    oldest.confirm(&app, 0).await;
+
+    let first_page = oldest.author.get("/activity").await.expect_json();
+    let path = format!(
+        "/activity?cursor={}",
+        first_page["nextCursor"].as_str().unwrap()
+    );
+    let second_page = oldest.author.get(&path).await.expect_json();
+
+    let ids = [first_page, second_page].map(|page| collect_field(&page["items"], "id"));
+    assert_eq!(ids.concat(), (1..=41).rev().collect::<Vec<_>>());
+}

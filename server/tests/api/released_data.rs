@@ -73,6 +73,16 @@ async fn drafts_and_revised_records_stay_readable() {
 }
 
 #[actix_web::test]
+async fn activity_still_starts_with_the_newest_event() {
+    let app = open_fixture().await;
+    let maya = Client::new(&app.base_url, Some(get_token("sessionToken")));
+
+    let page = maya.get("/activity").await.expect_json();
+
+    assert_eq!(page["items"][0]["title"], "Cabin weekend");
+}
+
+#[actix_web::test]
 async fn shared_link_still_serves_its_attachment() {
     let app = open_fixture().await;
 

@@ -104,6 +104,11 @@ impl Viewer {
             .filter(move |version| self.can_read_version(record, version.number))
     }
 
+    /// The current version, or for a removed participant the last one that named them.
+    pub fn find_newest_version(self, record: &Record) -> Option<&Version> {
+        self.readable_versions(record).next_back()
+    }
+
     /// The time of the last change that the viewer may know of, given their `newest` readable version.
     pub fn get_updated_at(self, record: &Record, newest: &Version) -> DateTime<Utc> {
         match record.find_version(newest.number + 1) {
@@ -209,9 +214,8 @@ impl Access {
             .ok_or(ErrorCode::Forbidden)?)
     }
 
-    /// The current version, or for a removed participant the last one that named them.
     pub fn get_newest_version(&self) -> Result<&Version> {
-        let version = self.viewer.readable_versions(&self.record).next_back();
+        let version = self.viewer.find_newest_version(&self.record);
         Ok(version.ok_or(ErrorCode::NotFound)?)
     }
 

@@ -28,38 +28,43 @@ struct Listing {
     summary: AgreementSummary,
 }
 
-/// Rewrites the agreement's listings from its stored state, and returns that state.
+/// Rewrites the agreement's listings from its stored state.
 pub async fn refresh_listings(
     transaction: &mut WriteTransaction,
     agreement_id: Uuid,
-) -> Result<Record> {
+) -> Result<()> {
     let record = load_record(&mut transaction.connection, RecordKey::Id(agreement_id)).await?;
-    let record = record.ok_or(ErrorCode::NotFound)?;
+    write_listings(transaction, &record.ok_or(ErrorCode::NotFound)?).await
+}
+
+pub async fn write_listings(transaction: &mut WriteTransaction, record: &Record) -> Result<()> {
     let party_ids = record.list_party_ids().into_iter();
     let listings = Json(
         party_ids
-            .filter_map(|user_id| build_listing(&record, user_id))
+            .filter_map(|user_id| build_listing(record, user_id))
             .collect::<Vec<_>>(),
     );
     sqlx::query!(
         "INSERT OR REPLACE INTO listings (agreement_id, user_id, scope, updated_at, first_version, last_version,
-                                          is_awaiting, currency, receivable_minor, payable_minor, due_date, summary)
-         SELECT ?, unhex(value ->> 'user_id', '-'), value ->> 'scope', value ->> 'updated_at',
+                                          is_awaiting, currency, receivable_minor, payable_minor, due_date, summary,
+                                          last_event_id)
+         SELECT ?1, unhex(value ->> 'user_id', '-'), value ->> 'scope', value ->> 'updated_at',
                 value ->> 'first_version', value ->> 'last_version', value ->> 'is_awaiting', value ->> 'currency',
-                value ->> 'receivable_minor', value ->> 'payable_minor', value ->> 'due_date', value -> 'summary'
-         FROM json_each(?)",
+                value ->> 'receivable_minor', value ->> 'payable_minor', value ->> 'due_date', value -> 'summary',
+                (SELECT max(id) FROM events WHERE agreement_id = ?1 AND version <= value ->> 'last_version')
+         FROM json_each(?2)",
         record.id,
         listings,
     )
     .execute(&mut transaction.connection)
     .await?;
-    Ok(record)
+    Ok(())
 }
 
 fn build_listing(record: &Record, user_id: Uuid) -> Option<Listing> {
     let viewer = Viewer::of_user(record, user_id)?;
     let slot = viewer.find_slot(record);
-    let version = viewer.readable_versions(record).next_back()?;
+    let version = viewer.find_newest_version(record)?;
     let terms = &version.terms;
     let status = record.derive_status(version);
     let is_open = record.cancelled_at.is_none() && record.author_email.is_some();

@@ -82,21 +82,21 @@ pub async fn load_record(
                 FROM participants p LEFT JOIN users u ON u.id = p.user_id WHERE p.agreement_id = a.id
             ) AS "slots!: Json<Vec<Slot>>",
             (
-                SELECT json_group_array(json_object(
-                    'id', id, 'participant_key', hex(participant_key), 'binding_number', binding_number,
+                SELECT json_group_array(json_array(id, json_object(
+                    'participant_key', hex(participant_key), 'binding_number', binding_number,
                     'content_hash', content_hash, 'decision', decision, 'typed_name', typed_name,
                     'decline_reason', decline_reason, 'responded_at', responded_at
-                ))
+                )))
                 FROM responses WHERE agreement_id = a.id
-            ) AS "responses!: Json<Vec<Response>>",
+            ) AS "responses!: Json<Vec<(i64, Response)>>",
             (
-                SELECT json_group_array(json_object(
-                    'sequence_number', rowid, 'id', hex(id), 'participant_id', hex(participant_id),
+                SELECT json_group_array(json_array(rowid, json_object(
+                    'id', hex(id), 'original_participant_id', hex(participant_id),
                     'participant_name', participant_name, 'amount_minor', amount_minor, 'currency', currency,
                     'payer', payer, 'status', status, 'created_at', created_at, 'updated_at', updated_at
-                ))
+                )))
                 FROM payments WHERE agreement_id = a.id
-            ) AS "payments!: Json<Vec<StoredPayment>>",
+            ) AS "payments!: Json<Vec<(i64, StoredPayment)>>",
             (
                 SELECT json_group_array(json_object(
                     'id', hex(id), 'fileName', file_name, 'contentType', content_type,
@@ -136,15 +136,17 @@ pub async fn load_record(
         updated_at: row.updated_at,
         versions: row.versions.0,
         slots: row.slots.0,
-        responses: row.responses.0,
-        payments: row.payments.0,
+        responses: sort_by_rowid(row.responses.0),
+        payments: sort_by_rowid(row.payments.0),
         uploads: row.uploads.0,
     };
     // Sorting here is cheaper than an ORDER BY in each aggregate, which opens a temporary table.
     record.versions.sort_by_key(|version| version.number);
-    record.responses.sort_by_key(|response| response.id);
-    record
-        .payments
-        .sort_by_key(|payment| payment.sequence_number);
+    record.credit_payments();
     Ok(Some(record))
+}
+
+fn sort_by_rowid<T>(mut rows: Vec<(i64, T)>) -> Vec<T> {
+    rows.sort_by_key(|(rowid, _)| *rowid);
+    rows.into_iter().map(|(_, row)| row).collect()
 }

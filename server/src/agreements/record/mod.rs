@@ -2,6 +2,7 @@
 
 mod load;
 mod status;
+mod updates;
 
 use chrono::{DateTime, Utc};
 use serde::{Deserialize, Serialize};
@@ -15,8 +16,9 @@ use crate::error::{Error, ErrorCode, FieldErrorCode, Result};
 use crate::payments::StoredPayment;
 pub use load::{RecordKey, load_record};
 pub use status::{AgreementStatus, ParticipantStatus};
+pub use updates::{NewVersion, RecordUpdate};
 
-#[derive(Debug, Default)]
+#[derive(Debug, Default, PartialEq)]
 pub struct Record {
     pub id: Uuid,
     pub author_id: Uuid,
@@ -41,7 +43,7 @@ pub struct Record {
     pub uploads: Vec<StoredAttachment>,
 }
 
-#[derive(Debug, Deserialize)]
+#[derive(Debug, PartialEq, Deserialize)]
 #[serde(try_from = "load::VersionRow")]
 pub struct Version {
     pub number: i64,
@@ -55,7 +57,7 @@ pub struct Version {
 }
 
 /// A participant's position in the agreement, across the versions that name them.
-#[derive(Debug, Deserialize)]
+#[derive(Debug, Default, PartialEq, Serialize, Deserialize)]
 pub struct Slot {
     pub key: Uuid,
     pub participant_id: Uuid,
@@ -77,9 +79,8 @@ pub enum Decision {
     Decline,
 }
 
-#[derive(Debug, Deserialize)]
+#[derive(Debug, PartialEq, Deserialize)]
 pub struct Response {
-    pub id: i64,
     pub participant_key: Uuid,
     pub binding_number: i64,
     pub content_hash: String,
@@ -178,6 +179,41 @@ impl Record {
         party_ids.sort_unstable();
         party_ids.dedup();
         party_ids
+    }
+
+    /// Credits each payment to the slot that its person holds in the version that sets the balance.
+    /// That is another slot only for someone who was removed and added again.
+    pub fn credit_payments(&mut self) {
+        if self.payments.is_empty() {
+            return;
+        }
+        let number = self
+            .find_balance_version()
+            .map_or(0, |version| version.number);
+        let (balance_slots, other_slots): (Vec<&Slot>, Vec<&Slot>) = self
+            .slots
+            .iter()
+            .partition(|slot| slot.is_in_version(number));
+        let find_credited_id = |original_id: Uuid| {
+            if balance_slots
+                .iter()
+                .any(|slot| slot.participant_id == original_id)
+            {
+                return None;
+            }
+            let user_id = other_slots
+                .iter()
+                .find(|slot| slot.participant_id == original_id)?
+                .user_id?;
+            let slot = balance_slots
+                .iter()
+                .find(|slot| slot.user_id == Some(user_id))?;
+            Some(slot.participant_id)
+        };
+        for payment in &mut self.payments {
+            let original_id = payment.original_participant_id;
+            payment.participant_id = find_credited_id(original_id).unwrap_or(original_id);
+        }
     }
 
     /// Returns the uploads that `attachment_ids` names, in that order.

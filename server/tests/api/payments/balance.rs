@@ -142,6 +142,27 @@ async fn payments_survive_a_revision() {
 }
 
 #[actix_web::test]
+async fn payments_follow_someone_who_was_removed_and_added_again() {
+    let app = TestApp::start().await;
+    let mut agreement = app
+        .create_agreement(build_loan_content(&["Jo", "Sam"], 5000))
+        .await;
+    agreement.confirm(&app, 0).await;
+    agreement
+        .pay(&agreement.author, 0, 1000)
+        .await
+        .expect_status(200);
+    agreement.remove_participant(0).await;
+    agreement.add_participant("Jo").await;
+
+    agreement.confirm(&app, 1).await;
+
+    let parts = &agreement.read().await["balance"]["participants"];
+    assert_eq!(collect_field(parts, "name"), ["Sam", "Jo"]);
+    assert_eq!(collect_field(parts, "outstandingMinor"), [2500, 1500]);
+}
+
+#[actix_web::test]
 async fn open_claim_locks_the_currency_and_the_payer() {
     let app = TestApp::start().await;
     let agreement = app
