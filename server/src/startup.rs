@@ -102,5 +102,6 @@ pub fn create_app(
         .wrap(from_fn(http::enforce_body_timeout))
         .wrap(pages::render_error_pages())
         .wrap(from_fn(http::add_security_headers))
+        .wrap(from_fn(http::compress_text))
         .wrap(from_fn(http::log_request))
 }

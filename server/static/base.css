@@ -113,6 +113,10 @@ a {
   font-weight: 600;
   text-underline-offset: 2px;
 }
+/* A link inside text moves to the next line as a whole. */
+:is(p, .pay-notes, .banner) a {
+  display: inline-block;
+}
 code {
   font:
     0.75rem/1.5 ui-monospace,
@@ -150,11 +154,6 @@ fieldset {
   scroll-margin: 96px;
 }
 
-.subheading {
-  font-size: 1.25rem;
-  font-weight: 700;
-  line-height: 1.25;
-}
 .muted {
   color: var(--text-muted);
 }
@@ -162,9 +161,6 @@ fieldset {
   color: var(--text-muted);
   font-size: 0.8125rem;
   font-weight: 400;
-}
-.centered {
-  text-align: center;
 }
 .user-text {
   white-space: pre-wrap;

@@ -10,6 +10,7 @@
   line-height: 1.25;
   text-align: center;
   text-decoration: none;
+  text-wrap: balance;
 }
 .button {
   min-height: 52px;
@@ -24,14 +25,6 @@
   border: var(--border);
   background: var(--card);
   color: var(--text);
-}
-.button.soft {
-  background: var(--primary-soft);
-  color: var(--primary);
-}
-.button.destructive {
-  background: var(--danger-soft);
-  color: var(--danger);
 }
 .button:disabled {
   background: var(--surface);
@@ -52,31 +45,6 @@
 .text-button:active,
 .link-row:active {
   opacity: 0.8;
-}
-
-.back-link {
-  align-self: start;
-  gap: 2px;
-  margin: -8px 0 -16px -4px;
-}
-
-.small-buttons {
-  display: flex;
-  flex-wrap: wrap;
-  gap: 8px;
-}
-.small-buttons .button {
-  min-height: 44px;
-  border-radius: 12px;
-  font-size: 0.875rem;
-}
-
-summary::-webkit-details-marker {
-  display: none;
-}
-details > .stack {
-  gap: 12px;
-  padding-top: 20px;
 }
 
 @media (hover: hover) {

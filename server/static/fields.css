@@ -13,8 +13,7 @@
   font-weight: 500;
 }
 
-.field > input,
-textarea,
+.field > :is(input, textarea),
 .amount-input,
 .choices {
   display: block;
@@ -23,31 +22,19 @@ textarea,
   border-radius: 14px;
   background: var(--card);
 }
-.field > input,
-textarea {
+.field > :is(input, textarea) {
   padding: 13px 16px;
   outline-offset: -1px;
-}
-textarea {
-  resize: vertical;
 }
 ::placeholder {
   color: var(--text-muted);
   opacity: 1;
 }
-.field > [aria-invalid],
-.amount-input:has([aria-invalid]) {
+.field > :is(input, textarea)[aria-invalid],
+.amount-input:has([aria-invalid]),
+.choices:has(+ .field-error) {
   border-color: var(--danger);
   outline-color: var(--danger);
-}
-
-.code-input {
-  font-size: 1.75rem;
-  font-weight: 700;
-  font-variant-numeric: tabular-nums;
-  letter-spacing: 0.4em;
-  text-align: center;
-  text-indent: 0.4em;
 }
 
 .amount-input {
@@ -75,11 +62,6 @@ textarea {
   font-size: 0.8125rem;
   font-weight: 600;
 }
-.large-amount input {
-  font-size: 1.75rem;
-  font-weight: 700;
-}
-
 .choices label {
   display: flex;
   align-items: center;
@@ -98,27 +80,6 @@ textarea {
   height: 20px;
   accent-color: var(--primary);
 }
-.choices bdi {
-  margin-right: auto;
-}
-
-.field > [type="file"] {
-  border-style: dashed;
-  border-width: 2px;
-  padding: 24px 16px;
-  color: var(--text-muted);
-  font-size: 0.875rem;
-  cursor: pointer;
-}
-::file-selector-button {
-  min-height: 44px;
-  margin-right: 12px;
-  border: 0;
-  border-radius: 12px;
-  padding: 0 14px;
-  background: var(--primary-soft);
-  color: var(--primary);
-  font: inherit;
-  font-weight: 600;
-  cursor: inherit;
+.choices .row {
+  flex: 1;
 }

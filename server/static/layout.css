@@ -67,6 +67,7 @@ main {
 }
 
 .card {
+  container-type: inline-size;
   border: var(--border);
   border-radius: 16px;
   padding: 4px 16px;
@@ -77,62 +78,6 @@ main {
 }
 .card > * + * {
   border-top: var(--border);
-}
-
-.hero {
-  display: flex;
-  flex-direction: column;
-  align-items: center;
-  padding-top: 12px;
-  text-align: center;
-}
-.hero h1 {
-  margin: 16px 0 6px;
-  text-wrap: balance;
-}
-.hero p {
-  color: var(--text-muted);
-  font-size: 0.9375rem;
-  text-wrap: balance;
-}
-.home > svg {
-  width: 72px;
-  height: 72px;
-}
-
-.emblem {
-  display: grid;
-  place-items: center;
-  width: 76px;
-  height: 76px;
-  border-radius: 50%;
-  background: var(--tone-soft);
-  color: var(--tone);
-  font-size: 30px;
-}
-.emblem.success {
-  background: var(--tone);
-  box-shadow: 0 0 0 9px var(--tone-soft);
-  color: var(--card);
-  font-size: 36px;
-}
-
-.steps li {
-  display: flex;
-  gap: 14px;
-}
-.steps p {
-  font-size: 0.9375rem;
-}
-.tile {
-  display: grid;
-  flex: none;
-  place-items: center;
-  width: 40px;
-  height: 40px;
-  border-radius: 10px;
-  background: var(--tone-soft);
-  color: var(--tone);
 }
 
 .banner {
@@ -148,7 +93,6 @@ main {
   margin-top: 0.16em;
 }
 .banner a {
-  display: inline-block;
   color: inherit;
 }
 
@@ -163,18 +107,6 @@ main {
   color: var(--background);
   font-size: 0.9375rem;
   font-weight: 600;
-}
-
-@media (prefers-reduced-motion: no-preference) {
-  .emblem.success {
-    animation: expand-ring 0.6s ease-out;
-  }
-}
-
-@keyframes expand-ring {
-  from {
-    box-shadow: 0 0 0 0 var(--tone);
-  }
 }
 
 @media (min-width: 56rem) {

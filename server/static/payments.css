@@ -1,18 +1,19 @@
-/* The pay buttons and the balance. */
+/* The pay buttons. */
 
 .paying-now {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
-  justify-content: space-between;
-  gap: 12px;
+  gap: 8px;
 }
 .paying-now label {
+  flex: 1 1 6rem;
   font-size: 0.9375rem;
   font-weight: 500;
 }
 .paying-now .amount-input {
-  flex: none;
   width: max(50% - 4px, 10.5rem);
+  max-width: 100%;
 }
 .paying-now input {
   text-align: right;
@@ -33,30 +34,9 @@
 }
 .pay-notes {
   display: grid;
-  gap: 4px;
+  gap: 6px;
+  margin-top: 2px;
 }
 .pay-notes strong {
   font-weight: 500;
-}
-
-progress {
-  display: block;
-  width: 100%;
-  height: 6px;
-  border: 0;
-  border-radius: 3px;
-  background: var(--surface);
-  overflow: hidden;
-  appearance: none;
-}
-progress::-webkit-progress-bar {
-  background: none;
-}
-progress::-webkit-progress-value {
-  border-radius: 3px;
-  background: var(--success);
-}
-progress::-moz-progress-bar {
-  border-radius: 3px;
-  background: var(--success);
 }

@@ -11,28 +11,34 @@
   font-size: 0.8125rem;
   font-weight: 600;
   letter-spacing: 0;
-  white-space: nowrap;
 }
 
 .figures {
   display: flex;
   flex-wrap: wrap;
-  justify-content: space-between;
-  gap: 8px 16px;
+  gap: 8px;
 }
 .figures dt {
   color: var(--text-muted);
   font-size: 0.8125rem;
 }
 .figures > :first-child {
-  flex: 1 1 min-content;
+  flex: 999 1 min-content;
 }
+/* Beside the amount, the date has its label above it. Below the amount, both share a row. */
 .figures > div + div {
-  margin-left: auto;
-  text-align: right;
+  display: flex;
+  flex: 1 0 min-content;
+  flex-flow: row-reverse wrap-reverse;
+  align-content: flex-end;
+  align-items: baseline;
+  justify-content: space-between;
 }
-.figures .amount {
-  overflow-wrap: normal;
+.figures > div + div dt {
+  order: 1;
+}
+.figures :is(.amount, .due-date) {
+  white-space: nowrap;
 }
 .due-date {
   font-weight: 600;
@@ -65,7 +71,7 @@
   align-items: center;
   gap: 10px;
   min-height: 44px;
-  padding: 4px 0;
+  padding: 6px 0;
   color: var(--text);
   font-size: 0.9375rem;
   font-weight: 500;
@@ -80,12 +86,6 @@
 .link-row .caption {
   display: block;
   flex: none;
-}
-.list {
-  padding-block: 0;
-}
-.list > li {
-  padding: 4px 0;
 }
 
 .card > .attachments {
@@ -130,9 +130,6 @@
 .row > .chip {
   margin: 2px 0;
 }
-.link-row .chip {
-  flex: none;
-}
 .chip::before {
   flex: none;
   width: 6px;
@@ -172,30 +169,23 @@
 }
 
 .card > .fingerprint {
-  gap: 6px;
-  flex-wrap: nowrap;
+  gap: 2px 6px;
   margin-bottom: -4px;
-  padding: 0;
-}
-.fingerprint > .caption {
-  flex: 1;
-  min-width: min-content;
-  overflow-wrap: normal;
-  padding: 12px 0;
 }
 .fingerprint button {
   display: flex;
   align-items: center;
   gap: 6px;
   min-height: 44px;
+  margin-block: -12px;
   font-size: 0.75rem;
+  text-align: left;
 }
 .fingerprint .icon {
   color: var(--text-muted);
 }
 .fingerprint noscript {
   flex: 0 0 65%;
-  padding: 12px 0;
 }
 
 del,
@@ -213,4 +203,35 @@ ins {
   background: var(--success-soft);
   color: var(--success);
   text-underline-offset: 3px;
+}
+
+/* Reached only with enlarged text, which leaves room for one column. */
+@container (max-width: 13rem) {
+  .amount {
+    font-size: min(1.5rem, 13cqi);
+  }
+  .amount small {
+    display: inline-block;
+  }
+  .figures :is(.amount, .due-date) {
+    white-space: normal;
+  }
+  .figures,
+  .figures > div + div,
+  .facts > div {
+    display: block;
+  }
+  .facts dd {
+    max-width: none;
+    text-align: left;
+  }
+  .link-row {
+    flex-wrap: wrap;
+  }
+  .link-row > :is(bdi, span):not(.chip, .caption) {
+    flex: 1 1 70%;
+  }
+  .fingerprint button {
+    margin-block: 0;
+  }
 }

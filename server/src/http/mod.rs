@@ -7,7 +7,7 @@ mod request_log;
 mod security_headers;
 
 pub use body_timeout::enforce_body_timeout;
-pub use compression::PrecompressedPrefix;
+pub use compression::compress_text;
 pub use extractors::{configure_extractors, refuse_unknown_route};
 pub use request_log::log_request;
 pub use security_headers::add_security_headers;

@@ -2,6 +2,7 @@
 //! functions as the JSON API. GET and HEAD change nothing, because scanners and previews send them.
 
 mod app_links;
+pub mod assets;
 mod components;
 mod cookies;
 mod cross_site;
@@ -13,7 +14,6 @@ mod icons;
 mod language;
 mod link;
 mod page;
-mod preamble;
 mod receipt;
 mod site;
 mod verification;

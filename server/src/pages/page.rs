@@ -7,9 +7,9 @@ use actix_web::web::Data;
 use actix_web::{FromRequest, HttpMessage, HttpRequest, HttpResponse, HttpResponseBuilder};
 use askama::Template;
 
+use super::assets::CONTENT_SECURITY_POLICY;
 use super::cross_site::require_same_origin;
 use super::language::{build_switch_url, remember_language, resolve_language};
-use super::preamble::{CONTENT_SECURITY_POLICY, get_preamble};
 use crate::error::{Error, Result};
 use crate::http::get_state;
 use crate::language::Language;
@@ -64,7 +64,7 @@ impl Page {
             CONTENT_SECURITY_POLICY.clone(),
         ));
         remember_language(self, &mut response);
-        Ok(get_preamble(self.language).build_response(&self.request, response, &html))
+        Ok(response.body(html))
     }
 
     pub fn get_other_language(&self) -> Language {

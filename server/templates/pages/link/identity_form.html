@@ -17,8 +17,7 @@
         <input type="radio" name="participantId" value="{{ choice.id }}" data-name="{{ choice.name }}" required
           {%- if form.participant_id == Some(choice.id.clone()) %} checked{% endif %}
           {%- if is_missing && loop.first %} aria-describedby="participantId-error" autofocus{% endif %}>
-        <bdi>{{ choice.name }}</bdi>
-        {% if let Some(hint) = choice.email_hint %}<span class="caption">{{ hint }}</span>{% endif %}
+        <span class="row"><bdi>{{ choice.name }}</bdi>{% if let Some(hint) = choice.email_hint %} <span class="caption">{{ hint }}</span>{% endif %}</span>
       </label>
       {%- endfor %}
     </div>

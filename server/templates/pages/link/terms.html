@@ -8,6 +8,7 @@
 {% block preview -%}
 <meta property="og:title" content="{{ page.translate(self.get_introduction_key()).with("author", agreement.author_name) }}">
 {%- endblock %}
+{% block extra_styles %}{% endblock %}
 {% block layout %}wide{% endblock %}
 
 {% block content %}

@@ -11,6 +11,7 @@ mod recovery;
 mod revisions;
 mod security;
 mod site;
+mod size;
 mod slots;
 mod verify_record;
 

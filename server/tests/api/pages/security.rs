@@ -181,19 +181,22 @@ async fn link_opened_from_another_site_is_shown() {
 }
 
 #[actix_web::test]
-async fn policy_allows_only_the_inline_style_and_script_of_the_page() {
-    let (app, agreement) = start_with_diego().await;
+async fn policy_allows_only_the_inline_styles_and_script_of_the_page() {
+    let app = TestApp::start().await;
 
-    let link = open_link(&app, &agreement).await;
+    let home = Browser::new(&app).open("/").await;
 
-    let [style_hash, script_hash] = ["style", "script"].map(|tag| {
-        let source: String = link.select(tag)[0].text().collect();
-        STANDARD.encode(Sha256::digest(source))
+    let [style_hashes, script_hashes] = ["style", "script"].map(|tag| {
+        let hashes = home.select(tag).into_iter().map(|element| {
+            let digest = Sha256::digest(element.text().collect::<String>());
+            format!("'sha256-{}'", STANDARD.encode(digest))
+        });
+        hashes.collect::<Vec<_>>().join(" ")
     });
     assert_eq!(
-        link.response.get_header("content-security-policy"),
+        home.response.get_header("content-security-policy"),
         format!(
-            "default-src 'none'; style-src 'sha256-{style_hash}'; script-src 'sha256-{script_hash}'; \
+            "default-src 'none'; style-src {style_hashes}; script-src {script_hashes}; \
              img-src 'self' data:; form-action 'self'; base-uri 'none'; frame-ancestors 'none'"
         )
     );
