@@ -42,7 +42,6 @@ terms-attachments = Photos and PDFs
 
 parties-confirmed = Confirmed
 parties-declined = Declined
-parties-invited = Invited
 parties-deleted = Account deleted
 parties-typed-name = Responded as { $name }
 parties-fingerprint = Fingerprint

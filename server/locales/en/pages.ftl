@@ -1,6 +1,5 @@
 page-description = A plain record of who agreed to what, and when.
 page-other-language = Español
-page-legal-footer = A record of agreement, not legal advice.
 page-verify-link = Verify a record
 page-about-link = What is Consta?
 page-copied = Copied

@@ -1,5 +1,4 @@
 pdf-label = Record of agreement
-pdf-footer = A record of agreement, not legal advice.
 pdf-subtitle-confirmed = Version { $version } · Confirmed by everyone on { $time }
 pdf-subtitle-open = Version { $version } · Finalized on { $time }
 pdf-version-heading = { $heading } · Version { $version }
@@ -16,7 +15,6 @@ pdf-status-declined = Declined
 pdf-status-cancelled = Cancelled
 pdf-status-replaced = Replaced
 pdf-status-finalized = Finalized
-pdf-status-invited = Invited
 pdf-person-confirmed = Confirmed
 pdf-person-declined = Declined
 

@@ -42,7 +42,6 @@ terms-attachments = Fotos y PDF
 
 parties-confirmed = Confirmó
 parties-declined = Rechazó
-parties-invited = Sin respuesta
 parties-deleted = Cuenta eliminada
 parties-typed-name = Respondió como { $name }
 parties-fingerprint = Huella

@@ -1,5 +1,4 @@
 pdf-label = Registro del acuerdo
-pdf-footer = Un registro de lo acordado, no asesoría legal.
 pdf-subtitle-confirmed = Versión { $version } · Todos confirmaron el { $time }
 pdf-subtitle-open = Versión { $version } · Finalizada el { $time }
 pdf-version-heading = { $heading } · Versión { $version }
@@ -16,7 +15,6 @@ pdf-status-declined = Rechazado
 pdf-status-cancelled = Cancelado
 pdf-status-replaced = Reemplazado
 pdf-status-finalized = Finalizó
-pdf-status-invited = Sin respuesta
 pdf-person-confirmed = Confirmó
 pdf-person-declined = Rechazó
 

@@ -89,7 +89,7 @@ fn convert_error(error: smtp::Error) -> MailError {
         None if error.is_timeout() => MailError::Timeout,
         None if error.is_tls() => MailError::Unreachable("TLS failed"),
         None if error.is_client() => MailError::Unreachable("a required SMTP extension is missing"),
-        None => MailError::Unreachable("the connection failed"),
+        None => MailError::Unreachable("the connection or its TLS handshake failed"),
     }
 }
 

@@ -17,7 +17,7 @@ use crate::exports::{VerifiedRecord, verify_record_pdf};
 use crate::limits::MAX_ATTACHMENT_BYTES;
 use crate::state::AppState;
 
-/// Uploads wait on disk and take turns in memory, since anyone may send them.
+/// Bounds the uploads that are in memory at once, since anyone may send them. The rest stay on disk.
 static VERIFICATION_PERMITS: Semaphore = Semaphore::const_new(2);
 
 enum Outcome {
@@ -74,7 +74,7 @@ async fn verify_upload(state: &AppState, multipart: Multipart) -> Result<Outcome
     file.seek(SeekFrom::Start(0)).await?;
     file.read_to_end(&mut content).await?;
     if content.is_empty() {
-        return Err(refuse_missing_file());
+        return Err(build_missing_file_error());
     }
     if !infer::archive::is_pdf(&content) {
         return Err(ErrorCode::FileTypeUnsupported.into());
@@ -86,10 +86,14 @@ async fn verify_upload(state: &AppState, multipart: Multipart) -> Result<Outcome
 /// Writes the form's first part to a file without a name, which disappears when it is closed.
 async fn receive_file(state: &AppState, mut multipart: Multipart) -> Result<File> {
     let part = multipart.try_next().await.ok().flatten();
-    let mut part = part.ok_or_else(refuse_missing_file)?;
+    let mut part = part.ok_or_else(build_missing_file_error)?;
     let mut file = File::from_std(tempfile::tempfile_in(&state.config.data_directory)?);
     let mut size_bytes = 0;
-    while let Some(chunk) = part.try_next().await.map_err(|_| refuse_missing_file())? {
+    while let Some(chunk) = part
+        .try_next()
+        .await
+        .map_err(|_| build_missing_file_error())?
+    {
         size_bytes += chunk.len() as u64;
         if size_bytes > MAX_ATTACHMENT_BYTES {
             return Err(ErrorCode::FileTooLarge.into());
@@ -100,6 +104,6 @@ async fn receive_file(state: &AppState, mut multipart: Multipart) -> Result<File
     Ok(file)
 }
 
-fn refuse_missing_file() -> Error {
+fn build_missing_file_error() -> Error {
     Error::invalid_field("file", FieldErrorCode::Required)
 }

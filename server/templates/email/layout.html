@@ -26,7 +26,7 @@
     <span aria-hidden="true" style="display:inline-block;width:28px;margin-right:6px;border-radius:8px;background:#1D3461;color:#74DBA8;text-align:center">&#10003;</span>
     Consta
   </p>
-  <h1 style="margin:0 0 8px;font-size:26px;line-height:32px;font-weight:700;letter-spacing:-0.3px">{{ content.heading }}</h1>
+  <h1 style="margin:0 0 8px;font-size:26px;line-height:32px;font-weight:700;letter-spacing:-0.3px;text-wrap:balance">{{ content.heading }}</h1>
   <p class="muted" style="margin:0 0 20px;color:#62646B">{{ content.introduction }}</p>
   {% block body %}{% endblock %}
   <p class="muted" style="margin:24px 0 0;color:#62646B;font-size:13px;line-height:19px">{% block footer %}{% endblock %}</p>

@@ -53,7 +53,8 @@
 {% endblock %}
 
 {% block footer -%}
-{{ content.footer }}
+{% if let Some(note) = content.link_note %}{{ note }}<br><br>{% endif %}
+{{ content.disclaimer }}
 {%- if let Some(link) = content.unsubscribe_link %}
 <br><br><a class="muted" href="{{ link.url }}" style="color:#62646B">{{ link.label }}</a>
 {%- endif %}

@@ -111,7 +111,7 @@
     // A row stays on one page unless it might not fit on one.
     let is-long = item.details.map(str.len).sum(default: 0) > 600
     block(
-      breakable: is-long, width: 100%, spacing: 0pt, inset: (y: 8pt),
+      breakable: is-long, width: 100%, spacing: 0pt, inset: (y: 9pt),
       stroke: (top: if index > 0 { hairline }), row(item),
     )
   }

@@ -99,7 +99,7 @@ impl Recipient<'_> {
 
     fn describe_participant(&self, participant: &Participant) -> Person {
         let (status_key, tone) = match participant.status {
-            ParticipantStatus::Invited => ("email-status-invited", Tone::Neutral),
+            ParticipantStatus::Invited => ("status-invited", Tone::Neutral),
             ParticipantStatus::Confirmed => ("email-status-confirmed", Tone::Confirmed),
             ParticipantStatus::Declined => ("email-status-declined", Tone::Declined),
         };

@@ -17,7 +17,9 @@ pub struct Content {
     pub quote: Option<Fact>,
     pub card: Card,
     pub link: Option<Link>,
-    pub footer: String,
+    /// Says what `link` is for.
+    pub link_note: Option<String>,
+    pub disclaimer: String,
     pub unsubscribe_link: Option<Link>,
 }
 

@@ -129,17 +129,17 @@ impl<'a> Recipient<'a> {
     fn start_content(&self, key: &str, arguments: &[(&str, &dyn Argument)]) -> Content {
         let translate_part = |part| self.translate(&format!("{key}-{part}"), arguments);
         let slot = self.access.viewer.find_slot(&self.access.record);
-        let (link, footer_key) = match slot {
+        let (link, link_note_key) = match slot {
             Some(slot) => {
                 let url = slot.build_receipt_url(self.state);
                 (
                     Some(self.build_link("email-open-receipt", url)),
-                    "email-footer-participant",
+                    "email-link-note-participant",
                 )
             }
             None => (
                 self.build_share_link("email-open-agreement"),
-                "email-footer-author",
+                "email-link-note-author",
             ),
         };
         Content {
@@ -148,7 +148,8 @@ impl<'a> Recipient<'a> {
             heading: translate_part("heading"),
             introduction: translate_part("introduction"),
             link,
-            footer: self.translate(footer_key, &[]),
+            link_note: Some(self.translate(link_note_key, &[])),
+            disclaimer: self.translate("record-disclaimer", &[]),
             ..Content::default()
         }
     }

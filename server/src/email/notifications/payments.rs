@@ -41,13 +41,13 @@ impl Recipient<'_> {
 
         let mut facts = vec![self.build_fact("email-this-payment", amount)];
         if let Some(balance) = &agreement.balance
-            && let Some(part) = balance.find_participant(payment.participant_id)
+            && let Some(payer_balance) = balance.find_participant(payment.participant_id)
         {
             facts.extend([
-                self.build_amount_fact("email-paid", part.paid_minor, balance.currency),
+                self.build_amount_fact("email-paid", payer_balance.paid_minor, balance.currency),
                 self.build_amount_fact(
                     "email-outstanding",
-                    part.outstanding_minor,
+                    payer_balance.outstanding_minor,
                     balance.currency,
                 ),
             ]);
@@ -65,8 +65,8 @@ impl Recipient<'_> {
     /// Returns `None` if the payer has since paid, reported the rest as paid, or turned reminders off.
     pub(super) fn compose_reminder(&self, due_date: NaiveDate) -> Option<Content> {
         let balance = self.agreement.balance.as_ref()?;
-        let part = self.find_own_balance()?;
-        let unreported_minor = part.outstanding_minor - part.claimed_minor;
+        let payer_balance = self.find_own_balance()?;
+        let unreported_minor = payer_balance.outstanding_minor - payer_balance.claimed_minor;
         let today = self
             .state
             .clock
@@ -85,7 +85,7 @@ impl Recipient<'_> {
         } else {
             "email-reminder-soon"
         };
-        let name = self.get_counterparty_name(&part.name);
+        let name = self.get_counterparty_name(&payer_balance.name);
         let date = format_date(due_date, self.language);
         let content = self.start_content(
             key,
@@ -113,10 +113,8 @@ impl Recipient<'_> {
     /// An author who pays has one participant.
     fn find_own_balance(&self) -> Option<&ParticipantBalance> {
         let (record, viewer) = (&self.access.record, self.access.viewer);
-        let parts = &self.agreement.balance.as_ref()?.participants;
-        parts
-            .iter()
-            .find(|part| viewer.is_payment_party(record, part.participant_id))
+        let mut balances = self.agreement.balance.as_ref()?.participants.iter();
+        balances.find(|balance| viewer.is_payment_party(record, balance.participant_id))
     }
 
     fn get_counterparty_name<'a>(&'a self, participant_name: &'a str) -> &'a str {

@@ -93,7 +93,7 @@ impl Recipient<'_> {
             card: self.build_summary_card(&terms),
             // A receipt link cannot confirm.
             link: Some(self.build_share_link("email-review-changes")?),
-            footer: self.translate("email-footer-shared", &[]),
+            link_note: None,
             ..content
         })
     }

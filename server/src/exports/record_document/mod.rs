@@ -34,7 +34,7 @@ pub fn build_document(record: &IssuedRecord, locale: Locale) -> Document {
         status: builder.build_status_chip(agreement.status),
         notices: builder.build_notices(),
         sections,
-        footer: builder.translate("pdf-footer", &[]),
+        footer: builder.translate("record-disclaimer", &[]),
     }
 }
 

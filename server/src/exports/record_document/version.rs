@@ -151,7 +151,7 @@ impl DocumentBuilder<'_> {
             title: participant.name.clone(),
             details,
             chip: Some(match participant.status {
-                ParticipantStatus::Invited => self.build_chip("pdf-status-invited", Tone::Pending),
+                ParticipantStatus::Invited => self.build_chip("status-invited", Tone::Pending),
                 ParticipantStatus::Confirmed => {
                     self.build_chip("pdf-person-confirmed", Tone::Confirmed)
                 }

@@ -74,7 +74,7 @@ pub(super) fn render_receipt(
 }
 
 impl ReceiptPage<'_> {
-    fn is_copy_on_its_way(&self) -> bool {
+    fn is_response_recent(&self) -> bool {
         let now = self.page.state().clock.now();
         self.reader
             .responded_at
@@ -92,11 +92,11 @@ impl ReceiptPage<'_> {
         self.agreement.actions.contains(&Action::RecordPayment)
     }
 
-    /// Without payments, a balance tells nothing to a lone payer, or about a cancelled agreement.
+    /// Without payments, a balance tells nothing to the only payer, or about a cancelled agreement.
     fn shows_payments(&self) -> bool {
         let agreement = self.agreement;
-        let is_lone_payer = self.pay_panel.is_some() && agreement.participants.len() == 1;
+        let is_only_payer = self.pay_panel.is_some() && agreement.participants.len() == 1;
         let has_open_balance = agreement.balance.is_some() && agreement.cancelled_at.is_none();
-        !agreement.payments.is_empty() || (has_open_balance && !is_lone_payer)
+        !agreement.payments.is_empty() || (has_open_balance && !is_only_payer)
     }
 }

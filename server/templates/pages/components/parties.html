@@ -31,7 +31,7 @@
               {%- match participant.status -%}
               {% when ParticipantStatus::Confirmed %}<span class="visually-hidden">{{ page.translate("parties-confirmed") }} </span>
               {%- when ParticipantStatus::Declined %}{{ page.translate("parties-declined") }} ·{{ " " }}
-              {%- when ParticipantStatus::Invited %}{{ page.translate("parties-invited") }}
+              {%- when ParticipantStatus::Invited %}{{ page.translate("status-invited") }}
               {%- endmatch -%}
               {% if let Some(responded_at) = participant.responded_at %}{{ page.format_short_time(responded_at) }}{% endif -%}
             </span>

@@ -1,5 +1,5 @@
 {% import "pages/components/icons.html" as icons -%}
-<div class="card terms">
+<div class="card">
   <p class="user-text" dir="auto">{{ terms.body }}</p>
   {% if terms.amount_minor.is_some() || terms.due_date.is_some() -%}
   <dl class="figures">

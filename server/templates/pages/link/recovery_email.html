@@ -2,7 +2,7 @@
 {% import "pages/components/forms.html" as forms %}
 {% import "pages/components/ui.html" as ui %}
 
-{% block title %}{{ page.translate("recovery-receipt-title") }}{% endblock %}
+{% block title %}{% if flow.destination == Destination::Payment %}{{ page.translate("recovery-payment-title") }}{% else %}{{ page.translate("recovery-receipt-title") }}{% endif %}{% endblock %}
 
 {% block content %}
 {{ ui::back_link(flow.link.path, page.translate("recovery-back")) }}

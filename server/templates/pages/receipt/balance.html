@@ -16,8 +16,8 @@
     </div>
     {% if balance.participants.len() > 1 -%}
     <dl class="section">
-      {% for part in balance.participants -%}
-      <div><dt><bdi>{{ part.name }}</bdi></dt><dd class="caption">{{ payment_rows::progress(part, currency) }}</dd></div>
+      {% for participant in balance.participants -%}
+      <div><dt><bdi>{{ participant.name }}</bdi></dt><dd class="caption">{{ payment_rows::progress(participant, currency) }}</dd></div>
       {%- endfor %}
     </dl>
     {%- endif %}

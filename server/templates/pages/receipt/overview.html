@@ -7,7 +7,7 @@
 {% block title %}{{ page.translate("receipt-title") }}{% endblock %}
 
 {% block content %}
-{% include "pages/receipt/standing.html" %}
+{% include "pages/receipt/status.html" %}
 {% if let Some(confirmed) = agreement.confirmed_version && confirmed.version != agreement.version && let Some(confirmed_at) = confirmed.confirmed_at -%}
 {% call ui::banner("primary", "check-circle") -%}
 {{ page.translate_html("receipt-last-confirmed").with("version", confirmed.version).with_time("time", confirmed_at) }}
@@ -17,7 +17,11 @@
 {{ ui::author_deleted_banner(agreement) }}
 {{ forms::form_error(agreement.author_name) }}
 {% if let Some(url) = self.find_response_url() -%}
-<a class="button" href="{{ url }}">{% if reader.status == ParticipantStatus::Declined %}{{ page.translate("receipt-confirm-instead") }}{% else %}{{ page.translate("receipt-respond").with("version", agreement.version) }}{% endif %}</a>
+{% if reader.status == ParticipantStatus::Declined -%}
+<a class="button secondary" href="{{ url }}">{{ page.translate("receipt-confirm-instead") }}</a>
+{%- else -%}
+<a class="button" href="{{ url }}">{{ page.translate("receipt-respond").with("version", agreement.version) }}</a>
+{%- endif %}
 {%- endif %}
 {{ parties }}
 {% if let Some(changes) = changes %}{{ changes }}{% endif %}
@@ -51,7 +55,7 @@
   <h2 class="label">{{ page.translate("receipt-keep") }}</h2>
   <ul class="card list">
     <li><a class="link-row" href="/receipts/{{ receipt_token }}/record.pdf?language={{ page.language.code() }}" data-takes-time-zone>{{ icons::icon("download") }}<span>{{ page.translate("receipt-download") }}</span></a></li>
-    {% if has_due_date -%}
+    {% if has_due_date && !agreement.paid -%}
     <li><a class="link-row" href="{{ path }}/due-date.ics">{{ icons::icon("calendar") }}<span>{{ page.translate("receipt-calendar") }}</span></a></li>
     {%- endif %}
   </ul>

@@ -1,6 +1,7 @@
 mod contents;
 mod outbox;
 mod reminders;
+mod unsubscribe;
 
 use consta_server::email::Email;
 

@@ -1,30 +1,33 @@
 use consta_server::email::Email;
 use consta_server::reminders::queue_due_reminders;
-use reqwest::Method;
 use serde_json::{Value, json};
 
 use super::{ANA_EMAIL, JO_EMAIL, assert_contains};
 use crate::harness::{
-    AUTHOR_EMAIL, Client, TestAgreement, TestApp, TestResponse, build_loan_content, merge_json,
-    send_request,
+    AUTHOR_EMAIL, Client, TestAgreement, TestApp, build_loan_content, merge_json,
 };
 
-const EARLY_MORNING: &str = "2027-01-29T09:00:00Z";
-const DUE_MORNING: &str = "2027-02-01T09:00:00Z";
+pub const EARLY_MORNING: &str = "2027-01-29T09:00:00Z";
+pub const DUE_MORNING: &str = "2027-02-01T09:00:00Z";
 
-/// Ana confirms a loan of $50 that is due on February 1.
-async fn confirm_loan(app: &TestApp, overrides: Value) -> (TestAgreement, Client) {
-    let content = merge_json(
-        build_loan_content(&["Ana"], 5000),
+/// $50, due on February 1.
+fn build_due_loan(participant_names: &[&str]) -> Value {
+    merge_json(
+        build_loan_content(participant_names, 5000),
         json!({ "dueDate": "2027-02-01" }),
-    );
-    let agreement = app.create_agreement(merge_json(content, overrides)).await;
+    )
+}
+
+/// Returns the loan and the client of Ana, who confirmed it.
+pub async fn confirm_loan(app: &TestApp, overrides: Value) -> (TestAgreement, Client) {
+    let content = merge_json(build_due_loan(&["Ana"]), overrides);
+    let agreement = app.create_agreement(content).await;
     let ana = agreement.confirm(app, 0).await;
     (agreement, ana)
 }
 
 /// Runs the job at `time`, and returns every reminder that `recipient` has had.
-async fn run_job_at(app: &TestApp, time: &str, recipient: &str) -> Vec<Email> {
+pub async fn run_job_at(app: &TestApp, time: &str, recipient: &str) -> Vec<Email> {
     app.clock.set(time.parse().unwrap());
     queue_due_reminders(&app.state).await.unwrap();
     app.flush_outbox().await;
@@ -138,11 +141,7 @@ async fn cancelled_agreement_sends_no_reminder() {
 #[actix_web::test]
 async fn participant_who_declined_is_not_reminded() {
     let app = TestApp::start().await;
-    let content = merge_json(
-        build_loan_content(&["Jo"], 5000),
-        json!({ "dueDate": "2027-02-01" }),
-    );
-    let agreement = app.create_agreement(content).await;
+    let agreement = app.create_agreement(build_due_loan(&["Jo"])).await;
 
     agreement
         .respond(&app.sign_in_as("Jo").await, 0, "decline")
@@ -167,87 +166,9 @@ async fn reminder_delayed_past_its_due_date_is_dropped() {
     );
 }
 
-/// Returns Ana's client and the unsubscribe URL of her first reminder.
-async fn receive_unsubscribe_url(app: &TestApp) -> (Client, String) {
-    let (_, ana) = confirm_loan(app, json!({})).await;
-    let reminder = run_job_at(app, EARLY_MORNING, ANA_EMAIL).await.remove(0);
-    let url = reminder.unsubscribe_url.clone().unwrap();
-    assert_contains(&reminder, &[&url]);
-    (ana, url)
-}
-
-async fn post_one_click(app: &TestApp, url: &str) -> TestResponse {
-    let request = app.anonymous.build_request(Method::POST, url);
-    send_request(request.form(&[("List-Unsubscribe", "One-Click")])).await
-}
-
-#[actix_web::test]
-async fn one_click_unsubscribe_stops_later_reminders() {
-    let app = TestApp::start().await;
-    let (ana, url) = receive_unsubscribe_url(&app).await;
-
-    let response = post_one_click(&app, &url).await;
-
-    assert!(
-        response
-            .expect_status(200)
-            .text()
-            .contains("Reminders are off")
-    );
-    assert_eq!(
-        ana.get("/me").await.expect_json()["remindersEnabled"],
-        false
-    );
-    assert_eq!(run_job_at(&app, DUE_MORNING, ANA_EMAIL).await.len(), 1);
-}
-
-#[actix_web::test]
-async fn opening_the_unsubscribe_link_changes_nothing() {
-    let app = TestApp::start().await;
-    let (_, url) = receive_unsubscribe_url(&app).await;
-
-    for method in [Method::GET, Method::HEAD] {
-        send_request(app.anonymous.build_request(method, &url))
-            .await
-            .expect_status(200);
-    }
-
-    assert_eq!(run_job_at(&app, DUE_MORNING, ANA_EMAIL).await.len(), 2);
-}
-
-#[actix_web::test]
-async fn unsubscribe_page_turns_reminders_back_on() {
-    let app = TestApp::start().await;
-    let (_, url) = receive_unsubscribe_url(&app).await;
-    post_one_click(&app, &url).await.expect_status(200);
-
-    app.anonymous
-        .post(&format!("{url}/enable"), json!({}))
-        .await
-        .expect_status(303);
-
-    assert_eq!(run_job_at(&app, DUE_MORNING, ANA_EMAIL).await.len(), 2);
-}
-
-#[actix_web::test]
-async fn unsubscribe_link_is_not_found_when_altered_or_after_account_deletion() {
-    let app = TestApp::start().await;
-    let (ana, url) = receive_unsubscribe_url(&app).await;
-
-    post_one_click(&app, &format!("{url}A"))
-        .await
-        .expect_status(404);
-    ana.delete("/me").await.expect_status(204);
-    post_one_click(&app, &url).await.expect_status(404);
-}
-
 /// Ana confirms her half of a bill that is due on February 1. Jo has not responded.
 async fn confirm_half_of_bill(app: &TestApp) -> TestAgreement {
-    let content = merge_json(
-        build_loan_content(&["Ana", "Jo"], 5000),
-        json!({ "dueDate": "2027-02-01" }),
-    );
-    let agreement = app.create_agreement(content).await;
+    let agreement = app.create_agreement(build_due_loan(&["Ana", "Jo"])).await;
     agreement.confirm(app, 0).await;
     agreement
 }

@@ -154,6 +154,19 @@ async fn calendar_file_holds_the_due_date_as_a_whole_day_with_the_title_as_text(
 }
 
 #[actix_web::test]
+async fn paid_agreement_offers_no_calendar_file() {
+    let (app, agreement) = start_with(build_venmo_loan(json!({ "dueDate": "2027-09-01" }))).await;
+    let receipt = confirm_as_diego(&app, &agreement).await;
+
+    agreement
+        .pay(&agreement.author, 0, 5000)
+        .await
+        .expect_status(200);
+
+    receipt.reload().await.expect_no_text("Add the due date");
+}
+
+#[actix_web::test]
 async fn calendar_file_keeps_the_confirmed_date_while_a_revision_is_pending() {
     let (app, mut agreement) =
         start_with(build_venmo_loan(json!({ "dueDate": "2027-09-01" }))).await;

@@ -73,14 +73,14 @@ async fn chosen_slot_names_the_confirm_button_and_takes_the_confirmation() {
 }
 
 #[actix_web::test]
-async fn each_refusal_of_a_slot_names_the_way_out() {
+async fn each_refusal_of_a_slot_says_what_to_do() {
     let (app, agreement) = start_with_group().await;
     agreement
         .respond(&app.sign_in_as("Sam").await, 2, "decline")
         .await
         .expect_status(200);
 
-    for (index, email, status, way_out) in [
+    for (index, email, status, expected_advice) in [
         (
             0,
             AUTHOR_EMAIL,
@@ -104,8 +104,8 @@ async fn each_refusal_of_a_slot_names_the_way_out() {
         let refusal = request_code(&app, &agreement, index, email).await;
 
         assert!(
-            refusal.expect_status(status).list_texts("[role=alert]")[0].ends_with(way_out),
-            "{way_out}"
+            refusal.expect_status(status).list_texts("[role=alert]")[0].ends_with(expected_advice),
+            "{expected_advice}"
         );
         assert_eq!(refusal.get_value("email"), email);
         assert_eq!(

@@ -11,12 +11,12 @@
 {% if reader.status == ParticipantStatus::Confirmed -%}
 {% call ui::hero("success", "check", page.translate("receipt-confirmed-title")) -%}
 <p>{{ page.translate_html("receipt-confirmed-text").with_time("time", responded_at) }}</p>
-{% if self.is_copy_on_its_way() %}<p>{{ page.translate("receipt-copy-sent") }}</p>{% endif %}
+{% if self.is_response_recent() %}<p>{{ page.translate("receipt-copy-sent") }}</p>{% endif %}
 {%- endcall %}
 {%- else -%}
 {% call ui::hero("primary", "message", page.translate("receipt-declined-title")) -%}
 <p>{{ page.translate_html("receipt-declined-text").with_time("time", responded_at).with("author", agreement.author_name) }}</p>
-{% if self.is_copy_on_its_way() %}<p>{{ page.translate("receipt-copy-sent") }}</p>{% endif %}
+{% if self.is_response_recent() %}<p>{{ page.translate("receipt-copy-sent") }}</p>{% endif %}
 {%- endcall %}
 {%- endif %}
 {%- else -%}

@@ -1,3 +1,0 @@
-format-timestamp = { $date } at { $time }
-format-am = AM
-format-pm = PM

@@ -1,3 +1,0 @@
-format-timestamp = { $date }, { $time }
-format-am = a.m.
-format-pm = p.m.
