@@ -5,7 +5,7 @@ import { type ContentOverrides, createAgreement, getAgreement } from "@test/agre
 import type { ServerClient } from "@test/server-client";
 
 import { expect, test } from "./support/fixtures";
-import { createLoanWithFiles, openLink } from "./support/page-states";
+import { createLoanWithFiles, openLink } from "./support/page-tours/tour";
 import { getWrongCode, requestCode, submitCode } from "./support/participant";
 
 const VENMO_LOAN = { amountMinor: 5_000, handles: { venmo: "maya-chen" } };
@@ -139,6 +139,21 @@ test("a group member confirms with the keyboard alone", async ({ page, server })
   await keyboard.press("Space");
 
   await expect(page.getByRole("heading", { name: "It’s on record" })).toBeVisible();
+});
+
+test("a participant declines with a reason by keyboard alone", async ({ page, server }) => {
+  await openNewAgreement(page, server);
+  const { keyboard } = page;
+  const code = await requestCode(page, server);
+  await expect(page.getByLabel("6-digit code")).toBeFocused();
+  await keyboard.type(code);
+
+  for (const key of ["Tab", "Tab", "Enter", "Tab"]) await keyboard.press(key);
+  await keyboard.type("Too soon");
+  for (const key of ["Tab", "Enter"]) await keyboard.press(key);
+
+  await expect(page.getByText("You declined on")).toBeVisible();
+  await expect(page.getByText("Too soon")).toBeVisible();
 });
 
 test("the browser's time zone goes with the response and the PDF link", async ({

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import type { Schemas, Session } from "@/api";
 
-import { buildContent, finalizeDraft, saveDraft } from "./agreements";
+import { buildContent, type ContentOverrides, finalizeDraft, saveDraft } from "./agreements";
 import type { ServerClient } from "./server-client";
 
 export type TestFile = { fileName: string; bytes: Uint8Array };
@@ -25,12 +25,17 @@ export async function createAgreementWithFiles(
   server: ServerClient,
   session: Session,
   files: TestFile[],
+  overrides?: ContentOverrides,
 ): Promise<Schemas["Agreement"]> {
   const { id, lockVersion } = await saveDraft(server, session);
   const attachmentIds: string[] = [];
   for (const file of files) attachmentIds.push(await uploadFile(server, session, id, file));
 
-  const body = { ...buildContent({ attachmentIds }), lockVersion, mutationId: randomUUID() };
+  const body = {
+    ...buildContent({ ...overrides, attachmentIds }),
+    lockVersion,
+    mutationId: randomUUID(),
+  };
   const draft = await server.request<Schemas["Agreement"]>("PUT", `/agreements/${id}`, {
     session,
     body,
