@@ -3,9 +3,11 @@
 mod openai;
 mod routes;
 mod service;
+mod settings;
 mod suggestion;
 
-pub use openai::{DraftingSettings, OpenAiDraftingService};
+pub use openai::OpenAiDraftingService;
 pub use routes::{configure, create_rate_limiter};
 pub use service::{DraftingAnswer, DraftingRequest, DraftingService};
+pub use settings::DraftingSettings;
 pub use suggestion::DraftSuggestion;

@@ -1,20 +1,18 @@
 //! The client of an OpenAI-compatible chat completions endpoint.
 
-use std::str::FromStr;
 use std::time::Duration;
 
 use anyhow::{Context, anyhow, ensure};
 use futures_util::future::BoxFuture;
 use reqwest::redirect::Policy;
 use reqwest::{Client, Response};
-use secrecy::{ExposeSecret, SecretString};
+use secrecy::ExposeSecret;
 use serde::Deserialize;
 use serde::de::DeserializeOwned;
 use serde_json::{Value, json};
-use url::Url;
 
-use super::{DraftingAnswer, DraftingRequest, DraftingService};
-use crate::config::{Environment, has_loopback_host};
+use super::{DraftingAnswer, DraftingRequest, DraftingService, DraftingSettings};
+use crate::config::has_loopback_host;
 use crate::language::Language;
 use crate::money::Currency;
 
@@ -22,39 +20,6 @@ use crate::money::Currency;
 const DEFAULT_TIMEOUT: Duration = Duration::from_secs(12);
 const MAX_COMPLETION_TOKENS: u32 = 2_000;
 const MAX_RESPONSE_BYTES: usize = 256 * 1024;
-
-#[derive(Debug, Clone)]
-pub struct DraftingSettings {
-    /// The base URL, to which `/chat/completions` is appended.
-    pub url: Url,
-    pub model: String,
-    pub api_key: Option<SecretString>,
-}
-
-impl DraftingSettings {
-    /// Returns `None` while `DRAFTING_URL` is unset.
-    pub fn from_environment(environment: &Environment) -> anyhow::Result<Option<Self>> {
-        let Some(url) = environment.get("DRAFTING_URL", parse_http_url)? else {
-            return Ok(None);
-        };
-        Ok(Some(Self {
-            url,
-            model: environment.require("DRAFTING_MODEL", String::from_str)?,
-            api_key: environment
-                .get("DRAFTING_API_KEY", String::from_str)?
-                .map(SecretString::from),
-        }))
-    }
-}
-
-fn parse_http_url(text: &str) -> anyhow::Result<Url> {
-    let url = Url::parse(text)?;
-    ensure!(
-        matches!(url.scheme(), "http" | "https"),
-        "expected an http or https URL"
-    );
-    Ok(url)
-}
 
 pub struct OpenAiDraftingService {
     client: Client,

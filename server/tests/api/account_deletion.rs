@@ -100,10 +100,9 @@ async fn deletion_revokes_every_session() {
 async fn receipt_keeps_the_record_after_the_author_is_deleted() {
     let app = TestApp::start().await;
     let agreement = app.create_agreement(build_content(&["Jo"])).await;
-    let holder = Client::from_receipt(
-        &app.base_url,
-        &agreement.confirm_with_code(&app, 0, "jo@example.com").await,
-    );
+    let holder = agreement
+        .confirm_without_session(&app, 0, "jo@example.com")
+        .await;
 
     agreement.author.delete("/me").await.expect_status(204);
 
@@ -202,10 +201,9 @@ async fn nobody_can_take_a_slot_that_was_reserved_for_a_deleted_email() {
 async fn deleted_participants_receipt_is_revoked() {
     let app = TestApp::start().await;
     let agreement = app.create_agreement(build_content(&["Jo"])).await;
-    let holder = Client::from_receipt(
-        &app.base_url,
-        &agreement.confirm_with_code(&app, 0, "jo@example.com").await,
-    );
+    let holder = agreement
+        .confirm_without_session(&app, 0, "jo@example.com")
+        .await;
 
     app.sign_in_as("Jo")
         .await

@@ -59,13 +59,19 @@ async fn records_keep_their_statuses_balances_and_hashes() {
 }
 
 #[actix_web::test]
-async fn drafts_and_revised_records_stay_readable() {
+async fn draft_stays_readable() {
     let app = open_fixture().await;
 
     assert_eq!(
         read_agreements(&app, "drafts").await[0]["title"],
         "Dog sitting"
     );
+}
+
+#[actix_web::test]
+async fn revised_record_keeps_its_confirmed_version() {
+    let app = open_fixture().await;
+
     assert_eq!(
         read_agreements(&app, "shared").await[0]["confirmedVersion"]["version"],
         1

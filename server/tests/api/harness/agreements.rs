@@ -1,66 +1,14 @@
-//! Builders for agreements, which go through the API as the app does.
+//! Creates and changes agreements through the API, as the app does.
 
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use super::{Client, TestApp, TestResponse};
+use super::{
+    Client, TestApp, TestResponse, build_mutation, build_participant, build_save_request,
+    collect_field, merge_json,
+};
 
 pub const AUTHOR_EMAIL: &str = "maya@example.com";
-
-/// Complete content without an amount.
-pub fn build_content(participant_names: &[&str]) -> Value {
-    let participants: Vec<Value> = participant_names
-        .iter()
-        .map(|name| build_participant(name))
-        .collect();
-    json!({
-        "title": "Car repair loan",
-        "body": "The money for the new clutch is paid back by February 1.",
-        "participants": participants,
-    })
-}
-
-/// Complete content in which the participants owe the author `amount_minor` US cents.
-pub fn build_loan_content(participant_names: &[&str], amount_minor: i64) -> Value {
-    merge_json(
-        build_content(participant_names),
-        json!({ "amountMinor": amount_minor, "currency": "USD" }),
-    )
-}
-
-pub fn build_participant(name: &str) -> Value {
-    json!({ "id": Uuid::new_v4(), "name": name })
-}
-
-/// Returns `base` with the top-level fields of `overrides`.
-pub fn merge_json(mut base: Value, overrides: Value) -> Value {
-    let Value::Object(overrides) = overrides else {
-        panic!("overrides is not an object")
-    };
-    base.as_object_mut().unwrap().extend(overrides);
-    base
-}
-
-/// Returns `field` of each object in the array `items`.
-pub fn collect_field(items: &Value, field: &str) -> Vec<Value> {
-    items
-        .as_array()
-        .unwrap()
-        .iter()
-        .map(|item| item[field].clone())
-        .collect()
-}
-
-pub fn build_mutation() -> Value {
-    json!({ "mutationId": Uuid::new_v4() })
-}
-
-pub fn build_save_request(content: Value, lock_version: i64) -> Value {
-    merge_json(
-        content,
-        json!({ "lockVersion": lock_version, "mutationId": Uuid::new_v4() }),
-    )
-}
 
 /// An agreement and its author. Participants are addressed by their index in `content`.
 pub struct TestAgreement {
@@ -283,6 +231,17 @@ impl TestAgreement {
             .post(&self.build_link_path("/response"), body)
             .await
             .expect_json()
+    }
+
+    /// Confirms with an emailed code, and returns a client that presents the receipt token.
+    pub async fn confirm_without_session(
+        &self,
+        app: &TestApp,
+        index: usize,
+        email: &str,
+    ) -> Client {
+        let receipt = self.confirm_with_code(app, index, email).await;
+        Client::from_receipt(&app.base_url, &receipt)
     }
 
     pub fn build_payment(&self, index: usize, amount_minor: i64) -> Value {

@@ -1,6 +1,7 @@
 mod agreements;
 mod app;
 mod attachments;
+mod bodies;
 mod client;
 
 use std::time::{Duration, Instant};
@@ -8,6 +9,7 @@ use std::time::{Duration, Instant};
 pub use agreements::*;
 pub use app::{START_TIME, TestApp};
 pub use attachments::*;
+pub use bodies::*;
 pub use client::{Client, TestResponse, send_request};
 
 /// Generous, because it is reached only by a test that fails.

@@ -67,7 +67,7 @@ async fn malformed_smtp_url_is_reported_without_its_password() {
 }
 
 #[actix_web::test]
-async fn production_binary_has_no_dev_route_and_no_cors() {
+async fn production_binary_sends_no_cors_headers() {
     let installation = Installation::create().await;
     let server = installation.start_server().await;
 
@@ -75,6 +75,13 @@ async fn production_binary_has_no_dev_route_and_no_cors() {
     let response = send_request(request.header("origin", "http://localhost:8081")).await;
 
     assert!(!response.headers.contains_key("access-control-allow-origin"));
+}
+
+#[actix_web::test]
+async fn production_binary_has_no_dev_route() {
+    let installation = Installation::create().await;
+    let server = installation.start_server().await;
+
     server
         .anonymous
         .get("/dev/mail.json")

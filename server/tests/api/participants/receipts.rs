@@ -20,10 +20,9 @@ async fn recover_receipt(app: &TestApp, agreement: &TestAgreement, email: &str) 
 async fn receipt_keeps_working_after_the_link_is_replaced() {
     let app = TestApp::start().await;
     let agreement = app.create_agreement(build_content(&["Jo"])).await;
-    let holder = Client::from_receipt(
-        &app.base_url,
-        &agreement.confirm_with_code(&app, 0, "jo@example.com").await,
-    );
+    let holder = agreement
+        .confirm_without_session(&app, 0, "jo@example.com")
+        .await;
 
     agreement.rotate_share_token().await;
 
@@ -40,10 +39,9 @@ async fn receipt_opens_no_other_agreement() {
     let other = app.create_agreement(build_content(&["Jo"])).await;
     other.confirm(&app, 0).await;
 
-    let holder = Client::from_receipt(
-        &app.base_url,
-        &agreement.confirm_with_code(&app, 0, "jo@example.com").await,
-    );
+    let holder = agreement
+        .confirm_without_session(&app, 0, "jo@example.com")
+        .await;
 
     holder
         .get(&other.build_path(""))

@@ -40,7 +40,7 @@ async fn third_confirmation_of_three_confirms_the_agreement() {
 }
 
 #[actix_web::test]
-async fn twenty_simultaneous_confirmations_all_count_with_one_completion_email_each() {
+async fn twenty_simultaneous_confirmations_complete_the_agreement_once() {
     let app = TestApp::start().await;
     let names: Vec<String> = (0..20).map(|index| format!("Person{index}")).collect();
     let agreement = app

@@ -191,10 +191,9 @@ async fn payee_without_the_app_reviews_a_claim_with_their_receipt() {
             json!({ "payer": "author" }),
         ))
         .await;
-    let payee = Client::from_receipt(
-        &app.base_url,
-        &agreement.confirm_with_code(&app, 0, "jo@example.com").await,
-    );
+    let payee = agreement
+        .confirm_without_session(&app, 0, "jo@example.com")
+        .await;
     agreement
         .pay(&agreement.author, 0, 5000)
         .await
