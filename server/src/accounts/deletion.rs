@@ -1,4 +1,4 @@
-//! Account deletion. Other parties keep terms, files, names, times and hashes; the email goes.
+//! Account deletion. Other parties keep terms, files, names, times and hashes, but not the email.
 
 use uuid::Uuid;
 
@@ -30,7 +30,7 @@ pub async fn delete_account_with_code(
 }
 
 pub async fn delete_account(state: &AppState, user_id: Uuid, email: String) -> Result<()> {
-    let agreement_ids = state
+    let (agreement_ids, other_parties) = state
         .database
         .run_write_transaction(async move |transaction| {
             delete_credentials(transaction, user_id, &email).await?;
@@ -39,12 +39,16 @@ pub async fn delete_account(state: &AppState, user_id: Uuid, email: String) -> R
             agreement_ids.extend(delete_unshared_uploads(transaction, user_id).await?);
             clear_slots(transaction, user_id, &email).await?;
             clear_drafts_of_others(transaction, &email).await?;
+            let other_parties = list_other_parties(transaction, user_id).await?;
             delete_listings(transaction, user_id).await?;
-            Ok(agreement_ids)
+            Ok((agreement_ids, other_parties))
         })
         .await?;
 
     state.live_updates.revalidate_sessions(user_id);
+    for (party_id, agreement_id) in other_parties {
+        state.live_updates.publish(&[party_id], agreement_id);
+    }
     for agreement_id in agreement_ids {
         delete_orphaned_files(state, agreement_id).await?;
     }
@@ -152,6 +156,22 @@ async fn clear_drafts_of_others(transaction: &mut WriteTransaction, email: &str)
         .await?;
     }
     Ok(())
+}
+
+/// Returns the user id and the agreement id of each other party to the user's agreements.
+async fn list_other_parties(
+    transaction: &mut WriteTransaction,
+    user_id: Uuid,
+) -> Result<Vec<(Uuid, Uuid)>> {
+    Ok(sqlx::query!(
+        r#"SELECT other.user_id AS "user_id!: Uuid", other.agreement_id AS "agreement_id!: Uuid"
+           FROM listings own JOIN listings other USING (agreement_id)
+           WHERE own.user_id = ?1 AND other.user_id != ?1"#,
+        user_id,
+    )
+    .map(|row| (row.user_id, row.agreement_id))
+    .fetch_all(&mut transaction.connection)
+    .await?)
 }
 
 /// Deletes the user's listings. Those of the other parties change where the user was the author.

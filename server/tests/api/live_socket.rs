@@ -10,7 +10,7 @@ use tokio_tungstenite::tungstenite::Message;
 use tokio_tungstenite::{MaybeTlsStream, WebSocketStream, connect_async};
 use uuid::Uuid;
 
-use crate::harness::{Client, TIMEOUT, TestApp};
+use crate::harness::{Client, TIMEOUT, TestApp, build_content};
 
 const IDLE_TIMEOUT: TimeDelta = TimeDelta::seconds(60);
 /// A close frame with code 1001.
@@ -100,6 +100,20 @@ async fn update_reaches_every_socket_of_its_user_and_no_other() {
     for socket in &mut sockets {
         assert_eq!(socket.receive_json().await, expected);
     }
+}
+
+#[actix_web::test]
+async fn account_deletion_is_an_update_for_the_other_parties() {
+    let app = TestApp::start().await;
+    let agreement = app.create_agreement(build_content(&["Jo"])).await;
+    let mut socket = LiveSocket::open(&agreement.confirm(&app, 0).await).await;
+
+    agreement.author.delete("/me").await.expect_status(204);
+
+    assert_eq!(
+        socket.receive_json().await["agreementId"],
+        json!(agreement.id)
+    );
 }
 
 #[actix_web::test]
