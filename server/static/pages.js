@@ -15,7 +15,7 @@ function showLocalTimes() {
     const time = new Date(element.dateTime);
     const isLong = element.dataset.format === "long";
     const isThisYear = time.getFullYear() === new Date().getFullYear();
-    element.textContent = time.toLocaleString(locale, {
+    const text = time.toLocaleString(locale, {
       year: isLong || !isThisYear ? "numeric" : undefined,
       month: "short",
       day: "numeric",
@@ -23,6 +23,8 @@ function showLocalTimes() {
       minute: "2-digit",
       timeZoneName: isLong ? "short" : undefined,
     });
+    // A line can break after the hyphen of "GMT-8", but not after a minus sign.
+    element.textContent = text.replace("GMT-", "GMT−");
   }
 }
 

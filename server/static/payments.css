@@ -7,13 +7,12 @@
   gap: 8px;
 }
 .paying-now label {
-  flex: 1 1 6rem;
+  flex: 999 1 6rem;
   font-size: 0.9375rem;
   font-weight: 500;
 }
 .paying-now .amount-input {
-  width: max(50% - 4px, 10.5rem);
-  max-width: 100%;
+  flex: 1 1 max(50% - 4px, 10.5rem);
 }
 .paying-now input {
   text-align: right;

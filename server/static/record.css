@@ -216,7 +216,9 @@ ins {
   .figures :is(.amount, .due-date) {
     white-space: normal;
   }
-  .figures,
+  .figures {
+    display: grid;
+  }
   .figures > div + div,
   .facts > div {
     display: block;
