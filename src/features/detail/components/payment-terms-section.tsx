@@ -24,12 +24,14 @@ export function PaymentTermsSection({
     const [payer, payee] = terms.payer === "author" ? [authorName, name] : [name, authorName];
     return {
       key: id,
+      labelStyle: styles.sentence,
       label: t("detail.paymentTerms.allocation", { payer, payee }),
       value: formatMoneyWithCode(allocationMinor ?? 0, currency, locale),
     };
   });
   const handleRows = PAYMENT_PROVIDERS.filter((provider) => handles[provider]).map((provider) => ({
     key: provider,
+    labelStyle: undefined,
     label: PROVIDER_NAMES[provider],
     value: handles[provider],
   }));
@@ -37,10 +39,10 @@ export function PaymentTermsSection({
   return (
     <Section label={t("detail.paymentTerms.title")}>
       <RowGroup>
-        {[...allocationRows, ...handleRows].map(({ key, label, value }) => (
+        {[...allocationRows, ...handleRows].map(({ key, label, labelStyle, value }) => (
           <View key={key} style={styles.row}>
             <SplitRow>
-              <Text variant="bodySmall" color="textMuted" style={styles.label}>
+              <Text variant="bodySmall" color="textMuted" style={labelStyle}>
                 {label}
               </Text>
               <Text variant="control" selectable style={styles.value}>
@@ -56,7 +58,7 @@ export function PaymentTermsSection({
 
 const styles = StyleSheet.create((theme) => ({
   row: { paddingVertical: theme.space.md },
-  // A long label wraps beside its value, so that the amounts stay in one column.
-  label: { flexGrow: 1, flexBasis: "45%" },
+  // It wraps beside its amount, so that the amounts stay in one column.
+  sentence: { flexGrow: 1, flexBasis: "45%" },
   value: { maxWidth: "100%" },
 }));
