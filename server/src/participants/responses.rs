@@ -237,7 +237,15 @@ async fn record_response(
         decline_reason: request.decline_reason.clone(),
         responded_at: transaction.now,
     };
-    build_effects(record, slot, user_id, response).map(Some)
+    let mut effects = build_effects(record, slot, user_id, response)?;
+    if slot.user_id.is_none() {
+        effects.updates.push(RecordUpdate::BindSlot {
+            slot_key: slot.key,
+            user_id,
+            email: responder.email().to_owned(),
+        });
+    }
+    Ok(Some(effects))
 }
 
 /// `record` is the state before the response.
@@ -260,12 +268,6 @@ fn build_effects(
     };
     let event = NewEvent::new(event_type, user_id, &participant.name);
     let mut effects = Effects::new(RecordUpdate::AddResponse(response), event);
-    if slot.user_id.is_none() {
-        effects.updates.push(RecordUpdate::BindSlot {
-            slot_key: slot.key,
-            user_id,
-        });
-    }
 
     let confirmed_count = record.count_participants(current, ParticipantStatus::Confirmed);
     if decision == Decision::Confirm && confirmed_count + 1 == current.terms.participants.len() {

@@ -1,7 +1,6 @@
 //! Writes each party's row of the `listings` table from the record.
 
 use chrono::NaiveDate;
-use serde::Serialize;
 use sqlx::types::Json;
 use uuid::Uuid;
 
@@ -13,7 +12,6 @@ use crate::error::{ErrorCode, Result};
 use crate::money::Currency;
 use crate::payments::{Balance, PaymentRole};
 
-#[derive(Serialize)]
 struct Listing {
     user_id: Uuid,
     scope: &'static str,
@@ -38,23 +36,35 @@ pub async fn refresh_listings(
 }
 
 pub async fn write_listings(transaction: &mut WriteTransaction, record: &Record) -> Result<()> {
-    let party_ids = record.list_party_ids().into_iter();
-    let listings = Json(
-        party_ids
-            .filter_map(|user_id| build_listing(record, user_id))
-            .collect::<Vec<_>>(),
-    );
+    for user_id in record.list_party_ids() {
+        if let Some(listing) = build_listing(record, user_id) {
+            store_listing(transaction, listing).await?;
+        }
+    }
+    Ok(())
+}
+
+async fn store_listing(transaction: &mut WriteTransaction, listing: Listing) -> Result<()> {
+    let currency_code = listing.currency.map(|currency| currency.code());
+    let summary = Json(&listing.summary);
     sqlx::query!(
-        "INSERT OR REPLACE INTO listings (agreement_id, user_id, scope, updated_at, first_version, last_version,
+        "INSERT OR REPLACE INTO listings (agreement_id, last_version, user_id, scope, updated_at, first_version,
                                           is_awaiting, currency, receivable_minor, payable_minor, due_date, summary,
                                           last_event_id)
-         SELECT ?1, unhex(value ->> 'user_id', '-'), value ->> 'scope', value ->> 'updated_at',
-                value ->> 'first_version', value ->> 'last_version', value ->> 'is_awaiting', value ->> 'currency',
-                value ->> 'receivable_minor', value ->> 'payable_minor', value ->> 'due_date', value -> 'summary',
-                (SELECT max(id) FROM events WHERE agreement_id = ?1 AND version <= value ->> 'last_version')
-         FROM json_each(?2)",
-        record.id,
-        listings,
+         VALUES (?1, ?2, ?3, ?4, ?5, ?6, ?7, ?8, ?9, ?10, ?11, ?12,
+                 (SELECT max(id) FROM events WHERE agreement_id = ?1 AND version <= ?2))",
+        listing.summary.id,
+        listing.last_version,
+        listing.user_id,
+        listing.scope,
+        listing.updated_at,
+        listing.first_version,
+        listing.is_awaiting,
+        currency_code,
+        listing.receivable_minor,
+        listing.payable_minor,
+        listing.due_date,
+        summary,
     )
     .execute(&mut transaction.connection)
     .await?;

@@ -26,6 +26,7 @@ pub enum RecordUpdate {
     BindSlot {
         slot_key: Uuid,
         user_id: Uuid,
+        email: String,
     },
     ResetSlot {
         slot_key: Uuid,
@@ -51,9 +52,11 @@ impl RecordUpdate {
             Self::SetContact { slot_key, contact } => {
                 slots::set_contact(transaction, record, slot_key, contact).await
             }
-            Self::BindSlot { slot_key, user_id } => {
-                slots::bind_slot(transaction, record, slot_key, user_id).await
-            }
+            Self::BindSlot {
+                slot_key,
+                user_id,
+                email,
+            } => slots::bind_slot(transaction, record, slot_key, user_id, email).await,
             Self::ResetSlot { slot_key } => slots::reset_slot(transaction, record, slot_key).await,
             Self::AddResponse(response) => slots::add_response(transaction, record, response).await,
             Self::AddPayment(payment) => payments::add_payment(transaction, record, payment).await,

@@ -3,7 +3,7 @@ use uuid::Uuid;
 
 use crate::agreements::{Record, Response, Slot};
 use crate::database::WriteTransaction;
-use crate::error::Result;
+use crate::error::{ErrorCode, Result};
 
 pub async fn set_contact(
     transaction: &mut WriteTransaction,
@@ -22,24 +22,30 @@ pub async fn set_contact(
     Ok(())
 }
 
+/// Fails with `session_invalid` if the user has deleted their account since the request began.
 pub async fn bind_slot(
     transaction: &mut WriteTransaction,
     record: &mut Record,
     slot_key: Uuid,
     user_id: Uuid,
+    email: String,
 ) -> Result<()> {
-    // The email is read here, because the account may have been deleted since the request began.
-    let verified_email = sqlx::query_scalar!(
-        r#"UPDATE participants SET user_id = ?1 WHERE key = ?2
-           RETURNING (SELECT email FROM users WHERE id = ?1) AS "email?: String""#,
+    let result = sqlx::query!(
+        "UPDATE participants SET user_id = ?1
+         WHERE agreement_id = ?2 AND key = ?3 AND (SELECT email FROM users WHERE id = ?1) = ?4",
         user_id,
-        slot_key
+        record.id,
+        slot_key,
+        email,
     )
-    .fetch_one(&mut transaction.connection)
+    .execute(&mut transaction.connection)
     .await?;
+    if result.rows_affected() == 0 {
+        return Err(ErrorCode::SessionInvalid.into());
+    }
     let slot = get_slot_mut(record, slot_key)?;
     slot.user_id = Some(user_id);
-    slot.verified_email = verified_email;
+    slot.verified_email = Some(email);
     Ok(())
 }
 
