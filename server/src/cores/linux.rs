@@ -1,10 +1,14 @@
+use std::io;
 use std::sync::LazyLock;
 use std::thread::available_parallelism;
+use std::time::Duration;
 
-use rustix::process::{getpid, setpriority_process};
+use rustix::process::{getpid, getpriority_process};
 use rustix::thread::{CpuSet, gettid, sched_getaffinity, sched_getcpu, sched_setaffinity};
 
 const BACKGROUND_NICENESS: i32 = 5;
+/// The shortest that Linux allows. With the default, a request waits about 3 ms behind a hash.
+const BACKGROUND_TIME_SLICE: Duration = Duration::from_micros(100);
 
 /// Read before the first thread is pinned.
 static PROCESS_CORES: LazyLock<CpuSet> =
@@ -38,8 +42,50 @@ pub fn unpin_thread() {
 /// Lets this thread run on any core and yield to requests, which cannot move to another core.
 pub fn move_to_background() {
     unpin_thread();
-    // This fails where the process already has a lower priority, which serves as well.
-    let _ = setpriority_process(Some(gettid()), BACKGROUND_NICENESS);
+    set_thread_scheduling(
+        libc::SCHED_OTHER,
+        BACKGROUND_NICENESS,
+        Some(BACKGROUND_TIME_SLICE),
+    );
+}
+
+/// Keeps this thread from interrupting the one that wakes it. SQLx sends several messages for each
+/// statement, and this thread then reads them all in one turn.
+pub fn disable_wakeup_preemption() {
+    set_thread_scheduling(libc::SCHED_BATCH, i32::MIN, None);
+}
+
+/// Never lowers the thread's niceness, which needs a privilege. Linux ignores `time_slice` before 6.12.
+#[expect(
+    unsafe_code,
+    reason = "no safe wrapper of sched_setattr sets the time slice"
+)]
+fn set_thread_scheduling(policy: i32, min_niceness: i32, time_slice: Option<Duration>) {
+    let attributes = libc::sched_attr {
+        size: size_of::<libc::sched_attr>() as u32,
+        sched_policy: policy as u32,
+        sched_flags: 0,
+        sched_nice: getpriority_process(Some(gettid()))
+            .unwrap_or(0)
+            .max(min_niceness),
+        sched_priority: 0,
+        sched_runtime: time_slice.unwrap_or_default().as_nanos() as u64,
+        sched_deadline: 0,
+        sched_period: 0,
+    };
+    let (this_thread, no_flags) = (0, 0);
+    // SAFETY: the kernel only reads `attributes`, which outlives the call and states its own size.
+    let result = unsafe {
+        libc::syscall(
+            libc::SYS_sched_setattr,
+            this_thread,
+            &raw const attributes,
+            no_flags,
+        )
+    };
+    if result != 0 {
+        tracing::debug!(error = %io::Error::last_os_error(), "sched_setattr failed");
+    }
 }
 
 fn set_thread_cores(cores: &CpuSet) {
@@ -65,6 +111,16 @@ mod tests {
         .await;
 
         assert_eq!(thread.join().unwrap(), 1);
+    }
+
+    #[test]
+    fn background_thread_has_a_lower_priority() {
+        let thread = std::thread::spawn(|| {
+            move_to_background();
+            getpriority_process(Some(gettid())).unwrap()
+        });
+
+        assert!(thread.join().unwrap() >= BACKGROUND_NICENESS);
     }
 
     #[tokio::test]

@@ -8,7 +8,10 @@
 #[cfg_attr(not(target_os = "linux"), path = "unsupported.rs")]
 mod system;
 
-pub use system::{get_current_core, list_dedicated_cores, move_to_background, pin_thread};
+pub use system::{
+    disable_wakeup_preemption, get_current_core, list_dedicated_cores, move_to_background,
+    pin_thread,
+};
 
 /// Runs `task` with this thread pinned to `core`, which pins the threads that `task` starts.
 pub async fn run_pinned<T>(core: Option<usize>, task: impl Future<Output = T>) -> T {

@@ -13,3 +13,5 @@ pub fn pin_thread(_core: usize) {}
 pub fn unpin_thread() {}
 
 pub fn move_to_background() {}
+
+pub fn disable_wakeup_preemption() {}

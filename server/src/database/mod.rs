@@ -69,8 +69,8 @@ async fn open_write_connection(options: SqliteConnectOptions) -> anyhow::Result<
         .pragma("temp_store", "MEMORY")
         // 16 MiB, which holds the index pages that writes keep returning to.
         .pragma("cache_size", "-16384")
-        // In pages. A page that changes many times between checkpoints is copied only once.
-        .pragma("wal_autocheckpoint", "8000")
+        // In pages. A longer interval copies a busy page less often, and stalls writes for longer.
+        .pragma("wal_autocheckpoint", "3000")
         .connect()
         .await?;
     sqlx::migrate!().run(&mut connection).await?;

@@ -12,6 +12,7 @@ use sqlx::SqliteConnection;
 use tokio::sync::{mpsc, oneshot};
 
 use crate::clock::Clock;
+use crate::cores::disable_wakeup_preemption;
 use crate::error::{Error, ErrorCode, Result};
 
 const MAX_BATCH_SIZE: usize = 64;
@@ -46,7 +47,10 @@ impl Writer {
         let runtime = tokio::runtime::Builder::new_current_thread().build()?;
         std::thread::Builder::new()
             .name("database-writer".to_owned())
-            .spawn(move || runtime.block_on(process_jobs(connection, clock, job_receiver)))?;
+            .spawn(move || {
+                disable_wakeup_preemption();
+                runtime.block_on(process_jobs(connection, clock, job_receiver));
+            })?;
         Ok(Self { job_sender })
     }
 

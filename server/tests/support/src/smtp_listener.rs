@@ -41,6 +41,11 @@ impl SmtpListener {
         messages.get(recipient).cloned().unwrap_or_default()
     }
 
+    pub fn count_messages(&self) -> usize {
+        let messages = self.messages_by_recipient.lock().unwrap();
+        messages.values().map(Vec::len).sum()
+    }
+
     pub fn get_last_code(&self, recipient: &str) -> String {
         let messages = self.list_messages_to(recipient);
         let is_code = |line: &&str| line.len() == 6 && line.parse::<u32>().is_ok();
