@@ -13,6 +13,7 @@ use actix_web::{App, HttpServer, web};
 use tokio::signal::unix::{SignalKind, signal};
 use utoipa_actix_web::AppExt;
 
+use crate::agreements::refresh_outdated_listings;
 use crate::config::Config;
 use crate::cores::pin_thread;
 use crate::state::{AppState, Dependencies};
@@ -31,6 +32,10 @@ pub async fn build_application(
     dependencies: Dependencies,
 ) -> anyhow::Result<Application> {
     let state = web::Data::new(AppState::open(config, dependencies).await?);
+    state
+        .database
+        .run_write_transaction(refresh_outdated_listings)
+        .await?;
     Ok(Application { state })
 }
 

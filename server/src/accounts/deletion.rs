@@ -174,16 +174,16 @@ async fn list_other_parties(
     .await?)
 }
 
-/// Deletes the user's listings. Those of the other parties change where the user was the author.
+/// Deletes the user's listings. Those of the other parties can change with the deletion too.
 async fn delete_listings(transaction: &mut WriteTransaction, user_id: Uuid) -> Result<()> {
-    let listings = sqlx::query!(
-        r#"DELETE FROM listings WHERE user_id = ? RETURNING agreement_id AS "agreement_id!: Uuid", scope AS "scope!""#,
+    let agreement_ids = sqlx::query_scalar!(
+        r#"DELETE FROM listings WHERE user_id = ? RETURNING agreement_id AS "agreement_id!: Uuid""#,
         user_id,
     )
     .fetch_all(&mut transaction.connection)
     .await?;
-    for listing in listings.iter().filter(|listing| listing.scope == "mine") {
-        refresh_listings(transaction, listing.agreement_id).await?;
+    for agreement_id in agreement_ids {
+        refresh_listings(transaction, agreement_id).await?;
     }
     Ok(())
 }

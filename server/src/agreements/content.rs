@@ -95,12 +95,12 @@ impl AgreementContent {
         Ok(self)
     }
 
-    /// Checks that normalized content can become a version. `reserved_emails` holds, for each
+    /// Checks that normalized content can become a version. `verified_emails` holds, for each
     /// participant, the verified email that its slot is already bound to.
     pub fn validate_complete(
         &self,
         author_email: &str,
-        reserved_emails: &[Option<&str>],
+        verified_emails: &[Option<&str>],
     ) -> Result<()> {
         let mut validator = Validator::default();
         validator.check_required("title", &self.title);
@@ -111,10 +111,10 @@ impl AgreementContent {
             FieldErrorCode::ParticipantsRequired,
         );
 
-        let mut taken_emails: Vec<&str> = reserved_emails.iter().flatten().copied().collect();
+        let mut taken_emails: Vec<&str> = verified_emails.iter().flatten().copied().collect();
         for (index, participant) in self.participants.iter().enumerate() {
             validator.check_required(&format!("participants.{index}.name"), &participant.name);
-            if let (Some(contact), None) = (&participant.contact, reserved_emails[index]) {
+            if let (Some(contact), None) = (&participant.contact, verified_emails[index]) {
                 if let Err(code) = validate_contact(contact, author_email, &taken_emails) {
                     validator.add_error(format!("participants.{index}.contact"), code);
                 }

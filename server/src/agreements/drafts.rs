@@ -22,7 +22,7 @@ pub struct DraftSave {
     pub mutation_id: Uuid,
 }
 
-pub async fn save(
+pub async fn save_draft(
     state: &AppState,
     author: AuthenticatedUser,
     mut save: DraftSave,
@@ -146,7 +146,7 @@ async fn resolve_unapplied_save(
     Err(refusal.into())
 }
 
-pub async fn delete(state: &AppState, author_id: Uuid, agreement_id: Uuid) -> Result<()> {
+pub async fn delete_draft(state: &AppState, author_id: Uuid, agreement_id: Uuid) -> Result<()> {
     state
         .database
         .run_write_transaction(async move |transaction| {

@@ -22,7 +22,7 @@ pub(crate) use change::{Effects, change_agreement, is_repeated_mutation};
 pub(crate) use contact::{normalize_contact, validate_contact};
 pub use content::{AgreementContent, ParticipantContent, Payer};
 pub use differences::{Differences, FieldChange, Money, SegmentKind, TextSegment};
-pub(crate) use lists::refresh_listings;
+pub(crate) use lists::{refresh_listings, refresh_outdated_listings};
 pub use notifications::Notification;
 pub(crate) use record::RecordUpdate;
 pub use record::{AgreementStatus, Decision, ParticipantStatus, Record, Response, Slot, Version};

@@ -89,7 +89,9 @@ pub async fn save_draft(
         mutation_id: request.mutation_id,
     };
     Ok(Json(
-        drafts::save(&state, user, save).await?.build_view(&state)?,
+        drafts::save_draft(&state, user, save)
+            .await?
+            .build_view(&state)?,
     ))
 }
 
@@ -101,7 +103,7 @@ pub async fn delete_draft(
     user: AuthenticatedUser,
     id: Path<Uuid>,
 ) -> Result<HttpResponse> {
-    drafts::delete(&state, user.id, *id).await?;
+    drafts::delete_draft(&state, user.id, *id).await?;
     Ok(HttpResponse::NoContent().finish())
 }
 

@@ -63,7 +63,7 @@ pub async fn revise(
         let version = build_revised_version(record, &content, revision.base_version)?;
         let number = version.terms.version;
         let (kept_slots, removed_slots): (Vec<&Slot>, Vec<&Slot>) =
-            record.current_slots().partition(|slot| {
+            record.list_current_slots().partition(|slot| {
                 version
                     .terms
                     .find_participant(slot.participant_id)

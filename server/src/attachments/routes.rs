@@ -151,7 +151,7 @@ async fn send_readable_attachment(
         .parse::<Uuid>()
         .ok();
     let attachment = access
-        .readable_attachments()
+        .list_readable_attachments()
         .into_iter()
         .find(|attachment| Some(attachment.id) == attachment_id)
         .ok_or(ErrorCode::NotFound)?;

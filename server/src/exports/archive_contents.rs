@@ -98,7 +98,7 @@ pub async fn add_attachments(
     directory: &str,
 ) -> anyhow::Result<()> {
     let mut added_ids = HashSet::new();
-    for attachment in access.readable_attachments() {
+    for attachment in access.list_readable_attachments() {
         if added_ids.insert(attachment.id) {
             let file_name = ensure_extension(&attachment.file_name, &attachment.content_type);
             let name = format!("{directory}attachments/{:02} {file_name}", added_ids.len());

@@ -43,7 +43,7 @@ pub async fn request_link_code(
     let record = &access.record;
     let email = EmailAddress::parse_field("email", &request.email)?;
     if let Some(participant_id) = request.participant_id {
-        access.require_open()?;
+        access.record.require_open()?;
         // A slot disappears only through a revision, so the caller holds outdated terms.
         let slot = record
             .find_current_slot(participant_id)
@@ -79,7 +79,7 @@ pub async fn recover_receipt(
     let code = verify_code(state, &email, CodeScope::Agreement(record.id), typed_code).await?;
 
     let slot = record
-        .current_slots()
+        .list_current_slots()
         .find(|slot| slot.verified_email.as_deref() == Some(email.as_str()));
     let slot = slot.ok_or(ErrorCode::NotAParticipant)?;
     let response = record

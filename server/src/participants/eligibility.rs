@@ -4,7 +4,7 @@ use crate::error::{ErrorCode, Result};
 /// Checks that the holder of `email` may respond in `slot`.
 pub fn require_eligible_email(record: &Record, slot: &Slot, email: &str) -> Result<()> {
     let holds_other_slot = record
-        .current_slots()
+        .list_current_slots()
         .any(|other| other.key != slot.key && other.reserved_email() == Some(email));
     let refusal = if record.author_email.as_deref() == Some(email) {
         ErrorCode::AuthorCannotRespond

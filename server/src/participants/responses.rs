@@ -213,7 +213,7 @@ async fn record_response(
     if is_retry {
         return Ok(None);
     }
-    access.require_open()?;
+    access.record.require_open()?;
     if request.content_hash != version.content_hash {
         return Err(ErrorCode::ContentHashMismatch.into());
     }
@@ -272,7 +272,7 @@ fn build_effects(
     let confirmed_count = record.count_participants(current, ParticipantStatus::Confirmed);
     if decision == Decision::Confirm && confirmed_count + 1 == current.terms.participants.len() {
         let other_slots = record
-            .current_slots()
+            .list_current_slots()
             .filter(|slot| slot.participant_id != participant_id);
         let party_ids = other_slots
             .filter_map(Slot::party_id)

@@ -61,7 +61,7 @@ pub async fn update_contact(
 
 fn validate_new_contact(record: &Record, contact: &str) -> Result<()> {
     let taken_emails: Vec<&str> = record
-        .current_slots()
+        .list_current_slots()
         .filter_map(Slot::reserved_email)
         .collect();
     validate_contact(

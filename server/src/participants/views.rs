@@ -19,7 +19,7 @@ pub async fn log_signed_in_view(
     }
     let terms = &record.get_current_version()?.terms;
     let slot = record
-        .current_slots()
+        .list_current_slots()
         .find(|slot| slot.reserved_email() == Some(&user.email));
     let participant = slot.and_then(|slot| terms.find_participant(slot.participant_id));
     let event = NewEvent {
@@ -32,7 +32,7 @@ pub async fn log_signed_in_view(
 
 /// Logs `event` unless this version already has a view by the same actor, or is read-only.
 pub async fn log_view(state: &AppState, access: &Access, event: NewEvent) -> Result<()> {
-    if access.require_open().is_err() {
+    if access.record.require_open().is_err() {
         return Ok(());
     }
     let agreement_id = access.record.id;

@@ -51,7 +51,7 @@ impl Balance {
             .map(|participant| {
                 ParticipantBalance::calculate(
                     record,
-                    participant.id,
+                    record.resolve_participant_id(participant.id),
                     &participant.name,
                     participant.allocation_minor.unwrap_or(0),
                 )

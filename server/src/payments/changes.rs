@@ -39,22 +39,13 @@ pub async fn add_payment(
         .map_err(|code| Error::invalid_field("amountMinor", code))?;
     change_agreement(state, credential, async move |transaction, access| {
         let record = &access.record;
-        if !access
-            .viewer
-            .is_payment_party(record, payment.participant_id)
-        {
+        let participant_id = record.resolve_participant_id(payment.participant_id);
+        if !access.viewer.is_payment_party(record, participant_id) {
             return Err(ErrorCode::Forbidden.into());
         }
         if let Some(stored) = record.find_payment(payment_id) {
-            let is_retry = (
-                stored.original_participant_id,
-                stored.amount_minor,
-                stored.currency,
-            ) == (
-                payment.participant_id,
-                payment.amount_minor,
-                payment.currency,
-            );
+            let is_retry = (stored.participant_id, stored.amount_minor, stored.currency)
+                == (participant_id, payment.amount_minor, payment.currency);
             return if is_retry {
                 Ok(None)
             } else {
@@ -71,8 +62,8 @@ pub async fn add_payment(
         if ledger.balance.currency != payment.currency {
             return Err(ErrorCode::PaymentConflict.into());
         }
-        let participant = ledger.get_participant(payment.participant_id)?;
-        ledger.insert(payment_id, &participant, payment.amount_minor, status)?;
+        let participant = ledger.get_participant(participant_id)?;
+        ledger.add_payment(payment_id, &participant, payment.amount_minor, status)?;
         Ok(Some(ledger.effects))
     })
     .await
@@ -108,7 +99,7 @@ pub async fn review_payment(
             return Err(ErrorCode::PaymentConflict.into());
         }
         let mut ledger = Ledger::new(access, transaction.now)?;
-        ledger.update(payment, status)?;
+        ledger.set_status(payment, status)?;
         Ok(Some(ledger.effects))
     })
     .await
@@ -129,7 +120,7 @@ pub async fn mark_paid(
         access.require_action(Action::RecordPayment)?;
         let mut ledger = Ledger::new(access, transaction.now)?;
         let participants = match participant_id {
-            Some(participant_id) => vec![ledger.get_participant(participant_id)?],
+            Some(id) => vec![ledger.get_participant(access.record.resolve_participant_id(id))?],
             None => ledger.balance.participants.clone(),
         };
 
@@ -139,12 +130,12 @@ pub async fn mark_paid(
                 let is_open_claim = payment.participant_id == participant.participant_id
                     && payment.status == PaymentStatus::Claimed;
                 if is_open_claim && payment.amount_minor <= outstanding_minor {
-                    ledger.update(payment, PaymentStatus::Received)?;
+                    ledger.set_status(payment, PaymentStatus::Received)?;
                     outstanding_minor -= payment.amount_minor;
                 }
             }
             if outstanding_minor > 0 {
-                ledger.insert(
+                ledger.add_payment(
                     Uuid::new_v4(),
                     participant,
                     outstanding_minor,
@@ -184,7 +175,7 @@ impl<'a> Ledger<'a> {
         participant.ok_or_else(|| Error::invalid_field("participantId", FieldErrorCode::Invalid))
     }
 
-    fn insert(
+    fn add_payment(
         &mut self,
         id: Uuid,
         participant: &ParticipantBalance,
@@ -212,7 +203,7 @@ impl<'a> Ledger<'a> {
         Ok(())
     }
 
-    fn update(&mut self, payment: &StoredPayment, status: PaymentStatus) -> Result<()> {
+    fn set_status(&mut self, payment: &StoredPayment, status: PaymentStatus) -> Result<()> {
         self.effects.updates.push(RecordUpdate::SetPaymentStatus {
             payment_id: payment.id,
             status,
@@ -239,7 +230,7 @@ impl<'a> Ledger<'a> {
         let record = &self.access.record;
         let counterparty_id = match self.access.viewer {
             Viewer::Author => record
-                .find_slot_in_version(payment.participant_id, self.balance.version)
+                .find_latest_slot(|slot| slot.participant_id == payment.participant_id)
                 .and_then(|slot| slot.party_id()),
             _ => Some(record.author_id),
         };

@@ -83,7 +83,7 @@ impl StoredPayment {
 
     pub(super) fn list_next_statuses(&self, access: &Access) -> &'static [PaymentStatus] {
         let (record, viewer) = (&access.record, access.viewer);
-        let is_reviewable = access.require_open().is_ok()
+        let is_reviewable = access.record.require_open().is_ok()
             && viewer.is_payment_party(record, self.participant_id)
             && viewer
                 .find_balance_version(record)

@@ -43,7 +43,7 @@ fn find_amount_owed<'a>(
     balance: Option<&Balance>,
 ) -> Option<(&'a Snapshot, Option<i64>)> {
     let (record, viewer) = (&access.record, access.viewer);
-    if access.require_open().is_err() {
+    if access.record.require_open().is_err() {
         return None;
     }
     if let Some(balance) = balance {

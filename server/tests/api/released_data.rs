@@ -6,8 +6,9 @@ use std::path::Path;
 
 use serde_json::{Value, json};
 use sha2::{Digest, Sha256};
+use sqlx::{Connection, SqliteConnection};
 
-use crate::harness::{Client, TestApp, collect_field};
+use crate::harness::{Client, TestApp, collect_field, copy_directory};
 
 const FIXTURE_DIRECTORY: &str = concat!(env!("CARGO_MANIFEST_DIR"), "/tests/fixtures/data-1.0.0");
 const DAY_AFTER_FIXTURE: &str = "2027-01-11T12:00:00Z";
@@ -86,6 +87,30 @@ async fn activity_still_starts_with_the_newest_event() {
     let page = maya.get("/activity").await.expect_json();
 
     assert_eq!(page["items"][0]["title"], "Cabin weekend");
+}
+
+#[actix_web::test]
+async fn list_rows_are_recomputed_where_a_removed_participant_may_have_paid() {
+    let directory = copy_directory(Path::new(FIXTURE_DIRECTORY));
+    let database_path = directory.path().join("consta.db");
+    let mut connection = SqliteConnection::connect(database_path.to_str().unwrap())
+        .await
+        .unwrap();
+    sqlx::query(
+        "INSERT INTO participants (key, agreement_id, id, first_version, last_version)
+         SELECT randomblob(16), agreement_id, randomblob(16), 0, 0 FROM payments;
+         UPDATE listings SET summary = json_set(summary, '$.outstandingMinor', 1)",
+    )
+    .execute(&mut connection)
+    .await
+    .unwrap();
+    connection.close().await.unwrap();
+
+    let app = TestApp::start_on_copy(directory.path()).await;
+
+    let maya = Client::new(&app.base_url, Some(get_token("sessionToken")));
+    let page = maya.get("/agreements?scope=mine").await.expect_json();
+    assert_eq!(page["items"][0]["outstandingMinor"], 32000);
 }
 
 #[actix_web::test]

@@ -97,7 +97,10 @@ impl Viewer {
     }
 
     /// Oldest first.
-    pub fn readable_versions(self, record: &Record) -> impl DoubleEndedIterator<Item = &Version> {
+    pub fn list_readable_versions(
+        self,
+        record: &Record,
+    ) -> impl DoubleEndedIterator<Item = &Version> {
         record
             .versions
             .iter()
@@ -106,7 +109,7 @@ impl Viewer {
 
     /// The current version, or for a removed participant the last one that named them.
     pub fn find_newest_version(self, record: &Record) -> Option<&Version> {
-        self.readable_versions(record).next_back()
+        self.list_readable_versions(record).next_back()
     }
 
     /// The time of the last change that the viewer may know of, given their `newest` readable version.
@@ -156,16 +159,6 @@ impl Access {
         require(self.viewer.is_party(), ErrorCode::Forbidden)
     }
 
-    /// Refuses a draft, and a finalized agreement that has become read-only.
-    pub fn require_open(&self) -> Result<()> {
-        self.record.get_current_version()?;
-        require(
-            self.record.cancelled_at.is_none(),
-            ErrorCode::AgreementCancelled,
-        )?;
-        require(self.record.author_email.is_some(), ErrorCode::AuthorDeleted)
-    }
-
     pub fn require_action(&self, action: Action) -> Result<()> {
         match action {
             Action::Revise | Action::Cancel | Action::ReplaceLink | Action::ManageSlots => {
@@ -175,7 +168,7 @@ impl Access {
             Action::ReportPayment => self.require_payment_role(PaymentRole::Payer)?,
             Action::RecordPayment => self.require_payment_role(PaymentRole::Payee)?,
         }
-        self.require_open()
+        self.record.require_open()
     }
 
     pub fn list_actions(&self) -> Vec<Action> {
@@ -234,12 +227,12 @@ impl Access {
         was_shown_by_link || self.viewer.can_read_version(&self.record, number)
     }
 
-    pub fn readable_attachments(&self) -> Vec<&StoredAttachment> {
+    pub fn list_readable_attachments(&self) -> Vec<&StoredAttachment> {
         if self.viewer == Viewer::Author {
             return self.record.uploads.iter().collect();
         }
         self.viewer
-            .readable_versions(&self.record)
+            .list_readable_versions(&self.record)
             .flat_map(|version| &version.attachments)
             .collect()
     }
@@ -257,7 +250,7 @@ impl Access {
         };
         let has_open_slot = match self.viewer.find_slot(&self.record) {
             Some(slot) => is_open(slot),
-            None => self.record.current_slots().any(is_open),
+            None => self.record.list_current_slots().any(is_open),
         };
         require(has_open_slot, ErrorCode::AlreadyConfirmed)
     }

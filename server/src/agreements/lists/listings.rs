@@ -26,6 +26,19 @@ struct Listing {
     summary: AgreementSummary,
 }
 
+/// Rewrites the listings that a migration has marked as outdated.
+pub async fn refresh_outdated_listings(transaction: &mut WriteTransaction) -> Result<()> {
+    let agreement_ids = sqlx::query_scalar!(
+        r#"DELETE FROM outdated_listings RETURNING agreement_id AS "agreement_id!: Uuid""#
+    )
+    .fetch_all(&mut transaction.connection)
+    .await?;
+    for agreement_id in agreement_ids {
+        refresh_listings(transaction, agreement_id).await?;
+    }
+    Ok(())
+}
+
 /// Rewrites the agreement's listings from its stored state.
 pub async fn refresh_listings(
     transaction: &mut WriteTransaction,
@@ -77,7 +90,7 @@ fn build_listing(record: &Record, user_id: Uuid) -> Option<Listing> {
     let version = viewer.find_newest_version(record)?;
     let terms = &version.terms;
     let status = record.derive_status(version);
-    let is_open = record.cancelled_at.is_none() && record.author_email.is_some();
+    let is_open = record.require_open().is_ok();
 
     let balance_version = viewer.find_balance_version(record);
     let balance = balance_version.and_then(|version| Balance::calculate(record, version));

@@ -8,7 +8,7 @@ mod people;
 mod search;
 mod summary;
 
-pub use listings::{refresh_listings, write_listings};
+pub use listings::{refresh_listings, refresh_outdated_listings, write_listings};
 pub use overview::get_overview;
 pub use pagination::list_agreements;
 pub use people::list_people;

@@ -128,18 +128,30 @@ impl Record {
             .ok_or(ErrorCode::AgreementNotFinalized)?)
     }
 
+    /// Refuses a draft, and a finalized agreement that has become read-only.
+    pub fn require_open(&self) -> Result<()> {
+        self.get_current_version()?;
+        if self.cancelled_at.is_some() {
+            Err(ErrorCode::AgreementCancelled.into())
+        } else if self.author_email.is_none() {
+            Err(ErrorCode::AuthorDeleted.into())
+        } else {
+            Ok(())
+        }
+    }
+
     pub fn find_version(&self, number: i64) -> Option<&Version> {
         self.versions
             .iter()
             .find(|version| version.number == number)
     }
 
-    pub fn current_slots(&self) -> impl Iterator<Item = &Slot> {
+    pub fn list_current_slots(&self) -> impl Iterator<Item = &Slot> {
         self.slots.iter().filter(|slot| !slot.is_removed())
     }
 
     pub fn find_current_slot(&self, participant_id: Uuid) -> Option<&Slot> {
-        self.current_slots()
+        self.list_current_slots()
             .find(|slot| slot.participant_id == participant_id)
     }
 
@@ -159,12 +171,16 @@ impl Record {
             .find(|payment| payment.id == payment_id)
     }
 
-    /// Returns the user's current slot, or else the one that was removed last.
-    pub fn find_slot_of_user(&self, user_id: Uuid) -> Option<&Slot> {
+    /// Returns the current slot that matches, or else the one that was removed last.
+    pub fn find_latest_slot(&self, is_match: impl Fn(&Slot) -> bool) -> Option<&Slot> {
         self.slots
             .iter()
-            .filter(|slot| slot.party_id() == Some(user_id))
+            .filter(|slot| is_match(slot))
             .max_by_key(|slot| slot.last_version.unwrap_or(i64::MAX))
+    }
+
+    pub fn find_slot_of_user(&self, user_id: Uuid) -> Option<&Slot> {
+        self.find_latest_slot(|slot| slot.party_id() == Some(user_id))
     }
 
     /// The author and every bound participant, removed ones included, who still have an account.
@@ -181,38 +197,20 @@ impl Record {
         party_ids
     }
 
-    /// Credits each payment to the slot that its person holds in the version that sets the balance.
-    /// That is another slot only for someone who was removed and added again.
+    /// Returns the id that `participant_id`'s person has in their latest slot. It differs only for
+    /// someone who was removed and added again, whose balance and payments follow them.
+    pub fn resolve_participant_id(&self, participant_id: Uuid) -> Uuid {
+        self.find_latest_slot(|slot| slot.participant_id == participant_id)
+            .and_then(|slot| slot.user_id)
+            .and_then(|user_id| self.find_latest_slot(|slot| slot.user_id == Some(user_id)))
+            .map_or(participant_id, |slot| slot.participant_id)
+    }
+
+    /// Sets each payment's `participant_id`, after a load or a change.
     pub fn credit_payments(&mut self) {
-        if self.payments.is_empty() {
-            return;
-        }
-        let number = self
-            .find_balance_version()
-            .map_or(0, |version| version.number);
-        let (balance_slots, other_slots): (Vec<&Slot>, Vec<&Slot>) = self
-            .slots
-            .iter()
-            .partition(|slot| slot.is_in_version(number));
-        let find_credited_id = |original_id: Uuid| {
-            if balance_slots
-                .iter()
-                .any(|slot| slot.participant_id == original_id)
-            {
-                return None;
-            }
-            let user_id = other_slots
-                .iter()
-                .find(|slot| slot.participant_id == original_id)?
-                .user_id?;
-            let slot = balance_slots
-                .iter()
-                .find(|slot| slot.user_id == Some(user_id))?;
-            Some(slot.participant_id)
-        };
-        for payment in &mut self.payments {
-            let original_id = payment.original_participant_id;
-            payment.participant_id = find_credited_id(original_id).unwrap_or(original_id);
+        for index in 0..self.payments.len() {
+            let original_id = self.payments[index].original_participant_id;
+            self.payments[index].participant_id = self.resolve_participant_id(original_id);
         }
     }
 

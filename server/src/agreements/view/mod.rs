@@ -42,7 +42,7 @@ impl Access {
         let version = self.get_newest_version()?;
         let terms = &version.terms;
         let versions: Vec<VersionSummary> = viewer
-            .readable_versions(record)
+            .list_readable_versions(record)
             .map(|version| self.summarize_version(version))
             .collect();
         let share_token = record

@@ -58,13 +58,7 @@ impl TestApp {
 
     /// Starts on a copy of the data directory `source`.
     pub async fn start_on_copy(source: &Path) -> Self {
-        let data_directory = TempDir::new().unwrap();
-        let mut copy_command = Command::new("cp");
-        copy_command
-            .arg("-R")
-            .arg(source.join("."))
-            .arg(data_directory.path());
-        assert!(copy_command.status().unwrap().success());
+        let data_directory = copy_directory(source);
         let clock = Arc::new(FakeClock::new(START_TIME.parse().unwrap()));
         Self::serve(data_directory, Arc::default(), clock, |_| {}, None).await
     }
@@ -158,4 +152,15 @@ impl TestApp {
         let session = create_session(&self.state, email, Some(display_name.to_owned())).await;
         Client::new(&self.base_url, Some(session.unwrap().session_token))
     }
+}
+
+pub fn copy_directory(source: &Path) -> TempDir {
+    let directory = TempDir::new().unwrap();
+    let mut copy_command = Command::new("cp");
+    copy_command
+        .arg("-R")
+        .arg(source.join("."))
+        .arg(directory.path());
+    assert!(copy_command.status().unwrap().success());
+    directory
 }

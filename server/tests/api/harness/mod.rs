@@ -7,7 +7,7 @@ mod client;
 use std::time::{Duration, Instant};
 
 pub use agreements::*;
-pub use app::{START_TIME, TestApp};
+pub use app::{START_TIME, TestApp, copy_directory};
 pub use attachments::*;
 pub use bodies::*;
 pub use client::{Client, TestResponse, send_request};

@@ -163,6 +163,25 @@ async fn payments_follow_someone_who_was_removed_and_added_again() {
 }
 
 #[actix_web::test]
+async fn someone_added_again_reports_a_payment_under_the_earlier_confirmed_version() {
+    let app = TestApp::start().await;
+    let mut agreement = app
+        .create_agreement(build_loan_content(&["Jo", "Sam"], 5000))
+        .await;
+    agreement.confirm(&app, 0).await;
+    agreement.confirm(&app, 1).await;
+    agreement.remove_participant(0).await;
+    agreement.add_participant("Jo").await;
+    let jo = agreement.confirm(&app, 1).await;
+
+    let view = agreement.pay(&jo, 1, 1000).await.expect_json();
+
+    let own_balance = &view["balance"]["participants"][0];
+    assert_eq!(own_balance["participantId"], view["viewerParticipantId"]);
+    assert_eq!(own_balance["claimedMinor"], 1000);
+}
+
+#[actix_web::test]
 async fn open_claim_locks_the_currency_and_the_payer() {
     let app = TestApp::start().await;
     let agreement = app
