@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, within } from "@testing-library/react-native";
 
 import type { Session } from "@/api";
 import { createAgreement, respondToAgreement, saveDraft } from "@test/agreements";
@@ -71,4 +71,20 @@ test("says that it needs a connection", async () => {
   await searchFor(await server.createSession(), "loan");
 
   expect(await screen.findByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
+});
+
+test("finds cached agreements by title while offline", async () => {
+  const session = await server.createSession();
+  await createAgreement(server, session, { title: "Cabin" });
+  await createAgreement(server, session, { title: "Unrelated" });
+  const app = await renderApp({ session });
+  await within(await screen.findByTestId("agreement-list")).findByText("Cabin");
+  await setOnline(false);
+
+  await app.user.press(screen.getByRole("button", { name: "Search" }));
+  await app.user.paste(await screen.findByPlaceholderText("Title, terms or people"), "cabin");
+
+  expect(await screen.findByRole("heading", { name: "Mine" })).toBeOnTheScreen();
+  expect(screen.getByText("Cabin")).toBeOnTheScreen();
+  expect(screen.queryByText("Unrelated")).toBeNull();
 });

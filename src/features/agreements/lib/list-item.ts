@@ -8,7 +8,7 @@ export type Scope = (typeof SCOPES)[number];
 export type ListItem = Schemas["AgreementSummary"] & { isSynced?: boolean; isRevision?: boolean };
 
 /** Puts `localDrafts` first, each in place of the server's copy of it. */
-export function mergeDrafts(localDrafts: ListItem[], serverItems: ListItem[] = []): ListItem[] {
+export function mergeDrafts(localDrafts: ListItem[], serverItems: ListItem[]): ListItem[] {
   const localIds = new Set(localDrafts.map(({ id }) => id));
   return [...localDrafts, ...serverItems.filter(({ id }) => !localIds.has(id))];
 }
