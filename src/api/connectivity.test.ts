@@ -1,5 +1,7 @@
 import NetInfo, { type NetInfoState } from "@react-native-community/netinfo";
 import { focusManager, onlineManager } from "@tanstack/react-query";
+import { act, waitFor } from "@testing-library/react-native";
+import axios from "axios";
 import { AppState, type AppStateStatus } from "react-native";
 
 import { watchConnectivity } from "./connectivity";
@@ -37,15 +39,21 @@ test("the app is not focused in the background", () => {
   expect(focusManager.isFocused()).toBe(false);
 });
 
-test("a connection that returned in the background is detected in the foreground", () => {
+test("a connection that returned in the background is detected in the foreground", async () => {
   emitNetworkState(false);
   emitAppState("background");
-  netInfo.refresh.mockImplementationOnce(() => {
-    emitNetworkState(true);
-    return netInfo.fetch();
-  });
 
   emitAppState("active");
 
-  expect(onlineManager.isOnline()).toBe(true);
+  await waitFor(() => expect(onlineManager.isOnline()).toBe(true));
+});
+
+test("the app stays offline in the foreground while the server is unreachable", async () => {
+  const request = jest.spyOn(axios, "get").mockRejectedValueOnce(new Error("Network Error"));
+  emitNetworkState(false);
+
+  await act(async () => emitAppState("active"));
+
+  expect(request).toHaveBeenCalled();
+  expect(onlineManager.isOnline()).toBe(false);
 });

@@ -1,7 +1,11 @@
 import NetInfo from "@react-native-community/netinfo";
 import { focusManager, onlineManager } from "@tanstack/react-query";
+import axios from "axios";
 import { useSyncExternalStore } from "react";
 import { AppState } from "react-native";
+
+import { REQUEST_TIMEOUT_MS } from "./api-client";
+import { getApiUrl } from "./api-url";
 
 /** Ties TanStack Query's online and focus state to the device's. */
 export function watchConnectivity(): void {
@@ -12,13 +16,21 @@ export function watchConnectivity(): void {
   );
   focusManager.setEventListener((setFocused) => {
     const subscription = AppState.addEventListener("change", (state) => {
-      // iOS reports no network change that happened in the background, and the client sends no
-      // request while the stored state is offline.
-      if (state === "active") void NetInfo.refresh();
+      if (state === "active" && !onlineManager.isOnline()) void detectReconnection();
       setFocused(state === "active");
     });
     return () => subscription.remove();
   });
+}
+
+/** On iOS, NetInfo can miss a connection that returned in the background, even when refreshed. */
+async function detectReconnection(): Promise<void> {
+  try {
+    await axios.get(`${getApiUrl()}/health`, { timeout: REQUEST_TIMEOUT_MS });
+    onlineManager.setOnline(true);
+  } catch {
+    // The device is still offline.
+  }
 }
 
 /** Calls `listener` on each reconnection and return to the foreground, until unsubscribed. */
