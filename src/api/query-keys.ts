@@ -1,4 +1,7 @@
-/** Every key is built here, so that `invalidateAgreement` knows what an agreement appears in. */
+/**
+ * Every key is built here, so that `invalidateAgreement` knows what an agreement appears in. The
+ * cache on the device is stored under these values, so they do not change between releases.
+ */
 export const queryKeys = {
   profile: ["profile"],
 
@@ -6,7 +9,7 @@ export const queryKeys = {
   collections: ["collections"],
   list: (scope: string) => ["collections", "list", scope],
   search: (scope: string, query: string) => ["collections", "search", scope, query],
-  overview: ["collections", "overview"],
+  overview: ["collections", "summary"],
   activity: ["collections", "activity"],
   people: ["collections", "people"],
 

@@ -46,8 +46,8 @@ export default function RootLayout(): ReactElement {
             <Stack.Screen name="display-name" options={stack.HEADERLESS_OPTIONS} />
           </Stack.Protected>
 
-          <Stack.Screen name="a/[shareToken]" />
-          <Stack.Screen name="agreements/[id]/versions/[version]" />
+          <Stack.Screen name="a/[shareToken]" dangerouslySingular />
+          <Stack.Screen name="agreements/[id]/versions/[version]" dangerouslySingular />
           <Stack.Screen name="attachment" options={stack.VIEWER_OPTIONS} />
         </Stack>
       </NavigationFrame>

@@ -61,22 +61,30 @@ test("the tabs appear after sign-in without an unhandled action", async () => {
   expect(logError).not.toHaveBeenCalledWith(expect.stringContaining("was not handled"));
 });
 
-test.each(["/editor?id=DRAFT_ID", "/agreements/AGREEMENT_ID", "/photo-draft", "/search"])(
-  "opening %s twice leaves one screen",
-  async (routePattern) => {
-    const session = await server.createSession();
-    const route = routePattern
-      .replace("DRAFT_ID", (await saveDraft(server, session)).id)
-      .replace("AGREEMENT_ID", (await createAgreement(server, session)).id);
-    const app = await renderApp({ session });
+test.each([
+  "/editor?id=DRAFT_ID",
+  "/agreements/AGREEMENT_ID",
+  "/agreements/AGREEMENT_ID/versions/1",
+  "/a/SHARE_TOKEN",
+  "/photo-draft",
+  "/search",
+])("opening %s twice leaves one screen", async (routePattern) => {
+  const session = await server.createSession();
+  const route = routePattern
+    .replace("DRAFT_ID", (await saveDraft(server, session)).id)
+    .replace("AGREEMENT_ID", (await createAgreement(server, session)).id)
+    .replace(
+      "SHARE_TOKEN",
+      `${(await createAgreement(server, await server.createSession())).shareToken}`,
+    );
+  const app = await renderApp({ session });
 
-    await act(() => router.push(route));
-    await act(() => router.push(route));
-    await act(() => router.back());
+  await act(() => router.push(route));
+  await act(() => router.push(route));
+  await act(() => router.back());
 
-    await waitFor(() => expect(app.getPathname()).toBe("/"));
-  },
-);
+  await waitFor(() => expect(app.getPathname()).toBe("/"));
+});
 
 test("Android's back leaves a link that opened above the code step, and keeps that step", async () => {
   jest.replaceProperty(Platform, "OS", "android");

@@ -17,7 +17,7 @@ export function ContactForm({ agreementId, participant, onDone }: ContactFormPro
   const update = useAuthorAction(agreementId, onDone);
   const [contact, setContact] = useState(participant.contact ?? "");
   const [fieldError] = toApiError(update.error).fieldErrors;
-  useSheetDiscardGuard(contact !== (participant.contact ?? ""));
+  useSheetDiscardGuard(contact !== (participant.contact ?? "") && !update.isPending);
 
   function saveContact(): void {
     update.mutate({

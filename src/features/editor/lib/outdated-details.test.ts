@@ -54,6 +54,11 @@ describe("edited template text", () => {
       "amount",
       [{ body: "I lend $1,500." }, { amountText: "3000", participants: [diego, ana] }],
     ],
+    [
+      "a date that was picked to match the text, and then changed",
+      "dueDate",
+      [{ body: "Repay by March 3." }, { dueDate: "2027-03-03" }, { dueDate: "2027-03-10" }],
+    ],
     ["another currency", "amount", [{ currency: "EUR" }]],
     [
       "a currency that only its symbol names",

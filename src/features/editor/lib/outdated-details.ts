@@ -55,8 +55,9 @@ export function getNextTextBasis(
 ): TermsDetails | null {
   const current = getTermsDetails(draft.values);
   const basis = draft.textBasis;
-  // A detail that this edit changed may be half typed, such as the "5" of "500".
-  if (JSON.stringify(current) !== JSON.stringify(getTermsDetails(previousValues))) return basis;
+  // A detail that this edit changed may be half typed, such as the "5" of "500". A date cannot.
+  const previous = { ...getTermsDetails(previousValues), dueDate: current.dueDate };
+  if (JSON.stringify(current) !== JSON.stringify(previous)) return basis;
   if (!basis) return current;
 
   const outdatedDetails = listOutdatedDetails(draft);

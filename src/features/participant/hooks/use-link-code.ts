@@ -8,7 +8,7 @@ import { isCodeRefused, requestCode, type CodeRequest } from "@/features/auth/li
 import type { FinalizedAgreement } from "@/features/detail/lib/snapshot";
 import { useTranslation } from "@/i18n";
 import { playHaptic } from "@/lib/haptics";
-import { getAccountStorageKey } from "@/lib/storage-keys";
+import { getAccountStorageKey, LINK_CODE_KEY_PREFIX } from "@/lib/storage-keys";
 
 /** `participantId` and `name` are absent when the code is for recovering a receipt. */
 export type CodeRecipient = { email: string; participantId?: string; name?: string };
@@ -42,7 +42,7 @@ export function useLinkCode(
   const [sent, setSent] = useState<SentCode | null>(null);
   const [entry, setEntry] = useState<{ value: string; error?: string }>({ value: "" });
   const accountId = useOptionalUser()?.id;
-  const storageName = `link-code:${purpose}`;
+  const storageName = LINK_CODE_KEY_PREFIX + purpose;
   const storageKey = accountId ? getAccountStorageKey(storageName, accountId) : storageName;
 
   const restore = useEffectEvent((json: string | null) => {

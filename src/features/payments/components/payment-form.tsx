@@ -38,12 +38,12 @@ export function PaymentForm({
   const { t, locale } = useTranslation();
   const input = useAmountInput(defaultMinor, currency);
   const { amountMinor } = input;
-  useSheetDiscardGuard(input.text !== "" && amountMinor !== defaultMinor);
   const mutation = usePaymentMutation<Schemas["NewPayment"]>(agreementId, {
     buildRequest: (data) => ({ method: "PUT", url: `/payments/${paymentId}`, data }),
     getSuccessKey: () => `payments.saved.${status}`,
     isErrorInline: true,
   });
+  useSheetDiscardGuard(input.text !== "" && amountMinor !== defaultMinor && !mutation.isPending);
 
   function describeRemainder(): string | undefined {
     if (amountMinor === undefined) return undefined;
