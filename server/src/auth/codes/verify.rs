@@ -41,6 +41,8 @@ struct StoredCode {
     id: i64,
     code_hash: String,
     language: Language,
+    /// Neither used nor locked.
+    is_usable: bool,
 }
 
 /// Checks `typed_code` against the newest code of `email` and `scope`. Only a wrong code costs an attempt.
@@ -55,7 +57,10 @@ pub async fn verify_code(
         id,
         code_hash,
         language,
-    } = load_current_code(state, email, scope).await?;
+        ..
+    } = find_current_code(state, email, scope)
+        .await?
+        .ok_or(ErrorCode::CodeExpired)?;
     state.code_guards.check_limiter.check(&id)?;
 
     // Held until the refund, so that simultaneous retries of a right code do not add up to a lock.
@@ -84,21 +89,8 @@ pub async fn has_usable_code(
     email: &EmailAddress,
     scope: CodeScope,
 ) -> Result<bool> {
-    let email = email.as_str();
-    let scope = scope.to_string();
-    let cutoff = state.clock.now() - CODE_LIFETIME;
-    let is_usable = sqlx::query_scalar!(
-        r#"SELECT purpose_digest IS NULL AND attempt_count < ? AS "is_usable!: bool"
-           FROM verification_codes
-           WHERE email = ? AND scope = ? AND created_at > ? ORDER BY id DESC LIMIT 1"#,
-        MAX_CODE_ATTEMPT_COUNT,
-        email,
-        scope,
-        cutoff,
-    )
-    .fetch_optional(&mut *state.database.acquire_reader().await?)
-    .await?;
-    Ok(is_usable == Some(true))
+    let code = find_current_code(state, email, scope).await?;
+    Ok(code.is_some_and(|code| code.is_usable))
 }
 
 fn normalize_code(typed_code: &str) -> Option<String> {
@@ -110,25 +102,27 @@ fn normalize_code(typed_code: &str) -> Option<String> {
         .then_some(code)
 }
 
-async fn load_current_code(
+async fn find_current_code(
     state: &AppState,
     email: &EmailAddress,
     scope: CodeScope,
-) -> Result<StoredCode> {
+) -> Result<Option<StoredCode>> {
     let email = email.as_str();
     let scope = scope.to_string();
     let cutoff = state.clock.now() - CODE_LIFETIME;
-    sqlx::query_as!(
+    Ok(sqlx::query_as!(
         StoredCode,
-        r#"SELECT id AS "id!", code_hash, language AS "language: _" FROM verification_codes
+        r#"SELECT id AS "id!", code_hash, language AS "language: _",
+                  purpose_digest IS NULL AND attempt_count < ? AS "is_usable!: bool"
+           FROM verification_codes
            WHERE email = ? AND scope = ? AND created_at > ? ORDER BY id DESC LIMIT 1"#,
+        MAX_CODE_ATTEMPT_COUNT,
         email,
         scope,
         cutoff,
     )
     .fetch_optional(&mut *state.database.acquire_reader().await?)
-    .await?
-    .ok_or(ErrorCode::CodeExpired.into())
+    .await?)
 }
 
 /// Returns the attempt count, this attempt included.
