@@ -90,6 +90,21 @@ async fn activity_still_starts_with_the_newest_event() {
 }
 
 #[actix_web::test]
+async fn every_listing_names_an_event_of_its_agreement() {
+    let app = open_fixture().await;
+
+    let unmatched_count: i64 = app
+        .query_scalar(
+            "SELECT count(*) FROM listings LEFT JOIN events
+                 ON events.id = last_event_id AND events.agreement_id = listings.agreement_id
+             WHERE events.id IS NULL",
+        )
+        .await;
+
+    assert_eq!(unmatched_count, 0);
+}
+
+#[actix_web::test]
 async fn list_rows_are_recomputed_where_a_removed_participant_may_have_paid() {
     let directory = copy_directory(Path::new(FIXTURE_DIRECTORY));
     let database_path = directory.path().join("consta.db");
