@@ -8,6 +8,10 @@ import { getAuthorizationHeaders, type SessionStore } from "./session-store";
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
+export function requireOnline(): void {
+  if (!onlineManager.isOnline()) throw new ApiError({ code: "offline" });
+}
+
 /** Every request rejects with an `ApiError`, except one that its caller cancelled. */
 export function createApiClient(
   sessionStore: SessionStore,
@@ -24,7 +28,7 @@ export function createApiClient(
   }
 
   client.interceptors.request.use((config) => {
-    if (!onlineManager.isOnline()) throw new ApiError({ code: "offline" });
+    requireOnline();
     config.headers.Authorization ??= getAuthorization();
     config.headers.set(receiptTokens.getHeaders(config.url ?? ""));
     return config;

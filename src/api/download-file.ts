@@ -1,8 +1,6 @@
-import { onlineManager } from "@tanstack/react-query";
-
 import type { FileStorage } from "@/services";
 
-import { ApiError } from "./api-error";
+import { requireOnline } from "./api-client";
 import type { Api } from "./create-api";
 import { getAuthorizationHeaders } from "./session-store";
 
@@ -20,7 +18,7 @@ export async function downloadFile(
   { api, files }: TransferDependencies,
   { url, params, fileName }: FileRequest,
 ): Promise<string> {
-  if (!onlineManager.isOnline()) throw new ApiError({ code: "offline" });
+  requireOnline();
   return files.downloadFile({
     url: api.client.getUri({ url, params }),
     headers: { ...getAuthorizationHeaders(api.sessionStore), ...api.receiptTokens.getHeaders(url) },

@@ -1,4 +1,4 @@
-export { REQUEST_TIMEOUT_MS } from "./api-client";
+export { REQUEST_TIMEOUT_MS, requireOnline } from "./api-client";
 export {
   ApiProvider,
   useAccountData,
@@ -20,4 +20,4 @@ export { queryKeys } from "./query-keys";
 export { getAuthorizationHeaders, type Session } from "./session-store";
 export type * from "./types";
 export { useAgreementMutation, type AgreementMutation } from "./use-agreement-mutation";
-export { usePagedQuery, type PagedQuery } from "./use-paged-query";
+export { getCachedItems, usePagedQuery, type PagedQuery } from "./use-paged-query";

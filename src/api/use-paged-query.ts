@@ -1,6 +1,8 @@
 import {
   keepPreviousData,
   useInfiniteQuery,
+  type InfiniteData,
+  type QueryClient,
   type QueryKey,
   type UseInfiniteQueryResult,
 } from "@tanstack/react-query";
@@ -43,6 +45,12 @@ export function usePagedQuery<Item>({
     select: flattenPages<Item>,
     ...(isTransient && TRANSIENT_OPTIONS),
   });
+}
+
+/** Returns the items of the pages that the cache holds under `queryKey`, without fetching. */
+export function getCachedItems<Item>(queryClient: QueryClient, queryKey: QueryKey): Item[] {
+  const data = queryClient.getQueryData<InfiniteData<Page<Item>>>(queryKey);
+  return data ? flattenPages(data) : [];
 }
 
 function flattenPages<Item>({ pages }: { pages: Page<Item>[] }): Item[] {

@@ -1,7 +1,7 @@
-import type { InfiniteData, QueryClient } from "@tanstack/react-query";
+import type { QueryClient } from "@tanstack/react-query";
 import { useMemo } from "react";
 
-import { queryKeys, useApi, usePagedQuery, type PagedQuery } from "@/api";
+import { getCachedItems, queryKeys, useApi, usePagedQuery, type PagedQuery } from "@/api";
 import { useLocalDrafts } from "@/features/drafts";
 
 import { mergeDrafts, type ListItem, type Scope } from "../lib/list-item";
@@ -38,10 +38,8 @@ export function useAgreementList(scope: Scope, searchQuery?: string): AgreementL
 
 /** A list row holds no terms, so only its title and name can match. */
 function searchCachedList(queryClient: QueryClient, scope: Scope, searchQuery: string): ListItem[] {
-  const list = queryClient.getQueryData<InfiniteData<{ items: ListItem[] }>>(queryKeys.list(scope));
-  return (list?.pages ?? [])
-    .flatMap(({ items }) => items)
-    .filter(({ title, counterpartyName }) =>
+  return getCachedItems<ListItem>(queryClient, queryKeys.list(scope)).filter(
+    ({ title, counterpartyName }) =>
       matchesQuery(`${title} ${counterpartyName ?? ""}`, searchQuery),
-    );
+  );
 }

@@ -1,7 +1,6 @@
-import { onlineManager } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 
-import { ApiError, isRefusal, queryKeys, toApiError } from "@/api";
+import { isRefusal, queryKeys, requireOnline, toApiError } from "@/api";
 import { deleteDeviceCopies } from "@/features/attachments/lib/draft-attachment";
 
 import type { AgreementContent } from "./draft-content";
@@ -19,7 +18,7 @@ import { isRevision, serializeContent, type LocalDraft } from "./local-draft";
  * response is resolved by repeating it, even after a restart.
  */
 export async function sendContent(context: DraftContext, localId: string): Promise<Agreement> {
-  if (!onlineManager.isOnline()) throw new ApiError({ code: "offline" });
+  requireOnline();
   const { api, store } = context;
   const draft = requireDraft(context, localId);
   const pendingWrite = draft.pendingWrite ?? {
